@@ -1,0 +1,31 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { API_PREFIX, createApiRouter } from './http/apiRouter.ts';
+import { handleError, handleUnknownRoute } from './middleware/errorHandler.ts';
+import { createRateLimiter } from './middleware/rateLimiter.ts';
+import { createRequestLogger } from './middleware/requestLogger.ts';
+import { apiRoutes } from './routes/apiRoutes.ts';
+import { createHealthRouter } from './routes/healthRouter.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(cors({ origin: config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS, maxAge: 600 }));
+  app.use(createRateLimiter(config.REQUESTS_PER_MINUTE));
+  app.use(compression());
+  app.use(express.json({ limit: '1mb' }));
+
+  app.use(createHealthRouter(dependencies));
+  app.use(API_PREFIX, createApiRouter(apiRoutes, dependencies));
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const commaSeparatedList = z.string().transform((text): string[] => text.match(/[^,\s]+/g) ?? []);
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  /** The address at which browsers reach this server, for links in mail and on screens. */
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  /** Browser origins that may call the API, or `*`. The phone app needs none. */
+  CORS_ORIGINS: commaSeparatedList.default([]),
+  /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  STORAGE_DIRECTORY: z.string().min(1),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,37 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import { createDatabase, createPool, type Database, type Pool } from './db/database.ts';
+import { createJobQueue, type JobQueue } from './jobs/jobQueue.ts';
+import { createLogger } from './logger.ts';
+import { createDiskStore } from './storage/diskStore.ts';
+import type { ObjectStore } from './storage/objectStore.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Everything outside the process that routes and jobs use. The dev entry and tests replace some of it. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  /** The pool behind `database`, for libraries that run their own SQL. */
+  pool: Pool;
+  database: Database;
+  objectStore: ObjectStore;
+  jobQueue: JobQueue;
+}
+
+export function createDependencies(config: Config): Dependencies {
+  const logger = createLogger(config);
+  const pool = createPool(config, logger);
+  return {
+    config,
+    logger,
+    clock: { now: () => new Date() },
+    pool,
+    database: createDatabase(pool),
+    objectStore: createDiskStore(config.STORAGE_DIRECTORY),
+    jobQueue: createJobQueue(pool, logger),
+  };
+}

@@ -1,0 +1,7 @@
+import { deleteFilesJob } from './deleteFilesJob.ts';
+import type { Job } from './jobQueue.ts';
+
+// prettier-ignore
+export const allJobs: Job[] = [
+  deleteFilesJob,
+];

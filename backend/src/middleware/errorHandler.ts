@@ -1,0 +1,31 @@
+import type { NextFunction, Request, Response } from 'express';
+import { ApiError, createNotFoundError, createValidationError } from '../http/apiError.ts';
+
+/** PostgreSQL stores no NUL character in `text` (22021) or `jsonb` (22P05). */
+const NUL_CHARACTER_CODES = ['22021', '22P05'];
+
+function toApiError(error: Error & { code?: string; status?: number }): ApiError {
+  if (error instanceof ApiError) return error;
+  if (NUL_CHARACTER_CODES.includes(error.code ?? '')) {
+    return createValidationError('Text must not contain the NUL character');
+  }
+  if (error.code === 'ENOSPC')
+    return new ApiError(507, 'storageFull', 'The server has no storage space left');
+  // Express and its body parser set `status` on errors that the request caused.
+  if (error.status === 413) return new ApiError(413, 'payloadTooLarge', 'The request body is too large');
+  if (error.status && error.status < 500) return new ApiError(400, 'malformedRequest', error.message);
+  return new ApiError(500, 'internalError', 'The server failed to handle the request');
+}
+
+export function handleUnknownRoute(): never {
+  throw createNotFoundError('Route');
+}
+
+export function handleError(error: Error, _request: Request, response: Response, _next: NextFunction): void {
+  const { status, code, message, fields } = toApiError(error);
+  // The request logger reports `response.err` when the response ends.
+  if (status >= 500) response.err = error;
+
+  if (response.headersSent) response.destroy();
+  else response.status(status).set('Cache-Control', 'no-store').json({ code, message, fields });
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional().describe('An error code for each invalid field'),
+  })
+  .meta({ id: 'ApiError' });
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+});
+
+export const currencySchema = z
+  .string()
+  .regex(/^[A-Z]{3}$/)
+  .describe("ISO 4217; Chile's UF is CLF");
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export type IdParams = z.infer<typeof idParamsSchema>;
+export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -1,0 +1,8 @@
+import { loadConfig } from './config.ts';
+import { createDependencies } from './dependencies.ts';
+import { startWorker } from './jobs/startWorker.ts';
+import { registerShutdown } from './shutdown.ts';
+
+const dependencies = createDependencies(loadConfig(process.env));
+registerShutdown(dependencies, await startWorker(dependencies));
+dependencies.logger.info('Worker started');
