@@ -11,14 +11,16 @@ import {
 } from 'three';
 
 import type { Pool } from '../../backend/src/rules/pool';
+import { toRadians } from '../geometry/angles';
+import { getModelToPlot } from '../geometry/frames';
 import { fitShadowBox, type HouseSize } from '../geometry/shadowBox';
 import type { HousePlacement, Vector3 as Direction } from '../geometry/types';
-import { getDaylight } from './daylight';
+import { getDaylightColors } from './daylight';
 import { disposeObject } from './disposeObject';
 import type { House } from './House';
 import { Lawn } from './Lawn';
 import { Lighting } from './Lighting';
-import { createPlotOutline, type PlotRectangle } from './plotOutline';
+import { PlotOutline, type PlotRectangle } from './PlotOutline';
 import { PoolModel } from './PoolModel';
 import { Sky } from './Sky';
 import { LAST_STAGE_INDEX } from './stages';
@@ -50,7 +52,7 @@ export class PlotScene {
   private readonly pool = new PoolModel();
   private readonly lighting = new Lighting();
   private readonly cameraInModelFrame = new Vector3();
-  private plotOutline: Object3D | null = null;
+  private plotOutline: PlotOutline | null = null;
   private house: House | null = null;
   private houseSize = EMPTY_HOUSE_SIZE;
   private placement: HousePlacement | null = ORIGIN_PLACEMENT;
@@ -93,15 +95,15 @@ export class PlotScene {
   }
 
   setPlot(plot: PlotRectangle | null): void {
-    const plotOutline = plot && createPlotOutline(plot);
-    this.replaceObject(this.plotOutline, plotOutline);
+    const plotOutline = plot && new PlotOutline(plot);
+    this.replaceObject(this.plotOutline?.object, plotOutline?.object);
     this.plotOutline = plotOutline;
   }
 
   /** `sunDirection` is a unit vector towards the sun. Below the horizon there is no direct light. */
   setSunDirection(sunDirection: Direction): void {
     this.sunDirection = sunDirection;
-    const daylight = getDaylight(MathUtils.radToDeg(Math.asin(MathUtils.clamp(sunDirection.y, -1, 1))));
+    const daylight = getDaylightColors(MathUtils.radToDeg(Math.asin(MathUtils.clamp(sunDirection.y, -1, 1))));
     this.sky.setDaylight(daylight, sunDirection);
     this.lighting.setDaylight(daylight);
     this.fog.color.copy(daylight.horizonColor);
@@ -113,6 +115,11 @@ export class PlotScene {
     this.lighting.setIndoorFraction(indoorFraction);
   }
 
+  /** Redraws the shadow map in the next frame; needed for a new GL context or a moved extra object. */
+  invalidateShadows(): void {
+    this.lighting.invalidateShadows();
+  }
+
   /** Sets the clip distances of `camera` and draws. `renderer` must have passed `configureRenderer`. */
   render(renderer: WebGLRenderer, camera: PerspectiveCamera): void {
     const heightM = Math.max(camera.position.y, 0);
@@ -122,6 +129,7 @@ export class PlotScene {
     camera.near = Math.max(MIN_NEAR_M, 0.6 * Math.min(heightM, this.getDistanceToHouse(camera.position)));
     camera.far = this.fog.far;
     camera.updateProjectionMatrix();
+    this.plotOutline?.turnLabelsTowards(camera);
     renderer.render(this.scene, camera);
   }
 
@@ -136,17 +144,17 @@ export class PlotScene {
     return this.house.bounds.distanceToPoint(point);
   }
 
-  private replaceObject(previous: Object3D | null | undefined, next: Object3D | null | undefined): void {
+  private replaceObject(previous: Object3D | undefined, next: Object3D | undefined): void {
     if (previous) disposeObject(previous.removeFromParent());
     if (next) this.scene.add(next);
   }
 
   private updateHouse(): void {
     if (this.house) {
-      const { offsetX, offsetZ, elevationM, headingDeg } = this.placement ?? ORIGIN_PLACEMENT;
+      const modelToPlot = getModelToPlot(this.placement ?? ORIGIN_PLACEMENT);
       this.house.object.visible = this.placement !== null;
-      this.house.object.position.set(offsetX, elevationM, offsetZ);
-      this.house.object.rotation.y = MathUtils.degToRad(180 - headingDeg);
+      this.house.object.position.copy(modelToPlot);
+      this.house.object.rotation.y = toRadians(modelToPlot.yawDeg);
       this.house.setVisibleParts(this.stageProgress, this.cutHeightM);
     }
     this.updateShadowBox();

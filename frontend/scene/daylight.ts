@@ -20,7 +20,7 @@ const KEYFRAMES = [
 const FULL_SUN_INTENSITY = 2.5;
 const FULL_SUN_ALTITUDE_DEG = 5;
 
-export function getDaylight(altitudeDeg: number): Daylight {
+export function getDaylightColors(altitudeDeg: number): Daylight {
   const upperIndex = KEYFRAMES.findIndex((keyframe) => keyframe.altitudeDeg > altitudeDeg);
   const index = upperIndex === -1 ? KEYFRAMES.length - 1 : Math.max(upperIndex, 1);
   const lower = KEYFRAMES[index - 1];

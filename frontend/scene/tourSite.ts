@@ -1,0 +1,65 @@
+import type { ViewState } from '../../backend/src/rules/cast';
+import { getPoolCorners } from '../../backend/src/rules/pool';
+import { getModelToPlot, invertTransform, transformGroundPoint } from '../geometry/frames';
+import type { HouseSize } from '../geometry/shadowBox';
+import type { HousePlacement } from '../geometry/types';
+import { WalkableFloor, type HouseLayout } from '../geometry/WalkableFloor';
+import { getFramingDistanceM, OrbitRig } from './OrbitRig';
+
+/** A house on its plot. A model manifest is a valid `layout`. */
+export interface TourSite extends Pick<ViewState, 'pool' | 'plot'> {
+  layout: HouseLayout & HouseSize;
+  placement: HousePlacement;
+}
+
+const MIN_RANGE_M = 25;
+const COPING_MARGIN_M = 0.1;
+const CORNER_VIEW_DEG = 28;
+const INITIAL_PITCH_DEG = -22;
+const HOUSE_MARGIN_M = 1.5;
+/** A large plot is cropped, so that the house stays readable in the first picture. */
+const MAX_PLOT_TO_HOUSE_RATIO = 1.5;
+
+export function getHouseRadiusM({ footprintWidthM, footprintDepthM }: HouseSize): number {
+  return Math.hypot(footprintWidthM, footprintDepthM) / 2;
+}
+
+function getPlotRadiusM({ plot }: TourSite): number {
+  return plot ? Math.hypot(plot.widthM, plot.depthM) / 2 : 0;
+}
+
+/** Returns a radius that holds the plot, the house and the pool, around the plot's or the house's centre. */
+export function getSiteRangeM(site: TourSite): number {
+  const { placement, pool, layout } = site;
+  const poolRangeM = pool ? Math.hypot(pool.offsetX, pool.offsetZ) + pool.lengthM : 0;
+  const rangeM = Math.max(MIN_RANGE_M, getPlotRadiusM(site), poolRangeM, 2 * getHouseRadiusM(layout));
+  return rangeM + Math.hypot(placement.offsetX, placement.offsetZ);
+}
+
+/** The camera starts on a front corner of the house. */
+export function createOrbitRig(site: TourSite): OrbitRig {
+  const { placement, layout } = site;
+  const houseRadiusM = Math.max(getHouseRadiusM(layout), layout.heightM * 0.75) + HOUSE_MARGIN_M;
+  const plotRadiusM = Math.min(getPlotRadiusM(site), houseRadiusM * MAX_PLOT_TO_HOUSE_RATIO);
+  return new OrbitRig(
+    {
+      x: placement.offsetX,
+      y: Math.max(placement.elevationM + layout.heightM * 0.3, 0),
+      z: placement.offsetZ,
+      bearingDeg: placement.headingDeg + 180 + CORNER_VIEW_DEG,
+      pitchDeg: INITIAL_PITCH_DEG,
+      distanceM: getFramingDistanceM(Math.max(houseRadiusM, plotRadiusM)),
+    },
+    getSiteRangeM(site),
+  );
+}
+
+export function createWalkableFloor(
+  { layout, placement, pool }: TourSite,
+  floorIndex: number,
+): WalkableFloor {
+  const plotToModel = invertTransform(getModelToPlot(placement));
+  const poolPolygon =
+    pool && getPoolCorners(pool, COPING_MARGIN_M).map((corner) => transformGroundPoint(plotToModel, corner));
+  return new WalkableFloor(layout, floorIndex, { groundElevationM: -placement.elevationM, poolPolygon });
+}
