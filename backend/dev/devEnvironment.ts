@@ -7,4 +7,10 @@ export const devEnvironment = {
   LOG_LEVEL: 'warn',
   CORS_ORIGINS: '*',
   REQUESTS_PER_MINUTE: '1000000',
+  AUTH_SECRET: 'development-only-secret-never-used-in-production',
+  /** The dev entry replaces it with the mail sink's address, and tests replace the mailer. */
+  SMTP_URL: 'smtp://sink.invalid',
+  MAIL_FROM: 'Sunplot <hello@sunplot.example>',
+  EMAIL_CODES_PER_IP_PER_HOUR: '10000',
+  QUOTES_PER_USER_PER_DAY: '10000',
 };

@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import cors from 'cors';
 import express from 'express';
 import { createApp } from '../src/app.ts';
 import { applyMigrations } from '../src/applyMigrations.ts';
@@ -11,6 +12,8 @@ import { registerShutdown } from '../src/shutdown.ts';
 import { startServer } from '../src/startServer.ts';
 import { createDatabaseIfMissing, getDatabaseName } from './databaseAdmin.ts';
 import { DEFAULT_DATABASE_URL, devEnvironment } from './devEnvironment.ts';
+import { startIdentityProvider } from './identityProvider.ts';
+import { startMailSink } from './mailSink.ts';
 
 /** The address at which a phone or a TV on the same network reaches this machine. */
 function getLocalNetworkAddress(): string {
@@ -18,12 +21,13 @@ function getLocalNetworkAddress(): string {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
 }
 
-function loadDevConfig(): Config {
+function loadDevConfig(smtpUrl: string): Config {
   const { DATABASE_URL = DEFAULT_DATABASE_URL, HOST = getLocalNetworkAddress(), PORT = '4000' } = process.env;
   return loadConfig({
     ...devEnvironment,
     PUBLIC_URL: `http://${HOST}:${PORT}`,
     STORAGE_DIRECTORY: path.join(import.meta.dirname, '../storage', getDatabaseName(DATABASE_URL)),
+    SMTP_URL: smtpUrl,
     ...process.env,
   });
 }
@@ -40,16 +44,22 @@ async function prepareDatabase({ DATABASE_URL, STORAGE_DIRECTORY }: Config): Pro
   if (isNew && !process.env.STORAGE_DIRECTORY) await rm(STORAGE_DIRECTORY, { recursive: true, force: true });
 }
 
-const config = loadDevConfig();
+const mailSink = await startMailSink(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
+const identityProvider = await startIdentityProvider();
+const config = loadDevConfig(mailSink.smtpUrl);
 await prepareDatabase(config);
 
-const dependencies = createDependencies(config);
+const dependencies = { ...createDependencies(config), identityProviders: identityProvider.providers };
 await applyMigrations(dependencies);
 
 const app = express();
+app.use('/dev', cors());
+app.use(mailSink.router, identityProvider.router);
 app.use(createApp(dependencies));
 
 const stopWorker = await startWorker(dependencies);
 const stopServer = await startServer(app, dependencies);
-registerShutdown(dependencies, () => Promise.all([stopServer(), stopWorker()]));
+registerShutdown(dependencies, () =>
+  Promise.all([stopServer(), stopWorker(), mailSink.close(), identityProvider.close()]),
+);
 console.log(`API: ${config.PUBLIC_URL}`);

@@ -16,6 +16,20 @@ const configSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
   STORAGE_DIRECTORY: z.string().min(1),
+  /** Keys the hashes of e-mail codes and encrypts Apple's refresh tokens. */
+  AUTH_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+  EMAIL_CODES_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(30),
+  QUOTES_PER_USER_PER_DAY: z.coerce.number().int().positive().default(20),
+  /** The OAuth client ids that an ID token may name as its audience. Empty turns Google sign-in off. */
+  GOOGLE_CLIENT_IDS: commaSeparatedList.default([]),
+  /** The app's bundle identifier. Unset turns Apple sign-in off. */
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  /** The content of the .p8 key file. */
+  APPLE_PRIVATE_KEY: z.string().optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

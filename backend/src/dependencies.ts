@@ -3,6 +3,8 @@ import type { Config } from './config.ts';
 import { createDatabase, createPool, type Database, type Pool } from './db/database.ts';
 import { createJobQueue, type JobQueue } from './jobs/jobQueue.ts';
 import { createLogger } from './logger.ts';
+import { createIdentityProviders, type IdentityProviders } from './services/identity/identityProviders.ts';
+import { createSmtpMailer, type Mailer } from './services/mailer.ts';
 import { createDiskStore } from './storage/diskStore.ts';
 import type { ObjectStore } from './storage/objectStore.ts';
 
@@ -20,6 +22,8 @@ export interface Dependencies {
   database: Database;
   objectStore: ObjectStore;
   jobQueue: JobQueue;
+  mailer: Mailer;
+  identityProviders: IdentityProviders;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -33,5 +37,7 @@ export function createDependencies(config: Config): Dependencies {
     database: createDatabase(pool),
     objectStore: createDiskStore(config.STORAGE_DIRECTORY),
     jobQueue: createJobQueue(pool, logger),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    identityProviders: createIdentityProviders(config),
   };
 }

@@ -13,9 +13,12 @@ import { createApp } from '../../src/app.ts';
 import { loadConfig } from '../../src/config.ts';
 import { createDependencies, type Dependencies } from '../../src/dependencies.ts';
 import { allJobs } from '../../src/jobs/allJobs.ts';
+import type { MailMessage } from '../../src/services/mailer.ts';
 
 export interface TestServer extends Dependencies {
   api: supertest.Agent;
+  /** What the mailer received, oldest first. */
+  sentMail: MailMessage[];
   /** Moves the injected clock forwards. PostgreSQL's `now()` is unaffected. */
   advanceClock(durationMs: number): void;
 }
@@ -58,8 +61,10 @@ export function useTestServer({ environment, override }: TestServerOptions = {})
       ...environment,
     });
     let clockOffsetMs = 0;
+    const sentMail: MailMessage[] = [];
     const defaults = {
       ...createDependencies(config),
+      mailer: { sendMail: async (message: MailMessage) => void sentMail.push(message) },
       clock: { now: () => new Date(Date.now() + clockOffsetMs) },
     };
     const dependencies = { ...defaults, ...(await override?.(defaults)) };
@@ -69,6 +74,7 @@ export function useTestServer({ environment, override }: TestServerOptions = {})
     await once(httpServer, 'listening');
     Object.assign(server, dependencies, {
       api: supertest(httpServer),
+      sentMail,
       advanceClock: (durationMs: number) => (clockOffsetMs += durationMs),
     });
   });
