@@ -1,0 +1,26 @@
+import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+
+/** Makes a browser context behave as a phone on which onboarding is complete. */
+export async function skipOnboarding(context: BrowserContext) {
+  await context.addInitScript(() => {
+    if (localStorage.getItem('sunplot.settings')) return;
+    localStorage.setItem(
+      'sunplot.settings',
+      JSON.stringify({ state: { hasSeenOnboarding: true }, version: 1 }),
+    );
+  });
+}
+
+/** A test starts past onboarding, and fails on any uncaught error in the app. */
+export const test = baseTest.extend<{ hasSeenOnboarding: boolean }>({
+  hasSeenOnboarding: [true, { option: true }],
+  context: async ({ context, hasSeenOnboarding }, provideContext) => {
+    if (hasSeenOnboarding) await skipOnboarding(context);
+    const uncaughtErrors: string[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+    await provideContext(context);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

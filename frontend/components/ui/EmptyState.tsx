@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Entrance } from '../interactive/Entrance';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { spacing, type Tone } from './theme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactElement {
+  return (
+    <Entrance style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={80} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
+  texts: { gap: spacing.sm, maxWidth: 320 },
+  actions: { gap: spacing.sm, minWidth: 200, maxWidth: 320 },
+});

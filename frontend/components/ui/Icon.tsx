@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import type { ColorName } from './theme';
+import { useTheme } from './useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control that holds the icon carries the accessibility label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { DeviceAdapters } from '../native/deviceAdapters';
+
+export const DeviceAdaptersContext = createContext<DeviceAdapters | null>(null);
+
+export function useDeviceAdapters(): DeviceAdapters {
+  const adapters = useContext(DeviceAdaptersContext);
+  if (!adapters) throw new Error('useDeviceAdapters requires a DeviceAdaptersContext provider');
+  return adapters;
+}

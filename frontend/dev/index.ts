@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../App';
+import { setApiOrigin } from '../services/apiClient';
+import { standInAdapters } from './standIns/standInAdapters';
+
+// `npm run dev` and the end-to-end tests both serve the preview on the port after the API's.
+setApiOrigin(`http://${location.hostname}:${Number(location.port) - 1}`);
+registerRootComponent(() => createElement(App, { adapters: standInAdapters }));

@@ -1,0 +1,6 @@
+import type { DeviceAdapters } from '../../native/deviceAdapters';
+import { browserFiles } from './browserFiles';
+
+export const standInAdapters: DeviceAdapters = {
+  files: browserFiles,
+};

@@ -1,0 +1,38 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { fonts } from '../components/ui/fonts';
+import type { DeviceAdapters } from '../native/deviceAdapters';
+import { startConnectionMonitor } from '../services/connectionMonitor';
+import '../services/i18n';
+import { useSettingsStore } from '../stores/settingsStore';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Reads what the first screen needs from the phone. Nothing here waits for the network. */
+function loadStoredState(adapters: DeviceAdapters): unknown[] {
+  return [loadFonts(fonts), useSettingsStore.persist.rehydrate()];
+}
+
+/** Starts the background services; each entry is the function that stops one. */
+function startServices(adapters: DeviceAdapters): (() => void)[] {
+  return [startConnectionMonitor()];
+}
+
+/** Returns true when the first screen can render. */
+export function useAppStartup(adapters: DeviceAdapters): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled(loadStoredState(adapters)).then(() => setIsReady(true));
+  }, [adapters]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    SplashScreen.hide();
+    const stopFunctions = startServices(adapters);
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [adapters, isReady]);
+
+  return isReady;
+}

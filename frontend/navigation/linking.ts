@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from './routes';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['sunplot://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Catalog: '',
+          Companies: 'companies',
+          Projects: 'projects',
+          Requests: 'requests',
+          Profile: 'profile',
+        },
+      },
+      ModelDetail: 'models/:modelId',
+      Compare: 'compare',
+      CompanyProfile: 'companies/:companyId',
+      ArPlacement: 'place',
+      RemoteTour: 'projects/:projectId/tour',
+      ModelPreview: 'models/:modelId/preview',
+      RequestQuote: 'models/:modelId/quote',
+      CompanyConsole: 'console',
+    },
+  },
+};

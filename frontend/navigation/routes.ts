@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Catalog: undefined;
+  Companies: undefined;
+  Projects: undefined;
+  Requests: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ModelDetail: { modelId: string };
+  Compare: undefined;
+  CompanyProfile: { companyId: string };
+
+  ArPlacement: { modelId: string } | { projectId: string };
+
+  RemoteTour: { projectId: string };
+  ModelPreview: { modelId: string };
+
+  RequestQuote: { modelId: string; projectId?: string };
+
+  CompanyConsole: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,43 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from '../locales/en';
+import { es } from '../locales/es';
+import { useSettingsStore } from '../stores/settingsStore';
+
+export type Language = 'en' | 'es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function getLanguage(): Language {
+  const { language } = useSettingsStore.getState();
+  if (language !== 'system') return language;
+  const preferredLocale = getLocales().find(
+    ({ languageCode }) => languageCode === 'en' || languageCode === 'es',
+  );
+  return preferredLocale?.languageCode === 'es' ? 'es' : 'en';
+}
+
+/** The app's language with the phone's region, such as `es-CL`, which decides number and currency formats. */
+export function getLocale(): string {
+  const { regionCode } = getLocales()[0];
+  return regionCode ? `${getLanguage()}-${regionCode}` : getLanguage();
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: getLanguage(),
+  fallbackLng: 'en',
+  resources: { en: { translation: en }, es: { translation: es } },
+  // React Native renders strings as text, so escaping would show entities.
+  interpolation: { escapeValue: false },
+});
+
+useSettingsStore.subscribe((settings, previous) => {
+  if (settings.language !== previous.language) void i18n.changeLanguage(getLanguage());
+});
