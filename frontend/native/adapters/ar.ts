@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Pool } from '../../../backend/src/rules/pool';
 import type { RigidTransform } from '../../geometry/frames';
 import type { CameraPose, Ray } from '../../geometry/rays';
+import type { HouseSize } from '../../geometry/shadowBox';
 import type { GroundPoint, HousePlacement, Vector3 } from '../../geometry/types';
 
 export type TrackingState = 'unavailable' | 'limited' | 'excessiveMotion' | 'insufficientFeatures' | 'normal';
@@ -30,7 +31,7 @@ export interface ArScene {
   plotToSession: RigidTransform;
   /** Null until the files are on the device. */
   house: ArHouse | null;
-  heightM: number;
+  houseSize: HouseSize;
   /** In the model frame. */
   footprintPolygon: GroundPoint[];
   /** The pose of the house and of its footprint outline. */
