@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { normalizeDegrees } from '../../../geometry/angles';
 import type { GroundPoint } from '../../../geometry/types';
 import type { TrackingState } from '../../../native/adapters/ar';
@@ -29,13 +29,15 @@ declare global {
   interface Window {
     /** Set before the app loads to override the defaults, as Playwright's `addInitScript` does. */
     simulatedDeviceOverrides?: Partial<SimulatedDevice>;
+    /** For Playwright and the browser console: `simulatedDevice.setState({ tracking: 'limited' })`. */
+    simulatedDevice: StoreApi<SimulatedDevice>;
   }
 }
 
 export const simulatedDevice = createStore<SimulatedDevice>(() => ({
   position: { x: 0, z: 0 },
   bearingDeg: 180,
-  pitchDeg: -6,
+  pitchDeg: -5,
   sessionBearingDeg: 20 + Math.random() * 320,
   drift: { x: 0, z: 0 },
   compassErrorDeg: 0,
@@ -48,6 +50,7 @@ export const simulatedDevice = createStore<SimulatedDevice>(() => ({
   mediaLibraryPermission: 'undetermined',
   ...window.simulatedDeviceOverrides,
 }));
+window.simulatedDevice = simulatedDevice;
 
 /** Returns the bearing that the simulated compass reads, including the injected error. */
 export function getCompassBearing(): number {

@@ -1,0 +1,38 @@
+import type { ArViewHandle } from '../../../native/adapters/ar';
+import type { SimulatorRenderer } from './SimulatorRenderer';
+
+const VIDEO_TYPE = 'video/mp4';
+const VIDEO_FRAME_INTERVAL_MS = 250;
+
+export function createCanvasCapture(renderer: SimulatorRenderer): Omit<ArViewHandle, 'getRay'> {
+  let recorder: MediaRecorder | null = null;
+
+  return {
+    async takePhoto() {
+      renderer.render();
+      const blob = await new Promise<Blob | null>((resolve) => renderer.canvas.toBlob(resolve, 'image/jpeg', 0.9));
+      if (!blob) throw new Error('The canvas produced no image');
+      return { uri: URL.createObjectURL(blob), mimeType: blob.type };
+    },
+
+    startRecording(onError) {
+      recorder = new MediaRecorder(renderer.canvas.captureStream(), { mimeType: VIDEO_TYPE });
+      // A canvas stream has frames only when the canvas is drawn.
+      const timer = setInterval(() => renderer.render(), VIDEO_FRAME_INTERVAL_MS);
+      recorder.addEventListener('stop', () => clearInterval(timer));
+      recorder.addEventListener('error', () => onError(new Error('MediaRecorder failed')));
+      recorder.start();
+    },
+
+    stopRecording() {
+      return new Promise((resolve, reject) => {
+        if (!recorder) return reject(new Error('No recording is in progress'));
+        recorder.addEventListener('dataavailable', ({ data }) =>
+          resolve({ uri: URL.createObjectURL(new Blob([data], { type: VIDEO_TYPE })), mimeType: VIDEO_TYPE }),
+        );
+        recorder.stop();
+        recorder = null;
+      });
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { Camera, type PermissionResponse } from 'expo-camera';
+import { PermissionsAndroid, Platform } from 'react-native';
+import type { CameraAdapter, PermissionStatus } from '../adapters/camera';
+
+const ANDROID_9_API_LEVEL = 28;
+
+/** Android reports a first refusal as denied, yet shows its dialog again. */
+function toCurrentStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Viro's recorder requires the storage permission up to Android 9. */
+async function requestLegacyStorage(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version > ANDROID_9_API_LEVEL) return true;
+  return (await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE')) === 'granted';
+}
+
+export const phoneCamera: CameraAdapter = {
+  getCameraPermission: async () => toCurrentStatus(await Camera.getCameraPermissionsAsync()),
+
+  async requestCameraPermission() {
+    return (await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
+
+  async requestRecordingPermission() {
+    const { granted } = await Camera.requestMicrophonePermissionsAsync();
+    return granted && (await requestLegacyStorage()) ? 'granted' : 'denied';
+  },
+};
