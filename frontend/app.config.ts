@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.sunplot';
 
+const CAMERA_PERMISSION = 'Sunplot uses the camera to show a house at full size on your plot.';
+const MICROPHONE_PERMISSION = 'Sunplot uses the microphone while you record a video of the house.';
+const SAVE_PHOTOS_PERMISSION = 'Sunplot saves the photos and videos that you choose to your gallery.';
+
 const config: ExpoConfig = {
   name: 'Sunplot',
   slug: 'sunplot',
@@ -14,10 +18,22 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // Viro's renderer declares these for headsets.
+    blockedPermissions: ['android.permission.NFC', 'com.oculus.permission.EYE_TRACKING'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#2563EB' },
   },
   extra: { apiPort: process.env.PORT ?? '4000' },
   plugins: [
+    ['@reactvision/react-viro', { provider: 'none', android: { xRMode: ['AR'] } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-media-library', { savePhotosPermission: SAVE_PHOTOS_PERMISSION, granularPermissions: [] }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',

@@ -1,6 +1,9 @@
 import { createDragProjection } from './dragProjection';
 
-const createRay = (x: number, y: number, z: number) => ({ origin: { x: 0, y: 1.5, z: 0 }, direction: { x, y, z } });
+const createRay = (x: number, y: number, z: number) => ({
+  origin: { x: 0, y: 1.5, z: 0 },
+  direction: { x, y, z },
+});
 const HOUSE_POINT = { x: 0, z: -40 };
 
 test('a drag that starts on nearby ground follows the ground', () => {

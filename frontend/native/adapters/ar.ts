@@ -82,6 +82,5 @@ export interface ArViewProps {
 export interface ArAdapter {
   /** Rejects when the platform cannot tell yet. */
   isSupported(): Promise<boolean>;
-  /** May be a lazy component, so render it inside Suspense. */
   View: ComponentType<ArViewProps>;
 }

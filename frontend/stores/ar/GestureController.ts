@@ -113,7 +113,9 @@ export class GestureController {
       if (!point || !startPoint) return;
       const displacement = rotatePoint(subtractPoints(point, startPoint), -plotToSession.yawDeg);
       this.store.setState(
-        draggedPool ? { pool: moveBy(draggedPool, displacement) } : { placement: moveBy(placement, displacement) },
+        draggedPool
+          ? { pool: moveBy(draggedPool, displacement) }
+          : { placement: moveBy(placement, displacement) },
       );
     };
   }

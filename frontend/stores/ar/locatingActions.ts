@@ -29,13 +29,20 @@ export function getPoseAtPoint(
 
   if (state.mode === 'place') {
     const sessionPlacement = placeFacingViewer(facadePoint, viewerPoint, shape.footprintDepthM);
-    const plotToSession = { ...getOffset(sessionPlacement), y: facadePoint.y, yawDeg: state.plotToSession.yawDeg };
+    const plotToSession = {
+      ...getOffset(sessionPlacement),
+      y: facadePoint.y,
+      yawDeg: state.plotToSession.yawDeg,
+    };
     return { plotToSession, placement: transformPlacement(invertTransform(plotToSession), sessionPlacement) };
   }
 
   const facingViewerYawDeg = placement.headingDeg - getBearing(subtractPoints(viewerPoint, facadePoint));
   const yawDeg = normalizeDegrees(compassNorthDeg === null ? facingViewerYawDeg : -compassNorthDeg);
-  const origin = subtractPoints(facadePoint, rotatePoint(getFacadePoint(placement, shape.footprintDepthM), yawDeg));
+  const origin = subtractPoints(
+    facadePoint,
+    rotatePoint(getFacadePoint(placement, shape.footprintDepthM), yawDeg),
+  );
   return { plotToSession: { ...origin, y: facadePoint.y, yawDeg }, placement };
 }
 
@@ -59,7 +66,10 @@ export function alignToPhoto(store: ArStore): void {
   const groundY = selectGroundY(state);
   if (!state.anchor || !state.camera || groundY === null) return;
   // The phone is rarely held at the same height twice, so the height comes from the ground.
-  finishLocating(store, { ...alignFrames(state.anchor.cameraToPlot, getCameraTransform(state.camera)), y: groundY });
+  finishLocating(store, {
+    ...alignFrames(state.anchor.cameraToPlot, getCameraTransform(state.camera)),
+    y: groundY,
+  });
 }
 
 /** Returns whether the match was used; one that arrives after the user aligned by hand is not. */
@@ -71,8 +81,7 @@ export function alignToImageTarget(store: ArStore, targetToSession: RigidTransfo
 }
 
 export type AlignmentPointResult =
-  | { status: 'pending' | 'aligned' }
-  | { status: 'mismatch'; savedM: number; tappedM: number };
+  { status: 'pending' | 'aligned' } | { status: 'mismatch'; savedM: number; tappedM: number };
 
 /** Records a tap on a saved reference point. The second tap restores the house or clears both. */
 export function addAlignmentPoint(store: ArStore, point: Vector3): AlignmentPointResult {

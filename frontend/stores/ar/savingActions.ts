@@ -4,7 +4,12 @@ import {
   measureImageTarget,
   MIN_REFERENCE_SEPARATION_M,
 } from '../../geometry/anchorRecord';
-import { composeTransforms, invertTransform, transformGroundPoint, transformPoint } from '../../geometry/frames';
+import {
+  composeTransforms,
+  invertTransform,
+  transformGroundPoint,
+  transformPoint,
+} from '../../geometry/frames';
 import { getOffset } from '../../geometry/placement';
 import { type CameraPose, intersectGround, type Ray } from '../../geometry/rays';
 import type { GroundPoint } from '../../geometry/types';
@@ -62,7 +67,9 @@ export function addReferencePoint(store: ArStore, point: GroundPoint): 'added' |
 export function confirmReferencePoints(store: ArStore): void {
   const { anchor, tappedPoints, plotToSession } = store.getState();
   if (anchor && tappedPoints.length === 2) {
-    const [first, second] = tappedPoints.map((point) => transformGroundPoint(invertTransform(plotToSession), point));
+    const [first, second] = tappedPoints.map((point) =>
+      transformGroundPoint(invertTransform(plotToSession), point),
+    );
     store.setState({ anchor: { ...anchor, referencePoints: [first, second] } });
   }
   setMode(store, 'saveForm');

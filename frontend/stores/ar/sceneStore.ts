@@ -1,7 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isPointInPolygon } from '../../../backend/src/rules/groundPolygon';
-import { composeTransforms, getModelToPlot, invertTransform, transformGroundPoint } from '../../geometry/frames';
+import {
+  composeTransforms,
+  getModelToPlot,
+  invertTransform,
+  transformGroundPoint,
+} from '../../geometry/frames';
 import { getAimPoint } from '../../geometry/rays';
 import { getSunDirection } from '../../geometry/sunPosition';
 import type { ArScene } from '../../native/adapters/ar';
@@ -11,7 +16,13 @@ import { getPoseAtPoint } from './locatingActions';
 /** Until the plot's location is known, a neutral sun lights the front of the house from one side. */
 const DEFAULT_SUN = { bearingFromFacadeDeg: 40, altitudeDeg: 42 };
 
-export function selectIsViewerInside({ camera, isPlaced, plotToSession, placement, shape }: ArState): boolean {
+export function selectIsViewerInside({
+  camera,
+  isPlaced,
+  plotToSession,
+  placement,
+  shape,
+}: ArState): boolean {
   if (!camera || !isPlaced) return false;
   const sessionToModel = invertTransform(composeTransforms(plotToSession, getModelToPlot(placement)));
   return isPointInPolygon(transformGroundPoint(sessionToModel, camera.position), shape.footprintPolygon);
@@ -36,7 +47,8 @@ export function selectScene(state: ArState): ArScene {
   const aimedPose = selectAimedPose(state);
   const { plotToSession, placement } = aimedPose ?? state;
   // The house would cover what the user must photograph, match or tap in the other modes.
-  const isLayoutShown = isEditingMode(mode) || mode === 'capture' || mode === 'saveLocation' || mode === 'saveForm';
+  const isLayoutShown =
+    isEditingMode(mode) || mode === 'capture' || mode === 'saveLocation' || mode === 'saveForm';
   const isHouseVisible = isLayoutShown && state.houseStatus === 'loaded';
 
   return {

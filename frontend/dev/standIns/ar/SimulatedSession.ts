@@ -123,7 +123,8 @@ export class SimulatedSession {
     if (isGroundDetectable) onPlaneDetected({ id: 'ground', y: -EYE_HEIGHT_M, areaM2: 6 });
 
     const { imageTarget } = sceneStore.getState();
-    const targetToWorld = isImageTargetDetectable && imageTarget && findImageTarget(this.renderer, imageTarget.widthM);
+    const targetToWorld =
+      isImageTargetDetectable && imageTarget && findImageTarget(this.renderer, imageTarget.widthM);
     if (targetToWorld) onImageTargetFound(composeTransforms(this.getWorldToSession(), targetToWorld));
   }
 

@@ -98,7 +98,8 @@ export class SimulatorRenderer {
   }
 
   getCameraPose(): CameraPose {
-    const rotate = (y: number, z: number): Point => new Vector3(0, y, z).applyQuaternion(this.camera.quaternion);
+    const rotate = (y: number, z: number): Point =>
+      new Vector3(0, y, z).applyQuaternion(this.camera.quaternion);
     return { position: this.camera.position.clone(), forward: rotate(0, -1), up: rotate(1, 0) };
   }
 

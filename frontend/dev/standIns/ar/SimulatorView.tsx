@@ -1,4 +1,11 @@
-import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { ArViewProps } from '../../../native/adapters/ar';
 import { SimulatedSession } from './SimulatedSession';
 

@@ -10,7 +10,9 @@ export function createCanvasCapture(renderer: SimulatorRenderer): Omit<ArViewHan
   return {
     async takePhoto() {
       renderer.render();
-      const blob = await new Promise<Blob | null>((resolve) => renderer.canvas.toBlob(resolve, 'image/jpeg', 0.9));
+      const blob = await new Promise<Blob | null>((resolve) =>
+        renderer.canvas.toBlob(resolve, 'image/jpeg', 0.9),
+      );
       if (!blob) throw new Error('The canvas produced no image');
       return { uri: URL.createObjectURL(blob), mimeType: blob.type };
     },

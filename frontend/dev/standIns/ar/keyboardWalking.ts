@@ -7,7 +7,10 @@ const STEP_M = 0.3;
 const TURN_DEG = 2.5;
 const SHIFT_MULTIPLIER = 5;
 
-const MOVES_BY_KEY_CODE: Record<string, { x?: number; z?: number; turn?: number; tilt?: number } | undefined> = {
+const MOVES_BY_KEY_CODE: Record<
+  string,
+  { x?: number; z?: number; turn?: number; tilt?: number } | undefined
+> = {
   KeyW: { z: -1 },
   KeyS: { z: 1 },
   KeyA: { x: -1 },
@@ -21,7 +24,8 @@ const MOVES_BY_KEY_CODE: Record<string, { x?: number; z?: number; turn?: number;
 /** Moves the simulated phone one step per key event; holding a key repeats it. */
 export function walkWithKey(event: KeyboardEvent): void {
   const move = MOVES_BY_KEY_CODE[event.code];
-  const isForControl = event.target instanceof Element && event.target.closest('input, textarea, [role=slider]');
+  const isForControl =
+    event.target instanceof Element && event.target.closest('input, textarea, [role=slider]');
   if (!move || isForControl || event.ctrlKey || event.metaKey) return;
   event.preventDefault();
 

@@ -28,7 +28,8 @@ function readPixels(renderer: SimulatorRenderer): ImageData {
 
 function sliceMesh(mesh: Mesh, plane: Plane): GroundPoint[] {
   const indices = Array.from(mesh.geometry.index?.array ?? []);
-  const getVertex = (index: number): Vector3 => mesh.localToWorld(mesh.getVertexPosition(index, new Vector3()));
+  const getVertex = (index: number): Vector3 =>
+    mesh.localToWorld(mesh.getVertexPosition(index, new Vector3()));
   return indices.flatMap((vertexIndex, position) => {
     const nextIndex = indices[position % 3 === 2 ? position - 2 : position + 1];
     const point = plane.intersectLine(new Line3(getVertex(vertexIndex), getVertex(nextIndex)), new Vector3());
@@ -67,7 +68,8 @@ export function createSceneProbe(renderer: SimulatorRenderer): SceneProbe {
       const { data } = readPixels(renderer);
       let pixelCount = 0;
       for (let offset = 0; offset < data.length; offset += 4) {
-        if (color.every((channel, index) => Math.abs(data[offset + index] - channel) <= tolerance)) pixelCount += 1;
+        if (color.every((channel, index) => Math.abs(data[offset + index] - channel) <= tolerance))
+          pixelCount += 1;
       }
       return pixelCount;
     },

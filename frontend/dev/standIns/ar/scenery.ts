@@ -43,7 +43,8 @@ function createMergedMesh(geometries: BufferGeometry[], color: string): Mesh {
 function createFence(): Mesh {
   const { minX, maxX, minZ, maxZ, postSpacingM } = FENCE;
   const parts: BufferGeometry[] = [];
-  const addPost = (x: number, z: number): number => parts.push(new BoxGeometry(0.14, 1.3, 0.14).translate(x, 0.65, z));
+  const addPost = (x: number, z: number): number =>
+    parts.push(new BoxGeometry(0.14, 1.3, 0.14).translate(x, 0.65, z));
   for (let x = minX; x <= maxX; x += postSpacingM) [minZ, maxZ].forEach((z) => addPost(x, z));
   for (let z = minZ; z <= maxZ; z += postSpacingM) [minX, maxX].forEach((x) => addPost(x, z));
   for (const y of [0.5, 1.05]) {
@@ -75,7 +76,10 @@ function createTrees(): Group {
   return new Group().add(
     createMergedMesh(trunks, '#5f4a38'),
     ...['#4d7a43', '#628c4a'].map((color, colorIndex) =>
-      createMergedMesh(crowns.filter((_, index) => index % 2 === colorIndex), color),
+      createMergedMesh(
+        crowns.filter((_, index) => index % 2 === colorIndex),
+        color,
+      ),
     ),
     createGroundDecal(mergeGeometries(shade), '#1f3318', 0.25),
   );
@@ -91,7 +95,9 @@ function createPaving(): Mesh {
   context.fillRect(0, 0, canvas.width, canvas.height);
   for (let row = 0; row < 8; row += 1) {
     for (let column = -1; column < 8; column += 1) {
-      context.fillStyle = new Color('#a79d8c').lerp(new Color('#d3ccbf'), MathUtils.seededRandom()).getStyle();
+      context.fillStyle = new Color('#a79d8c')
+        .lerp(new Color('#d3ccbf'), MathUtils.seededRandom())
+        .getStyle();
       const left = (column + (row % 2) / 2) * stoneSizePx;
       context.fillRect(left + 2, row * stoneSizePx + 2, stoneSizePx - 4, stoneSizePx - 4);
     }

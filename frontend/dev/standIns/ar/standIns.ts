@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createElement } from 'react';
 import type { ArAdapter } from '../../../native/adapters/ar';
 import type { CameraAdapter, PermissionStatus } from '../../../native/adapters/camera';
 import type { MediaLibraryAdapter } from '../../../native/adapters/mediaLibrary';
@@ -18,7 +18,8 @@ function downloadFile(uri: string, fileName: string): void {
 
 export const arStandIn: ArAdapter = {
   isSupported: async () => simulatedDevice.getState().isArSupported,
-  View: lazy(async () => ({ default: (await import('./SimulatorView')).SimulatorView })),
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps three.js out of start-up
+  View: (props) => createElement(require('./SimulatorView').SimulatorView, props),
 };
 
 export const cameraStandIn: CameraAdapter = {

@@ -39,7 +39,11 @@ const HouseFiles = memo(function HouseFiles({
   );
 });
 
-const FootprintOutline = memo(function FootprintOutline({ polygon }: { polygon: GroundPoint[] }): ReactElement {
+const FootprintOutline = memo(function FootprintOutline({
+  polygon,
+}: {
+  polygon: GroundPoint[];
+}): ReactElement {
   return (
     <Fragment>
       <ViroPolygon

@@ -8,7 +8,11 @@ interface ViroImageTargetProps extends Pick<ArViewProps, 'onImageTargetFound'> {
   widthM: number;
 }
 
-export function ViroImageTarget({ uri, widthM, onImageTargetFound }: ViroImageTargetProps): ReactElement | null {
+export function ViroImageTarget({
+  uri,
+  widthM,
+  onImageTargetFound,
+}: ViroImageTargetProps): ReactElement | null {
   // A platform reports each target once per session, so every search registers a new name.
   const targetName = useId();
   const [isRegistered, setIsRegistered] = useState(false);

@@ -23,10 +23,14 @@ export const ScenePropsContext = createContext<SceneProps | null>(null);
 
 const MARKER_HEIGHT_M = 0.8;
 
-function toTrackingState(state: ViroTrackingStateConstants, reason: ViroARTrackingReasonConstants): TrackingState {
+function toTrackingState(
+  state: ViroTrackingStateConstants,
+  reason: ViroARTrackingReasonConstants,
+): TrackingState {
   if (state === ViroTrackingStateConstants.TRACKING_NORMAL) return 'normal';
   if (reason === ViroARTrackingReasonConstants.TRACKING_REASON_EXCESSIVE_MOTION) return 'excessiveMotion';
-  if (reason === ViroARTrackingReasonConstants.TRACKING_REASON_INSUFFICIENT_FEATURES) return 'insufficientFeatures';
+  if (reason === ViroARTrackingReasonConstants.TRACKING_REASON_INSUFFICIENT_FEATURES)
+    return 'insufficientFeatures';
   return state === ViroTrackingStateConstants.TRACKING_LIMITED ? 'limited' : 'unavailable';
 }
 
@@ -61,7 +65,12 @@ export function ViroPlotScene(): ReactElement {
   const imageTarget = useStore(props.sceneStore, (scene) => scene.imageTarget);
 
   const reportPlane = (anchor: ViroAnchor): void => {
-    if (anchor.type !== 'plane' || anchor.alignment === 'Vertical' || anchor.alignment === 'HorizontalDownward') return;
+    if (
+      anchor.type !== 'plane' ||
+      anchor.alignment === 'Vertical' ||
+      anchor.alignment === 'HorizontalDownward'
+    )
+      return;
     props.onPlaneDetected({
       id: anchor.anchorId,
       y: anchor.position[1],

@@ -14,7 +14,15 @@ const WATER_Y = -0.15;
 const HIDDEN_POOL: Pool = { widthM: 1, lengthM: 1, depthM: 1, offsetX: 0, offsetZ: 0, rotationDeg: 0 };
 
 /** One wall at -Z of its own frame, `distanceM` from the centre. */
-function PoolSide({ spanM, distanceM, depthM }: { spanM: number; distanceM: number; depthM: number }): ReactElement {
+function PoolSide({
+  spanM,
+  distanceM,
+  depthM,
+}: {
+  spanM: number;
+  distanceM: number;
+  depthM: number;
+}): ReactElement {
   const outerDistanceM = distanceM + COPING_WIDTH_M;
   return (
     <Fragment>
@@ -96,7 +104,13 @@ const PoolBasin = memo(function PoolBasin({
   );
 });
 
-export function ViroPool({ pool, isOverlapping }: { pool: Pool | null; isOverlapping: boolean }): ReactElement {
+export function ViroPool({
+  pool,
+  isOverlapping,
+}: {
+  pool: Pool | null;
+  isOverlapping: boolean;
+}): ReactElement {
   const drawnPool = pool ?? HIDDEN_POOL;
   const { widthM, lengthM, depthM } = drawnPool;
   return (

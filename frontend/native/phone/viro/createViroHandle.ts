@@ -81,7 +81,9 @@ export function createViroHandle(
 
     async takePhoto() {
       const navigator = beginCapture();
-      return finishCapture('takeScreenshot', () => navigator.takeScreenshot(createFileName(), SAVE_TO_CAMERA_ROLL));
+      return finishCapture('takeScreenshot', () =>
+        navigator.takeScreenshot(createFileName(), SAVE_TO_CAMERA_ROLL),
+      );
     },
 
     startRecording(onError) {

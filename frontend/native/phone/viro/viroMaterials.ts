@@ -13,11 +13,21 @@ const materials = {
     cullMode: 'None',
     writesToDepthBuffer: false,
   },
-  overlap: { lightingModel: 'Constant', diffuseColor: '#EF2B2B', cullMode: 'None', readsFromDepthBuffer: false },
+  overlap: {
+    lightingModel: 'Constant',
+    diffuseColor: '#EF2B2B',
+    cullMode: 'None',
+    readsFromDepthBuffer: false,
+  },
   marker: { lightingModel: 'Constant', diffuseColor: '#F59E0B' },
   coping: { lightingModel: 'Lambert', diffuseColor: '#E7E1D5' },
   liner: { lightingModel: 'Lambert', diffuseColor: '#A5DCEB' },
-  water: { lightingModel: 'Blinn', diffuseColor: '#1FA3D1A6', blendMode: 'Alpha', writesToDepthBuffer: false },
+  water: {
+    lightingModel: 'Blinn',
+    diffuseColor: '#1FA3D1A6',
+    blendMode: 'Alpha',
+    writesToDepthBuffer: false,
+  },
 } as const;
 
 ViroMaterials.createMaterials(materials);
