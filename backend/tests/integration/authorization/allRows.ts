@@ -1,0 +1,9 @@
+import { accountRows } from './accountRows.ts';
+import type { AuthorizationRow } from './authorizationRow.ts';
+import { quoteRows } from './quoteRows.ts';
+
+// prettier-ignore
+export const allRows: AuthorizationRow[] = [
+  ...accountRows,
+  ...quoteRows,
+];
