@@ -5,13 +5,14 @@ import { fonts } from '../components/ui/fonts';
 import type { DeviceAdapters } from '../native/deviceAdapters';
 import { startConnectionMonitor } from '../services/connectionMonitor';
 import '../services/i18n';
+import { loadProjects } from '../services/projects/projectTransaction';
 import { useSettingsStore } from '../stores/settingsStore';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Reads what the first screen needs from the phone. Nothing here waits for the network. */
 function loadStoredState(adapters: DeviceAdapters): unknown[] {
-  return [loadFonts(fonts), useSettingsStore.persist.rehydrate()];
+  return [loadFonts(fonts), useSettingsStore.persist.rehydrate(), loadProjects(adapters.files)];
 }
 
 /** Starts the background services; each entry is the function that stops one. */
