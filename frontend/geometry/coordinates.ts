@@ -23,3 +23,8 @@ export function getDistanceAndBearing(
     bearingDeg: normalizeDegrees(toDegrees(Math.atan2(east, north))),
   };
 }
+
+/** Maps a longitude from a repeated copy of the world to [−180, 180). */
+export function wrapLongitude(lng: number): number {
+  return normalizeDegrees(lng + 180) - 180;
+}

@@ -15,7 +15,11 @@ function createCamera(bearingDeg: number, pitchDeg: number) {
     y: Math.sin(toRadians(elevationDeg)),
     z: -Math.cos(toRadians(bearingDeg)) * Math.cos(toRadians(elevationDeg)),
   });
-  return { forward: getDirection(pitchDeg), up: getDirection(pitchDeg + 90) };
+  return {
+    position: { x: 0, y: 1.5, z: 0 },
+    forward: getDirection(pitchDeg),
+    up: getDirection(pitchDeg + 90),
+  };
 }
 
 function createSamples(bearingsDeg: number[], errorDeg = 20): NorthSample[] {

@@ -1,19 +1,13 @@
 // A session bearing is measured clockwise, seen from above, from the session frame's −Z axis.
 import { normalizeDegrees, toDegrees, toRadians } from './angles';
+import { type CameraPose, getCameraBearing } from './rays';
 import type { SunPosition } from './sunPosition';
-import type { Vector3 } from './types';
 
 export interface CompassReading {
   /** Clockwise from true north; −1 if the phone does not know it. */
   trueHeadingDeg: number;
   /** The platform's calibration level, from 0 (none) to 3 (best). */
   accuracy: number;
-}
-
-/** Unit vectors in the session frame. `up` points to the phone's top edge. */
-export interface CameraOrientation {
-  forward: Vector3;
-  up: Vector3;
 }
 
 export interface WeightedBearing {
@@ -72,20 +66,12 @@ export function averageBearings(
   };
 }
 
-/** The session bearing that the user faces: the top edge of a flat phone, the camera of an upright one. */
-export function getPhoneBearingDeg({ forward, up }: CameraOrientation): number {
-  // Each vector counts by how far the other points vertically, which also holds when aiming above the horizon.
-  const x = forward.x * up.y - up.x * forward.y;
-  const z = forward.z * up.y - up.z * forward.y;
-  return normalizeDegrees(toDegrees(Math.atan2(x, -z)));
-}
-
 /** Pairs a reading with the camera orientation at the same moment; null if the reading is unusable. */
-export function createNorthSample(reading: CompassReading, camera: CameraOrientation): NorthSample | null {
+export function createNorthSample(reading: CompassReading, camera: CameraPose): NorthSample | null {
   const headingDeg = normalizeCompassHeading(reading.trueHeadingDeg);
   if (headingDeg === null || camera.forward.y > MAX_FORWARD_Y) return null;
   return {
-    bearingDeg: normalizeDegrees(getPhoneBearingDeg(camera) - headingDeg),
+    bearingDeg: normalizeDegrees(getCameraBearing(camera) - headingDeg),
     weight: UPRIGHT_WEIGHT + Math.abs(camera.forward.y),
     errorDeg: ERROR_DEG_BY_ACCURACY[reading.accuracy] ?? ERROR_DEG_BY_ACCURACY[0],
   };
@@ -106,6 +92,6 @@ export function canAimAlongShadow({ altitudeDeg }: SunPosition): boolean {
 }
 
 /** The session bearing of true north, given a phone aimed from a vertical object's foot to its shadow's tip. */
-export function getNorthFromShadow(camera: CameraOrientation, sun: SunPosition): number {
-  return normalizeDegrees(getPhoneBearingDeg(camera) - (sun.azimuthDeg + 180));
+export function getNorthFromShadow(camera: CameraPose, sun: SunPosition): number {
+  return normalizeDegrees(getCameraBearing(camera) - (sun.azimuthDeg + 180));
 }

@@ -11,16 +11,20 @@ const DEFAULT_SIZE = POOL_PRESETS[1];
 const DEFAULT_DEPTH_M = 1.5;
 const GAP_TO_HOUSE_M = 2;
 
-/** A 4 × 8 m pool beside the house, level with the front façade, where a user facing the house can see it. */
-export function createDefaultPool(footprintPolygon: GroundPolygon, house: GroundPose): Pool {
+/** A pool beside the house, level with the front façade, where a user facing the house can see it. */
+export function createDefaultPool(
+  footprintPolygon: GroundPolygon,
+  house: GroundPose,
+  size: Pick<Pool, 'widthM' | 'lengthM'> = DEFAULT_SIZE,
+): Pool {
   const { maxX, maxZ } = getPolygonBounds(footprintPolygon);
   const modelCenter = {
-    x: maxX + GAP_TO_HOUSE_M + DEFAULT_SIZE.widthM / 2,
-    z: maxZ - DEFAULT_SIZE.lengthM / 2,
+    x: maxX + GAP_TO_HOUSE_M + size.widthM / 2,
+    z: maxZ - size.lengthM / 2,
   };
   const [center] = transformPolygonToPlot([modelCenter], house);
   return {
-    ...DEFAULT_SIZE,
+    ...size,
     depthM: DEFAULT_DEPTH_M,
     offsetX: center.x,
     offsetZ: center.z,

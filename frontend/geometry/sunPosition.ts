@@ -75,8 +75,7 @@ export function getSunDirection({ azimuthDeg, altitudeDeg }: SunPosition): Vecto
 
 /** `date` is `YYYY-MM-DD` in the plot's time zone. */
 export function getDaylight({ lat, lng, timeZone }: PlotLocation, date: string): Daylight {
-  // Noon exists on every date, whereas a clock change can skip midnight.
-  const noon = convertLocalTimeToInstant(formatLocalDateTime({ date, minuteOfDay: NOON_MINUTE }), timeZone);
+  const noon = getLocalNoon(date, timeZone);
   const { sunrise, sunset, alwaysUp } = getTimes(noon, lat, lng, 0, getUtcOffsetMinutes(noon, timeZone));
   return {
     sunriseMinute: sunrise && convertInstantToSunTime(sunrise, timeZone).minuteOfDay,
@@ -98,4 +97,25 @@ export function getSolsticeDates(lat: number, year: number): { winter: string; s
   const june = `${year}-06-21`;
   const december = `${year}-12-21`;
   return lat < 0 ? { winter: june, summer: december } : { winter: december, summer: june };
+}
+
+/** The sun's position every `stepMinutes` across `SUN_MINUTE_RANGE`, both ends included. */
+export function getSunPath(
+  location: PlotLocation,
+  date: string,
+  stepMinutes: number,
+): (SunPosition & { minuteOfDay: number })[] {
+  // Clocks change at night, so the offset at noon holds across the range.
+  const noonMs = getLocalNoon(date, location.timeZone).getTime();
+  const sampleCount = Math.floor((SUN_MINUTE_RANGE.max - SUN_MINUTE_RANGE.min) / stepMinutes) + 1;
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const minuteOfDay = SUN_MINUTE_RANGE.min + index * stepMinutes;
+    const instant = new Date(noonMs + (minuteOfDay - NOON_MINUTE) * 60_000);
+    return { ...getSunPositionAtInstant(location, instant), minuteOfDay };
+  });
+}
+
+/** Noon exists on every date, whereas a clock change can skip midnight. */
+function getLocalNoon(date: string, timeZone: string): Date {
+  return convertLocalTimeToInstant(formatLocalDateTime({ date, minuteOfDay: NOON_MINUTE }), timeZone);
 }
