@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.sunplot';
 
 const CAMERA_PERMISSION = 'Sunplot uses the camera to show a house at full size on your plot.';
+const LOCATION_PERMISSION =
+  'Sunplot uses your location to work out the sun’s path over your plot and to find companies that build there.';
 const MICROPHONE_PERMISSION = 'Sunplot uses the microphone while you record a video of the house.';
 const SAVE_PHOTOS_PERMISSION = 'Sunplot saves the photos and videos that you choose to your gallery.';
 
@@ -34,6 +36,16 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-media-library', { savePhotosPermission: SAVE_PHOTOS_PERMISSION, granularPermissions: [] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',

@@ -1,6 +1,8 @@
 import type { ArAdapter } from './adapters/ar';
 import type { CameraAdapter } from './adapters/camera';
 import type { FilesAdapter } from './adapters/filesAdapter';
+import type { LocationAdapter } from './adapters/location';
+import type { MapAdapter } from './adapters/map';
 import type { MediaLibraryAdapter } from './adapters/mediaLibrary';
 import type { SharingAdapter } from './adapters/sharing';
 
@@ -9,6 +11,8 @@ export interface DeviceAdapters {
   ar: ArAdapter;
   camera: CameraAdapter;
   files: FilesAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
   mediaLibrary: MediaLibraryAdapter;
   sharing: SharingAdapter;
 }
