@@ -10,10 +10,13 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ModelDetail: { modelId: string };
   Compare: undefined;
+  SavedHomes: undefined;
+  FloorPlan: { modelId: string };
+  Downloads: undefined;
+  Article: { topic: 'help' | 'legal' | 'credits' };
   CompanyProfile: { companyId: string };
 
   ArPlacement: { modelId: string } | { projectId: string };

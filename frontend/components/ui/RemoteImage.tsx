@@ -8,6 +8,8 @@ interface RemoteImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'pr
   /** As the API returns it. */
   url: string;
   blurhash?: string;
+  /** A smaller copy that is probably cached; it replaces `blurhash` as the placeholder. */
+  placeholderUrl?: string;
   /** Omitted for a decorative picture. */
   label?: string;
   headers?: Record<string, string>;
@@ -16,6 +18,7 @@ interface RemoteImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'pr
 export function RemoteImage({
   url,
   blurhash,
+  placeholderUrl,
   label,
   headers,
   ...imageProps
@@ -23,7 +26,7 @@ export function RemoteImage({
   return (
     <Image
       source={{ uri: resolveFileUrl(url), headers }}
-      placeholder={blurhash ? { blurhash } : undefined}
+      placeholder={placeholderUrl ? resolveFileUrl(placeholderUrl) : blurhash && { blurhash }}
       placeholderContentFit="cover"
       recyclingKey={url}
       transition={FADE_DURATION_MS}

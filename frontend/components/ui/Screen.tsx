@@ -1,7 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from './theme';
 import { createThemedStyles } from './useTheme';
 
@@ -24,8 +24,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {header}

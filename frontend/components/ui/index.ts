@@ -16,6 +16,7 @@ export * from './ListGroup';
 export * from './ListRow';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RemoteImage';
 export * from './Row';

@@ -35,6 +35,7 @@ export const lightColors = {
   dangerTint: '#FEE2E2',
   /** For graphics only: its contrast is too low for text. */
   sun: '#F59E0B',
+  favorite: '#E11D48',
 };
 
 export type ThemeColors = typeof lightColors;
@@ -62,6 +63,7 @@ export const darkColors: ThemeColors = {
   danger: '#FF7B72',
   dangerTint: 'rgba(255, 69, 58, 0.16)',
   sun: '#FF9F0A',
+  favorite: '#FB7185',
 };
 
 /** Foreground and background of each status colour. */

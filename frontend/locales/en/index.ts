@@ -1,6 +1,9 @@
+import { catalog } from './catalog';
 import { common } from './common';
+import { compare } from './compare';
 import { errors } from './errors';
 import { map } from './map';
+import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
 import { plotPicker } from './plotPicker';
@@ -9,9 +12,12 @@ import { projects } from './projects';
 import { sun } from './sun';
 
 export const en = {
+  catalog,
   common,
+  compare,
   errors,
   map,
+  modelDetail,
   nearby,
   north,
   plotPicker,

@@ -1,7 +1,10 @@
 import type { en } from '../en';
+import { catalog } from './catalog';
 import { common } from './common';
+import { compare } from './compare';
 import { errors } from './errors';
 import { map } from './map';
+import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
 import { plotPicker } from './plotPicker';
@@ -10,9 +13,12 @@ import { projects } from './projects';
 import { sun } from './sun';
 
 export const es: typeof en = {
+  catalog,
   common,
+  compare,
   errors,
   map,
+  modelDetail,
   nearby,
   north,
   plotPicker,

@@ -1,0 +1,25 @@
+export const compare = {
+  title: 'Compare',
+  selectModel: 'Compare {{name}}',
+  removeModel: 'Remove {{name}} from the comparison',
+  openModel: 'Open {{name}}',
+  clearSelection: 'Clear selection',
+  selectAnother: 'Pick one or two more',
+  limitReached: 'You can compare up to {{count}} homes. Remove one first.',
+  best: 'Best in this row',
+  emptyTitle: 'Nothing to compare yet',
+  emptyMessage: 'Tick “Compare” on two or three homes in the catalog.',
+  footprintsFailed: 'We couldn’t load the footprints.',
+  mismatch: {
+    currency: 'These prices are in different currencies, so we don’t rank them.',
+    scope: 'These prices include different work, so we don’t rank them.',
+  },
+  rows: {
+    company: 'Company',
+    price: 'Reference price',
+    pricePerM2: 'Price per m²',
+    priceScope: 'What the price includes',
+    priceDate: 'Price date',
+    footprint: 'Footprint and terrace, to the same scale',
+  },
+};

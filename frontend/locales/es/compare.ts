@@ -1,0 +1,25 @@
+export const compare = {
+  title: 'Comparar',
+  selectModel: 'Comparar {{name}}',
+  removeModel: 'Quitar {{name}} de la comparación',
+  openModel: 'Abrir {{name}}',
+  clearSelection: 'Borrar la selección',
+  selectAnother: 'Elige una o dos más',
+  limitReached: 'Puedes comparar hasta {{count}} casas. Quita una primero.',
+  best: 'La mejor en esta fila',
+  emptyTitle: 'Aún no hay nada que comparar',
+  emptyMessage: 'Marca «Comparar» en dos o tres casas del catálogo.',
+  footprintsFailed: 'No pudimos cargar las plantas.',
+  mismatch: {
+    currency: 'Estos precios están en monedas distintas, así que no destacamos ninguno.',
+    scope: 'Estos precios incluyen trabajos distintos, así que no destacamos ninguno.',
+  },
+  rows: {
+    company: 'Empresa',
+    price: 'Precio de referencia',
+    pricePerM2: 'Precio por m²',
+    priceScope: 'Qué incluye el precio',
+    priceDate: 'Fecha del precio',
+    footprint: 'Planta y terraza, a la misma escala',
+  },
+};
