@@ -8,6 +8,7 @@ import { handleError, handleUnknownRoute } from './middleware/errorHandler.ts';
 import { createRateLimiter } from './middleware/rateLimiter.ts';
 import { createRequestLogger } from './middleware/requestLogger.ts';
 import { apiRoutes } from './routes/apiRoutes.ts';
+import { createFilesRouter } from './routes/filesRouter.ts';
 import { createHealthRouter } from './routes/healthRouter.ts';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -23,6 +24,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(express.json({ limit: '1mb' }));
 
   app.use(createHealthRouter(dependencies));
+  app.use(createFilesRouter(dependencies));
   app.use(API_PREFIX, createApiRouter(apiRoutes, dependencies));
 
   app.use(handleUnknownRoute);

@@ -1,4 +1,4 @@
-import type { BoundingBox, RegionGeometry } from '../schemas/placeSchemas.ts';
+import type { BoundingBox, Coordinates, RegionGeometry } from '../schemas/placeSchemas.ts';
 
 export type Ring = [number, number][];
 
@@ -51,4 +51,18 @@ export function createBoxGeometry(box: BoundingBox): RegionGeometry {
     [[west, south], [east, south], [east, north], [west, north], [west, south]],
   ]);
   return { type: 'MultiPolygon', coordinates };
+}
+
+function getBoxWidthDeg([west, , east]: BoundingBox): number {
+  return east - west + (west > east ? 360 : 0);
+}
+
+/** The longer side. */
+export function getBoxSizeDeg(box: BoundingBox): number {
+  return Math.max(getBoxWidthDeg(box), box[3] - box[1]);
+}
+
+export function getBoxCenter(box: BoundingBox): Coordinates {
+  const lng = box[0] + getBoxWidthDeg(box) / 2;
+  return { lat: (box[1] + box[3]) / 2, lng: lng > 180 ? lng - 360 : lng };
 }

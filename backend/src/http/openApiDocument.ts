@@ -7,14 +7,6 @@ import {
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
 import { errorSchema } from '../schemas/commonSchemas.ts';
-import { companyProfileSchema, nearbyCompanyPageSchema } from '../schemas/companySchemas.ts';
-import {
-  catalogCurrencySchema,
-  modelDetailSchema,
-  modelPageSchema,
-  modelSortSchema,
-} from '../schemas/modelSchemas.ts';
-import { placeSchema } from '../schemas/placeSchemas.ts';
 import { API_PREFIX } from './apiRouter.ts';
 import type { Route } from './defineRoute.ts';
 
@@ -45,7 +37,10 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     operationId: route.operationId,
     summary: route.summary,
     security: SECURITY_BY_SESSION[route.permission.session],
-    requestParams: { path: route.params, query: route.query },
+    requestParams: {
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+    },
     requestBody: describeRequestBody(route),
     responses: {
       ...describeSuccess(route),
@@ -64,18 +59,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     openapi: '3.1.0',
     info: { title: 'Sunplot API', version: '1.0.0' },
     servers: [{ url: API_PREFIX }],
-    components: {
-      schemas: {
-        ModelDetail: modelDetailSchema,
-        ModelPage: modelPageSchema,
-        ModelSort: modelSortSchema,
-        CatalogCurrency: catalogCurrencySchema,
-        CompanyProfile: companyProfileSchema,
-        NearbyCompanyPage: nearbyCompanyPageSchema,
-        Place: placeSchema,
-      },
-      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-    },
+    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     paths,
   });
 }

@@ -22,10 +22,10 @@ export function handleUnknownRoute(): never {
 }
 
 export function handleError(error: Error, _request: Request, response: Response, _next: NextFunction): void {
-  const { status, code, message, fields } = toApiError(error);
+  const { status, code, message, fields, details } = toApiError(error);
   // The request logger reports `response.err` when the response ends.
   if (status >= 500) response.err = error;
 
   if (response.headersSent) response.destroy();
-  else response.status(status).set('Cache-Control', 'no-store').json({ code, message, fields });
+  else response.status(status).set('Cache-Control', 'no-store').json({ code, message, fields, details });
 }

@@ -2,11 +2,15 @@ import type { Route } from '../http/defineRoute.ts';
 import { accountRoutes } from './accountRoutes.ts';
 import { authRoutes } from './authRoutes.ts';
 import { quoteRoutes } from './quoteRoutes.ts';
+import { catalogRoutes } from './catalogRoutes.ts';
+import { placeRoutes } from './placeRoutes.ts';
 
 /** Every operation under /api/v1. Express matches in this order, so a literal path precedes `/:id`. */
 // prettier-ignore
 export const apiRoutes: Route[] = [
   ...accountRoutes,
+  ...catalogRoutes,
+  ...placeRoutes,
   ...authRoutes,
   ...quoteRoutes,
 ];

@@ -5,6 +5,10 @@ export const errorSchema = z
     code: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional().describe('An error code for each invalid field'),
+    details: z
+      .record(z.string(), z.union([z.string(), z.number()]))
+      .optional()
+      .describe('Values that belong to the code, such as attemptsLeft'),
   })
   .meta({ id: 'ApiError' });
 
