@@ -1,9 +1,595 @@
 // Generated from backend/openapi.json by `npm run api:generate --prefix backend`.
 
-export type paths = Record<string, never>;
+export interface paths {
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the signed-in user */
+        get: operations["getAccount"];
+        put?: never;
+        post?: never;
+        /** Delete the signed-in user's account, projects and files, and erase their quote requests */
+        delete: operations["deleteAccount"];
+        options?: never;
+        head?: never;
+        /** Change the signed-in user's name, phone or language */
+        patch: operations["updateAccount"];
+        trace?: never;
+    };
+    "/me/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export the data stored about the signed-in user */
+        get: operations["exportAccount"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search the published models of active companies */
+        get: operations["listModels"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models/currencies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the catalog's currencies with their price ranges */
+        get: operations["listCurrencies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a published model of an active company */
+        get: operations["getModel"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/companies/near": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the active companies that serve a point */
+        get: operations["listNearbyCompanies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/companies/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an active company */
+        get: operations["getCompany"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/places": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search the bundled regions and towns */
+        get: operations["listPlaces"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/regions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List up to 1,000 region outlines in a map's viewport, simplified to its size */
+        get: operations["listRegions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/regions/outline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the outline of a bundled region */
+        get: operations["getRegionByName"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/regions/at": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the bundled region of a point */
+        get: operations["getRegionAtPoint"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/providers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Tell which sign-in providers are configured */
+        get: operations["getSignInProviders"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send a sign-in code by e-mail */
+        post: operations["startEmailSignIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange an e-mail code for a session, creating the account if needed */
+        post: operations["verifyEmailSignIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/google": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a Google ID token for a session */
+        post: operations["signInWithGoogle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange an Apple credential for a session */
+        post: operations["signInWithApple"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke the current session */
+        delete: operations["signOut"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's requests, newest first */
+        get: operations["listOwnQuotes"];
+        put?: never;
+        /** Send a quote request to a model's company */
+        post: operations["createQuote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quotes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Withdraw a request as its buyer, or mark it contacted or closed as its company */
+        patch: operations["changeQuoteStatus"];
+        trace?: never;
+    };
+    "/company/quotes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the requests addressed to the caller's company, newest first, without withdrawn ones */
+        get: operations["listCompanyQuotes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/company/quotes/summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the company's unread requests, and its requests for each model */
+        get: operations["getInboxSummary"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/company/quotes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a request addressed to the caller's company, and mark it as read */
+        get: operations["readCompanyQuote"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        UserChanges: {
+            displayName?: string;
+            phone?: string | null;
+            language?: components["schemas"]["Language"];
+        };
+        /** @enum {string} */
+        Language: "en" | "es";
+        /**
+         * @description Sorting by price groups the models by currency
+         * @enum {string}
+         */
+        ModelSort: "newest" | "priceAsc" | "priceDesc" | "areaAsc" | "areaDesc";
+        NewQuote: {
+            /**
+             * Format: uuid
+             * @description Chosen by the app. Repeating a request with the same id creates nothing.
+             */
+            id: string;
+            /** Format: uuid */
+            modelId: string;
+            projectId?: string | null;
+            name: string;
+            /** Format: email */
+            email: string;
+            phone?: string | null;
+            regionLabel: string;
+            startMonth: string;
+            /** @default  */
+            message?: string;
+            projectSummary?: {
+                plotWidthM: number;
+                plotDepthM: number;
+                headingDeg: number;
+                pool: {
+                    lengthM: number;
+                    widthM: number;
+                    depthM: number;
+                } | null;
+            } | null;
+            /** @description Defaults to the model's current price */
+            seenPrice?: {
+                price: number;
+                /** @description ISO 4217; Chile's UF is CLF */
+                currency: string;
+                priceScope: components["schemas"]["PriceScope"];
+                /** Format: date */
+                priceDate: string;
+            };
+            /** Format: date-time */
+            consentAt: string;
+            /** @enum {string} */
+            consentTextVersion: "v1";
+        };
+        /** @enum {string} */
+        PriceScope: "kit" | "assembled" | "turnkey";
+        User: {
+            /** Format: uuid */
+            id: string;
+            /** @description Empty until the user or a provider gives one */
+            displayName: string;
+            email: string;
+            phone: string | null;
+            language: components["schemas"]["Language"];
+            /** @enum {string} */
+            role: "dreamer" | "companyMember";
+            companyId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ApiError: {
+            code: string;
+            message: string;
+            /** @description An error code for each invalid field */
+            fields?: {
+                [key: string]: string;
+            };
+            /** @description Values that belong to the code, such as attemptsLeft */
+            details?: {
+                [key: string]: string | number;
+            };
+        };
+        AccountExport: {
+            /** Format: date-time */
+            exportedAt: string;
+            user: components["schemas"]["User"];
+            signInProviders: {
+                /** @enum {string} */
+                provider: "google" | "apple";
+                subject: string;
+            }[];
+            quoteRequests: components["schemas"]["Quote"][];
+        };
+        Quote: {
+            /** Format: uuid */
+            id: string;
+            status: components["schemas"]["QuoteStatus"];
+            /** @description Null after the model is deleted */
+            modelId: string | null;
+            modelName: string;
+            price: number;
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            priceScope: components["schemas"]["PriceScope"];
+            /** Format: date */
+            priceDate: string;
+            /** @description This and the other personal fields are null once they are erased */
+            name: string | null;
+            email: string | null;
+            phone: string | null;
+            regionLabel: string | null;
+            startMonth: string | null;
+            message: string | null;
+            projectSummary: components["schemas"]["ProjectSummary"] | null;
+            /** Format: date-time */
+            consentAt: string;
+            /** Format: date-time */
+            createdAt: string;
+            contactedAt: string | null;
+            closedAt: string | null;
+            /** Format: uuid */
+            companyId: string;
+            companyName: string;
+            coverImage: components["schemas"]["ModelImage"] | null;
+            projectId: string | null;
+            /** @enum {string} */
+            consentTextVersion: "v1";
+            hasProjectSummaryConsent: boolean;
+            withdrawnAt: string | null;
+        };
+        /** @enum {string} */
+        QuoteStatus: "sent" | "contacted" | "closed" | "withdrawn";
+        ProjectSummary: {
+            plotWidthM: number;
+            plotDepthM: number;
+            headingDeg: number;
+            pool: {
+                lengthM: number;
+                widthM: number;
+                depthM: number;
+            } | null;
+        };
+        ModelImage: {
+            url: string;
+            thumbnailUrl: string;
+            blurhash: string;
+        };
+        ModelPage: {
+            items: components["schemas"]["ModelSummary"][];
+            nextCursor: string | null;
+            /** @description Only on the first page. Counting stops at 1,000. */
+            resultCount: number | null;
+            /** @description True when more models match than resultCount says */
+            isResultCountCapped: boolean;
+        };
+        ModelSummary: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            company: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+            };
+            areaM2: number;
+            bedrooms: number;
+            bathrooms: number;
+            floors: number;
+            price: number;
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            priceScope: components["schemas"]["PriceScope"];
+            /** Format: date */
+            priceDate: string;
+            coverImage: components["schemas"]["ModelImage"];
+        };
+        CatalogCurrency: {
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            minPrice: number;
+            maxPrice: number;
+        };
+        ModelDetail: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            company: components["schemas"]["Company"];
+            areaM2: number;
+            bedrooms: number;
+            bathrooms: number;
+            floors: number;
+            price: number;
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            priceScope: components["schemas"]["PriceScope"];
+            /** Format: date */
+            priceDate: string;
+            coverImage: components["schemas"]["ModelImage"];
+            description: string;
+            images: components["schemas"]["ModelImage"][];
+            roofType: components["schemas"]["RoofType"];
+            eaveDepthM: number;
+            footprintWidthM: number;
+            footprintDepthM: number;
+            stages: components["schemas"]["ModelStage"][];
+            /** @description The company's own plan, or else the generated plan of the lowest floor */
+            planImageUrl: string;
+            version: components["schemas"]["ModelVersion"];
+        };
         Company: {
             /** Format: uuid */
             id: string;
@@ -21,13 +607,6 @@ export interface components {
                 number,
                 number
             ] | null;
-        };
-        /** @enum {string} */
-        PriceScope: "kit" | "assembled" | "turnkey";
-        ModelImage: {
-            url: string;
-            thumbnailUrl: string;
-            blurhash: string;
         };
         /** @enum {string} */
         RoofType: "gable" | "hip" | "flat" | "shed";
@@ -116,26 +695,21 @@ export interface components {
                 [key: string]: string | number;
             };
         };
-        ModelSummary: {
+        NearbyCompanyPage: {
+            items: components["schemas"]["NearbyCompany"][];
+            nextCursor: string | null;
+            outlines: components["schemas"]["RegionOutline"][];
+        };
+        NearbyCompany: {
             /** Format: uuid */
             id: string;
             name: string;
-            company: {
-                /** Format: uuid */
-                id: string;
-                name: string;
-            };
-            areaM2: number;
-            bedrooms: number;
-            bathrooms: number;
-            floors: number;
-            price: number;
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            priceScope: components["schemas"]["PriceScope"];
-            /** Format: date */
-            priceDate: string;
-            coverImage: components["schemas"]["ModelImage"];
+            logoUrl: string | null;
+            description: string;
+            serviceRegions: components["schemas"]["Region"][];
+            modelCount: number;
+            /** @description The index in the page's `outlines` of the region that holds the point */
+            outlineIndex: number;
         };
         RegionOutline: {
             countryCode: string;
@@ -169,245 +743,15 @@ export interface components {
                 number
             ][][][];
         };
-        NearbyCompany: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            logoUrl: string | null;
-            description: string;
-            serviceRegions: components["schemas"]["Region"][];
-            modelCount: number;
-            /** @description The index in the page's `outlines` of the region that holds the point */
-            outlineIndex: number;
-        };
-        CompanyOutput: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            logoUrl: string | null;
-            description: string;
-            serviceRegions: components["schemas"]["RegionOutput"][];
-        };
-        RegionOutput: {
-            countryCode: string;
-            adminName: string;
-            bbox: [
-                number,
-                number,
-                number,
-                number
-            ] | null;
-        };
-        ModelImageOutput: {
-            url: string;
-            thumbnailUrl: string;
-            blurhash: string;
-        };
-        ModelStageOutput: {
-            name: string;
-            meshGroup: components["schemas"]["Stage"];
-        };
-        ModelVersionOutput: {
-            /** Format: uuid */
-            id: string;
-            modelFileUrl: string;
-            glassFileUrl: string | null;
-            /** @description One for each floor, lowest first */
-            planImageUrls: string[];
-            /** @description Both GLB files, not gzipped */
-            fileSizeBytes: number;
-            manifest: components["schemas"]["ModelManifestOutput"];
-        };
-        ModelManifestOutput: {
-            /** @constant */
-            formatVersion: 1;
-            footprintWidthM: number;
-            footprintDepthM: number;
-            heightM: number;
-            eaveDepthM: number;
-            floorCount: number;
-            footprintPolygon: components["schemas"]["GroundPointOutput"][];
-            terracePolygon: components["schemas"]["GroundPointOutput"][] | null;
-            terraceElevationM: number;
-            floors: components["schemas"]["FloorOutput"][];
-            hasGlass: boolean;
-            unit: components["schemas"]["LengthUnit"];
-            /** @enum {string} */
-            upAxis: "y" | "z";
-            /** @enum {string} */
-            frontSide: "+z" | "+x" | "-z" | "-x";
-            sourceGroups: components["schemas"]["SourceGroupOutput"][];
-            corrections: components["schemas"]["ImportCorrectionOutput"][];
-            warnings: components["schemas"]["ImportWarningOutput"][];
-        };
-        GroundPointOutput: {
-            x: number;
-            z: number;
-        };
-        FloorOutput: {
-            elevationM: number;
-            outlinePolygon: components["schemas"]["GroundPointOutput"][];
-            rooms: components["schemas"]["RoomOutput"][];
-            wallSegments: components["schemas"]["WallSegmentOutput"][];
-            planBounds: {
-                minX: number;
-                minZ: number;
-                maxX: number;
-                maxZ: number;
-            };
-        };
-        RoomOutput: {
-            name: string | null;
-            polygon: components["schemas"]["GroundPointOutput"][];
-            areaM2: number;
-        };
-        WallSegmentOutput: {
-            start: components["schemas"]["GroundPointOutput"];
-            end: components["schemas"]["GroundPointOutput"];
-        };
-        SourceGroupOutput: {
-            name: string;
-            stage: components["schemas"]["Stage"];
-            triangleCount: number;
-        };
-        ImportCorrectionOutput: {
-            /** @enum {string} */
-            code: "unitConverted" | "upAxisConverted" | "squaredToAxes" | "centered" | "groundLevelSet" | "terrainRemoved" | "strayPartsRemoved" | "materialsRepaired" | "texturesResized" | "geometrySimplified";
-            parameters: {
-                [key: string]: string | number;
-            };
-        };
-        ImportWarningOutput: {
-            /** @enum {string} */
-            code: "roofMissing" | "textureNotDecoded" | "footprintMismatch";
-            parameters: {
-                [key: string]: string | number;
-            };
-        };
-        ModelSummaryOutput: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            company: {
-                /** Format: uuid */
-                id: string;
-                name: string;
-            };
-            areaM2: number;
-            bedrooms: number;
-            bathrooms: number;
-            floors: number;
-            price: number;
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            priceScope: components["schemas"]["PriceScope"];
-            /** Format: date */
-            priceDate: string;
-            coverImage: components["schemas"]["ModelImageOutput"];
-        };
-        RegionOutlineOutput: {
-            countryCode: string;
-            adminName: string;
-            /** @description West, south, east, north. West exceeds east in a box across the antimeridian. */
-            bbox: [
-                number,
-                number,
-                number,
-                number
-            ];
-            polygon: components["schemas"]["RegionGeometryOutput"];
-            /** @description A position for a marker or label */
-            center: {
-                lat: number;
-                lng: number;
-            };
-        };
-        RegionGeometryOutput: {
-            /** @constant */
-            type: "Polygon";
-            coordinates: [
-                number,
-                number
-            ][][];
-        } | {
-            /** @constant */
-            type: "MultiPolygon";
-            coordinates: [
-                number,
-                number
-            ][][][];
-        };
-        NearbyCompanyOutput: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            logoUrl: string | null;
-            description: string;
-            serviceRegions: components["schemas"]["RegionOutput"][];
-            modelCount: number;
-            /** @description The index in the page's `outlines` of the region that holds the point */
-            outlineIndex: number;
-        };
-        ModelDetail: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            company: components["schemas"]["CompanyOutput"];
-            areaM2: number;
-            bedrooms: number;
-            bathrooms: number;
-            floors: number;
-            price: number;
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            priceScope: components["schemas"]["PriceScope"];
-            /** Format: date */
-            priceDate: string;
-            coverImage: components["schemas"]["ModelImageOutput"];
-            description: string;
-            images: components["schemas"]["ModelImageOutput"][];
-            roofType: components["schemas"]["RoofType"];
-            eaveDepthM: number;
-            footprintWidthM: number;
-            footprintDepthM: number;
-            stages: components["schemas"]["ModelStageOutput"][];
-            /** @description The company's own plan, or else the generated plan of the lowest floor */
-            planImageUrl: string;
-            version: components["schemas"]["ModelVersionOutput"];
-        };
-        ModelPage: {
-            items: components["schemas"]["ModelSummaryOutput"][];
-            nextCursor: string | null;
-            /** @description Only on the first page. Counting stops at 1,000. */
-            resultCount: number | null;
-            /** @description True when more models match than resultCount says */
-            isResultCountCapped: boolean;
-        };
-        /**
-         * @description Sorting by price groups the models by currency
-         * @enum {string}
-         */
-        ModelSort: "newest" | "priceAsc" | "priceDesc" | "areaAsc" | "areaDesc";
-        CatalogCurrency: {
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            minPrice: number;
-            maxPrice: number;
-        };
         CompanyProfile: {
             /** Format: uuid */
             id: string;
             name: string;
             logoUrl: string | null;
             description: string;
-            serviceRegions: components["schemas"]["RegionOutput"][];
+            serviceRegions: components["schemas"]["Region"][];
             /** @description The service regions that can be drawn */
-            outlines: components["schemas"]["RegionOutlineOutput"][];
-        };
-        NearbyCompanyPage: {
-            items: components["schemas"]["NearbyCompanyOutput"][];
-            nextCursor: string | null;
-            outlines: components["schemas"]["RegionOutlineOutput"][];
+            outlines: components["schemas"]["RegionOutline"][];
         };
         Place: {
             id: string;
@@ -420,6 +764,69 @@ export interface components {
             lat: number;
             lng: number;
         };
+        SignInProviders: {
+            google: boolean;
+            apple: boolean;
+        };
+        EmailChallenge: {
+            /** @description Also printed in the message, to tell it from earlier ones */
+            reference: string;
+            resendAfterS: number;
+        };
+        SignInResult: {
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        QuotePage: {
+            items: components["schemas"]["Quote"][];
+            nextCursor: string | null;
+        };
+        QuoteState: {
+            /** Format: uuid */
+            id: string;
+            status: components["schemas"]["QuoteStatus"];
+        };
+        CompanyQuotePage: {
+            items: components["schemas"]["CompanyQuote"][];
+            nextCursor: string | null;
+        };
+        CompanyQuote: {
+            /** Format: uuid */
+            id: string;
+            status: components["schemas"]["QuoteStatus"];
+            /** @description Null after the model is deleted */
+            modelId: string | null;
+            modelName: string;
+            price: number;
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            priceScope: components["schemas"]["PriceScope"];
+            /** Format: date */
+            priceDate: string;
+            /** @description This and the other personal fields are null once they are erased */
+            name: string | null;
+            email: string | null;
+            phone: string | null;
+            regionLabel: string | null;
+            startMonth: string | null;
+            message: string | null;
+            projectSummary: components["schemas"]["ProjectSummary"] | null;
+            /** Format: date-time */
+            consentAt: string;
+            /** Format: date-time */
+            createdAt: string;
+            readAt: string | null;
+            contactedAt: string | null;
+            closedAt: string | null;
+        };
+        InboxSummary: {
+            unreadCount: number;
+            requestCounts: {
+                /** Format: uuid */
+                modelId: string;
+                requestCount: number;
+            }[];
+        };
     };
     responses: never;
     parameters: never;
@@ -428,4 +835,849 @@ export interface components {
     pathItems: never;
 }
 export type $defs = Record<string, never>;
-export type operations = Record<string, never>;
+export interface operations {
+    getAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    deleteAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    updateAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserChanges"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    exportAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountExport"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listModels: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                /** @description Prefixes of words in the model's or company's name */
+                q?: string;
+                minAreaM2?: number;
+                maxAreaM2?: number;
+                bedrooms?: number;
+                minBedrooms?: number;
+                currency?: string;
+                minPrice?: number;
+                maxPrice?: number;
+                lat?: number;
+                lng?: number;
+                companyId?: string;
+                /** @description Up to 200 model ids, separated by commas */
+                ids?: string;
+                sort?: components["schemas"]["ModelSort"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModelPage"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listCurrencies: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["CatalogCurrency"][];
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getModel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModelDetail"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listNearbyCompanies: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NearbyCompanyPage"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getCompany: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanyProfile"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listPlaces: {
+        parameters: {
+            query: {
+                q: string;
+                type?: "region" | "town";
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Place"][];
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listRegions: {
+        parameters: {
+            query: {
+                west: number;
+                south: number;
+                east: number;
+                north: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["RegionOutline"][];
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getRegionByName: {
+        parameters: {
+            query: {
+                countryCode: string;
+                adminName: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RegionOutline"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getRegionAtPoint: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        region: components["schemas"]["RegionOutline"] | null;
+                    };
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getSignInProviders: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInProviders"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    startEmailSignIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: email */
+                    email: string;
+                    /** @description Defaults to the Accept-Language header */
+                    language?: components["schemas"]["Language"];
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EmailChallenge"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    verifyEmailSignIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: email */
+                    email: string;
+                    /** @description Defaults to the Accept-Language header */
+                    language?: components["schemas"]["Language"];
+                    code: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResult"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    signInWithGoogle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    idToken: string;
+                    /** @description A code from /auth/email/start; needed once, after the error emailConfirmationRequired */
+                    emailCode?: string;
+                    /** @description Defaults to the Accept-Language header */
+                    language?: components["schemas"]["Language"];
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResult"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    signInWithApple: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    identityToken: string;
+                    authorizationCode: string;
+                    /** @description The value whose SHA-256 hash, in hex, was given to Apple */
+                    nonce: string;
+                    /** @description Apple gives the name to the app only, and only once */
+                    displayName?: string;
+                    /** @description Defaults to the Accept-Language header */
+                    language?: components["schemas"]["Language"];
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResult"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listOwnQuotes: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                modelId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuotePage"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    createQuote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewQuote"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    changeQuoteStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * @description The buyer withdraws; the company does the rest
+                     * @enum {string}
+                     */
+                    status: "withdrawn" | "contacted" | "closed";
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuoteState"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listCompanyQuotes: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                modelId?: string;
+                status?: "sent" | "contacted" | "closed";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanyQuotePage"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getInboxSummary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxSummary"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    readCompanyQuote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanyQuote"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+}
