@@ -6,21 +6,24 @@ import {
   PROJECT_NAME_MAX_LENGTH,
 } from '../../backend/src/rules/project';
 import type { ProjectDetails } from '../types/project';
+import { parseLocaleNumber } from './parseLocaleNumber';
 
-/** The save form's values while editing, when a size can be empty. */
-export type ProjectDetailsInput = Omit<ProjectDetails, 'plotWidthM' | 'plotDepthM'> &
-  Record<'plotWidthM' | 'plotDepthM', number | null>;
-
-export function createProjectDetailsSchema(t: TFunction): z.ZodType<ProjectDetails, ProjectDetailsInput> {
+/** Converts the save form's texts; sizes are read in the number format of `locale`. */
+export function createProjectDetailsSchema(
+  t: TFunction,
+  locale: string,
+): z.ZodType<ProjectDetails, Record<keyof ProjectDetails, string>> {
   const createTextSchema = (max: number): z.ZodString =>
     z.string().trim().max(max, t('projects.form.tooLong', { max }));
-  const sideMessage = t('projects.form.sideOutOfRange', PLOT_SIDE_LIMITS_M);
+  const { min, max } = PLOT_SIDE_LIMITS_M;
+  const sideMessage = t('projects.form.sideOutOfRange', { min, max });
   const sideSchema = z
-    .number()
-    .nullable()
-    .pipe(
-      z.number(sideMessage).min(PLOT_SIDE_LIMITS_M.min, sideMessage).max(PLOT_SIDE_LIMITS_M.max, sideMessage),
-    );
+    .string()
+    .transform((text) => {
+      const result = parseLocaleNumber(text, locale);
+      return result.status === 'valid' ? result.value : NaN;
+    })
+    .pipe(z.number(sideMessage).min(min, sideMessage).max(max, sideMessage));
   return z.object({
     name: createTextSchema(PROJECT_NAME_MAX_LENGTH).min(1, t('projects.form.nameRequired')),
     plotLabel: createTextSchema(PLOT_LABEL_MAX_LENGTH),
