@@ -43,22 +43,53 @@ const sourceGroupSchema = z
 const createNoticeSchema = <const Codes extends readonly string[]>(codes: Codes) =>
   z.object({ code: z.enum(codes), parameters: z.record(z.string(), z.union([z.string(), z.number()])) });
 
+// The comment after each code lists its parameters.
 const correctionSchema = createNoticeSchema([
-  'unitConverted',
-  'upAxisConverted',
-  'squaredToAxes',
-  'centered',
-  'groundLevelSet',
-  'terrainRemoved',
-  'strayPartsRemoved',
-  'materialsRepaired',
-  'texturesResized',
-  'geometrySimplified',
+  'unitConverted', // unit
+  'upAxisConverted', // upAxis
+  'squaredToAxes', // angleDeg
+  'centered', // distanceM
+  'groundLevelSet', // offsetM
+  'terrainRemoved', // partCount
+  'strayPartsRemoved', // partCount
+  'materialsRepaired', // materialCount
+  'texturesResized', // textureCount
+  'geometrySimplified', // sourceTriangleCount, triangleCount
 ]).meta({ id: 'ImportCorrection' });
 
-const warningSchema = createNoticeSchema(['roofMissing', 'textureNotDecoded', 'footprintMismatch']).meta({
-  id: 'ImportWarning',
-});
+const warningSchema = createNoticeSchema([
+  'roofMissing',
+  'textureNotDecoded', // textureName
+  'footprintMismatch', // measuredWidthM, measuredDepthM, declaredWidthM, declaredDepthM
+]).meta({ id: 'ImportWarning' });
+
+export const errorCodeSchema = z
+  .enum([
+    'fileTooLarge', // limitMb
+    'archiveTooLarge', // limitMb, limitFileCount
+    'tooManyTriangles', // limit
+    'imageTooLarge', // textureName, limitMegapixels
+    'unsupportedFormat',
+    'nativeFormat', // application, exportFormat
+    'unsupportedExtension', // extension
+    'corruptFile', // format
+    'missingFile', // fileName
+    'noModelInArchive',
+    'severalModelsInArchive', // fileNames
+    'noGeometry',
+    'unitUnknown', // width, depth, height, in the file's unit
+    'noUnitMatches', // width, depth, height, declaredWidthM, declaredDepthM
+    'implausibleSize', // widthM, depthM, heightM
+    'tooDetailed', // triangleCount, limit
+    'timeout', // limitSeconds
+    'outOfMemory', // limitMb
+    'internalError',
+  ])
+  .meta({ id: 'ImportErrorCode' });
+
+export const importStepSchema = z
+  .enum(['reading', 'normalizing', 'deriving', 'optimizing', 'writing'])
+  .meta({ id: 'ImportStep' });
 
 export const manifestSchema = z
   .object({
@@ -67,6 +98,10 @@ export const manifestSchema = z
     footprintDepthM: z.number(),
     heightM: z.number(),
     eaveDepthM: z.number(),
+    /** Null when the roof is missing or has none of these shapes. */
+    roofType: z.enum(['gable', 'hip', 'flat', 'shed']).nullable(),
+    /** The applied value of the import option with this name. */
+    groundLevelM: z.number(),
     floorCount: z.int(),
     footprintPolygon: polygonSchema,
     terracePolygon: polygonSchema.nullable(),
@@ -101,3 +136,13 @@ export type Stage = z.infer<typeof stageSchema>;
 export type GroundPoint = z.infer<typeof groundPointSchema>;
 export type ModelManifest = z.infer<typeof manifestSchema>;
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
+export type LengthUnit = z.infer<typeof unitSchema>;
+export type UpAxis = z.infer<typeof upAxisSchema>;
+export type FrontSide = z.infer<typeof frontSideSchema>;
+export type Floor = z.infer<typeof floorSchema>;
+export type Room = z.infer<typeof roomSchema>;
+export type WallSegment = z.infer<typeof wallSegmentSchema>;
+export type Correction = z.infer<typeof correctionSchema>;
+export type Warning = z.infer<typeof warningSchema>;
+export type ImportErrorCode = z.infer<typeof errorCodeSchema>;
+export type ImportStep = z.infer<typeof importStepSchema>;

@@ -1,0 +1,137 @@
+import { groupBy, maxBy } from '../collections.ts';
+import { getSize, mergeBounds } from '../geometry/mesh.ts';
+import { getPlanBounds, getPlanSize } from '../geometry/polygon.ts';
+import { sampleSurfaces, type SurfaceHit } from '../geometry/sampleSurfaces.ts';
+import { cutSegments } from '../geometry/section.ts';
+import { filterByRole, isGlass, type Part, type Role } from '../sourceModel.ts';
+
+const MIN_HEADROOM_M = 1.9;
+/** Surfaces closer than this belong to one floor: finishes, steps, split levels. */
+const MIN_FLOOR_SPACING_M = 1.8;
+const MIN_FLOOR_AREA_RATIO = 0.12;
+const FULL_STOREY_AREA_RATIO = 0.7;
+const MAX_RISER_HEIGHT_M = 0.3;
+const WALKABLE_ROLES: Role[] = ['floor', 'foundation', 'finish', 'wall', 'cladding', 'unknown'];
+
+export interface FloorLevel {
+  elevationM: number;
+  /** Median distance to the surface above; Infinity when most of the floor is open to the sky. */
+  headroomM: number;
+}
+
+interface Sample extends SurfaceHit {
+  headroomM: number;
+}
+
+interface Candidate extends FloorLevel {
+  areaM2: number;
+  isNamed: boolean;
+}
+
+function listStandingSamples(columns: SurfaceHit[][]): Sample[] {
+  return columns.flatMap((hits) =>
+    hits.flatMap((hit, index) => {
+      const headroomM = (hits.at(index + 1)?.heightM ?? Infinity) - hit.heightM;
+      // Coincident faces sort in any order, so the role of any of them counts.
+      const roles = hits
+        .filter(({ heightM }) => Math.abs(heightM - hit.heightM) < 0.03)
+        .map(({ role }) => role);
+      const role = WALKABLE_ROLES.find((walkableRole) => roles.includes(walkableRole));
+      return hit.isLevel && role && headroomM >= MIN_HEADROOM_M ? [{ ...hit, role, headroomM }] : [];
+    }),
+  );
+}
+
+/** Groups the samples around their most common heights, largest group first. */
+function listCandidates(samples: Sample[], cellAreaM2: number): Candidate[] {
+  const bins = [...groupBy(samples, ({ heightM }) => Math.round(heightM * 100)).values()];
+  // Covered samples outweigh open ones, so that a floor wins over the yard or flat roof beside it.
+  const peak = maxBy(
+    bins,
+    (bin) => bin.length / 10 + bin.filter(({ headroomM }) => headroomM < Infinity).length,
+  );
+  if (!peak) return [];
+  const elevationM = peak[0].heightM;
+  const members = samples.filter(({ heightM }) => Math.abs(heightM - elevationM) < MAX_RISER_HEIGHT_M);
+  const covered = members.filter(({ headroomM }) => headroomM < Infinity);
+  const counted = covered.length >= members.length / 4 ? covered : members;
+  const candidate = {
+    elevationM,
+    headroomM: counted.map(({ headroomM }) => headroomM).sort((a, b) => a - b)[
+      Math.floor(counted.length / 2)
+    ],
+    areaM2: counted.length * cellAreaM2,
+    isNamed: counted.filter(({ role }) => role === 'floor').length > counted.length / 2,
+  };
+  const others = samples.filter(({ heightM }) => Math.abs(heightM - elevationM) >= MIN_FLOOR_SPACING_M);
+  return [candidate, ...listCandidates(others, cellAreaM2)];
+}
+
+/** An open surface is a floor without a roof only if walls stand around it; otherwise it is a flat roof. */
+function isEnclosed(candidate: Candidate, parts: Part[]): boolean {
+  if (candidate.headroomM < Infinity) return true;
+  const points = cutSegments(parts, candidate.elevationM + MIN_HEADROOM_M).flat();
+  const { widthM, depthM } = getPlanSize(getPlanBounds(points));
+  return points.length > 0 && widthM * depthM >= 0.6 * candidate.areaM2;
+}
+
+/** Whether level surfaces lead from `fromM` to `toM` in steps no higher than a riser. */
+function hasStair(treadHeightsM: number[], fromM: number, toM: number): boolean {
+  const heightsM = [fromM, ...treadHeightsM.filter((heightM) => heightM > fromM && heightM < toM), toM];
+  return heightsM.slice(1).every((heightM, index) => heightM - heightsM[index] <= MAX_RISER_HEIGHT_M);
+}
+
+function hasWindow(parts: Part[], elevationM: number): boolean {
+  return parts.some(
+    (part) =>
+      isGlass(part) && getSize(part.bounds).y > 0.6 && Math.abs(part.bounds.min.y - elevationM - 0.6) < 0.7,
+  );
+}
+
+/** Where the tall parts start, for a model that has no slab under its lowest storey. */
+function findWallBase(parts: Part[]): number {
+  const walls = filterByRole(parts, 'wall', 'unknown').filter(
+    ({ bounds }) => getSize(bounds).y >= MIN_HEADROOM_M,
+  );
+  return mergeBounds(walls.length > 0 ? walls : parts).min.y;
+}
+
+/** Finds the levels that a person can stand on, lowest first. Declared storeys are unreliable and unused. */
+export function findFloorLevels(allParts: Part[]): FloorLevel[] {
+  const parts = allParts.filter(({ role }) => !['furniture', 'door', 'window', 'railing'].includes(role));
+  const { columns, cellAreaM2 } = sampleSurfaces(parts, mergeBounds(allParts));
+  const candidates = listCandidates(listStandingSamples(columns), cellAreaM2).filter((candidate) =>
+    isEnclosed(candidate, parts),
+  );
+  const largestAreaM2 = Math.max(...candidates.map(({ areaM2 }) => areaM2));
+  const sizeable = candidates
+    .filter(({ areaM2 }) => areaM2 >= MIN_FLOOR_AREA_RATIO * largestAreaM2)
+    .sort((a, b) => a.elevationM - b.elevationM);
+
+  const treadHeightsM = [
+    ...new Set(columns.flat().flatMap((hit) => (hit.isLevel ? [Math.round(hit.heightM * 50) / 50] : []))),
+  ].sort((a, b) => a - b);
+  // The top of a ceiling under a steep roof also has headroom; an attic counts only with a sign of use.
+  const levels = sizeable.filter(
+    ({ elevationM, areaM2, isNamed }, index) =>
+      index === 0 ||
+      isNamed ||
+      areaM2 >= FULL_STOREY_AREA_RATIO * largestAreaM2 ||
+      hasWindow(allParts, elevationM) ||
+      hasStair(treadHeightsM, sizeable[index - 1].elevationM, elevationM),
+  );
+
+  const baseM = findWallBase(allParts);
+  const lowestFloorM = levels.at(0)?.elevationM ?? Infinity;
+  const lowestCoverM = columns
+    .flat()
+    .reduce(
+      (lowest, { heightM }) => (heightM > baseM + MIN_HEADROOM_M ? Math.min(lowest, heightM) : lowest),
+      Infinity,
+    );
+  const lacksLowestFloor = lowestFloorM - baseM >= 2.4;
+  return [
+    ...(lacksLowestFloor ? [{ elevationM: baseM, headroomM: lowestCoverM - baseM }] : []),
+    ...levels,
+  ].map(({ elevationM, headroomM }) => ({ elevationM, headroomM }));
+}

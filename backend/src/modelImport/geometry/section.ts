@@ -1,0 +1,39 @@
+import type { GroundPoint } from '../manifestSchema.ts';
+import type { Part } from '../sourceModel.ts';
+import { forEachFace } from './mesh.ts';
+import { closeGaps, type Region, strokeLines } from './region.ts';
+
+const STROKE_HALF_WIDTH_M = 0.004;
+/** Thicker than most walls and narrower than any door. */
+const MAX_FILLED_GAP_M = 0.52;
+
+/** The line segments in which the level plane at `heightM` cuts the parts. */
+export function cutSegments(parts: Part[], heightM: number): GroundPoint[][] {
+  const segments: GroundPoint[][] = [];
+  for (const part of parts) {
+    if (part.bounds.min.y > heightM || part.bounds.max.y < heightM) continue;
+    forEachFace(part, ({ triangle: { a, b, c } }) => {
+      const crossings = [
+        [a, b],
+        [b, c],
+        [c, a],
+      ].filter(([start, end]) => start.y < heightM !== end.y < heightM);
+      if (crossings.length === 0) return;
+      segments.push(
+        crossings.map(([start, end]) => {
+          const ratio = (heightM - start.y) / (end.y - start.y);
+          return { x: start.x + (end.x - start.x) * ratio, z: start.z + (end.z - start.z) * ratio };
+        }),
+      );
+    });
+  }
+  return segments;
+}
+
+/**
+ * The filled cross-section at `heightM`. Exported walls are often loose sheets rather than closed solids,
+ * so the space between nearby faces is filled without relying on loops or winding.
+ */
+export function cutSolid(parts: Part[], heightM: number): Region {
+  return closeGaps(strokeLines(cutSegments(parts, heightM), STROKE_HALF_WIDTH_M), MAX_FILLED_GAP_M);
+}
