@@ -135,8 +135,7 @@ export class JobQueue {
     if (!isCurrent || signal.aborted) return { status: 'waiting' };
 
     try {
-      const requestConfig = { headers: { Authorization: `Bearer ${token}` }, signal };
-      await handler(job.payload, { accountId, requestConfig });
+      await handler(job.payload, { accountId, requestOptions: { token, signal } });
     } catch (error) {
       const rejection = this.options.getRejection(error);
       if (!rejection) throw error;

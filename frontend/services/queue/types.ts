@@ -34,8 +34,8 @@ export interface QueueSession {
 
 export interface JobContext {
   accountId: string;
-  /** Pass to every API call of the job. It pins the call to the session of the job's account. */
-  requestConfig: { headers: { Authorization: string }; signal: AbortSignal };
+  /** Spread into every API call of the job. It pins the call to the session of the job's account. */
+  requestOptions: { token: string; signal: AbortSignal };
 }
 
 /** A handler runs at least once, so it must be idempotent. */

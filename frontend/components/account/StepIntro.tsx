@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Entrance } from '../interactive/Entrance';
+import { AppText, spacing } from '../ui';
+
+export interface StepIntroProps {
+  picture: ReactNode;
+  title: string;
+  message: ReactNode;
+}
+
+export function StepIntro({ picture, title, message }: StepIntroProps): ReactElement {
+  return (
+    <Entrance style={styles.intro}>
+      {picture}
+      <AppText role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  title: { marginTop: spacing.sm },
+});

@@ -1,0 +1,10 @@
+import EncryptedStorage from 'react-native-encrypted-storage';
+import type { TokenStorageAdapter } from '../adapters/signIn';
+
+const STORAGE_KEY = 'sunplot.token';
+
+export const phoneTokenStorage: TokenStorageAdapter = {
+  readValue: () => EncryptedStorage.getItem(STORAGE_KEY),
+  writeValue: (value) => EncryptedStorage.setItem(STORAGE_KEY, value),
+  removeValue: () => EncryptedStorage.removeItem(STORAGE_KEY),
+};

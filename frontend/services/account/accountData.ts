@@ -1,0 +1,36 @@
+import { queryClient } from '../queryClient';
+import { jobQueue } from '../queue/appQueue';
+
+export interface SignOutHook {
+  /** True when the feature holds work that is neither on the server nor in the queue. */
+  hasUnsentWork?(accountId: string): boolean;
+  removeAccountData(accountId: string): Promise<void>;
+}
+
+const signOutHooks = new Set<SignOutHook>();
+
+/** Returns a function that removes the hook. */
+export function registerSignOutHook(hook: SignOutHook): () => void {
+  signOutHooks.add(hook);
+  return () => signOutHooks.delete(hook);
+}
+
+/** The prefix for the key of any query that returns an account's private data. */
+export function getAccountQueryKey(accountId: string | undefined): readonly unknown[] {
+  return ['account', accountId];
+}
+
+export function hasUnsentWork(accountId: string): boolean {
+  return (
+    jobQueue.store.getJobs().some((job) => job.accountId === accountId) ||
+    [...signOutHooks].some((hook) => hook.hasUnsentWork?.(accountId))
+  );
+}
+
+export async function removeAccountData(accountId: string): Promise<void> {
+  queryClient.removeQueries({ queryKey: getAccountQueryKey(accountId) });
+  queryClient.removeQueries({ type: 'inactive', predicate: (query) => !query.meta?.isPersisted });
+  for (const hook of signOutHooks) await hook.removeAccountData(accountId);
+  // Last, so that it also removes any job that a hook caused.
+  await jobQueue.removeJobs((job) => job.accountId === accountId);
+}

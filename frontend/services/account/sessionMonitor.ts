@@ -1,0 +1,37 @@
+import { AppState } from 'react-native';
+import type { TokenStorageAdapter } from '../../native/adapters/signIn';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useSessionStore } from '../../stores/sessionStore';
+import { setSessionHandlers } from '../apiClient';
+import { i18n } from '../i18n';
+import { expireSession, refreshUser } from './session';
+
+/** Makes API calls carry the session, and opens Sign in over the current screen when the server refuses it. */
+export function connectSessionToApi(tokenStorage: TokenStorageAdapter): void {
+  setSessionHandlers({
+    getToken: () => useSessionStore.getState().token,
+    onRefused(refusedToken) {
+      if (refusedToken !== useSessionStore.getState().token) return;
+      void expireSession(tokenStorage);
+      if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+    },
+  });
+}
+
+function refreshUserInBackground(): void {
+  // After a failure the stored user stays in use until the next refresh.
+  refreshUser().catch(() => undefined);
+}
+
+/** Refreshes the user now, in the foreground and after a language change. Returns a function that stops it. */
+export function startSessionMonitor(): () => void {
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') refreshUserInBackground();
+  });
+  i18n.on('languageChanged', refreshUserInBackground);
+  refreshUserInBackground();
+  return () => {
+    appStateSubscription.remove();
+    i18n.off('languageChanged', refreshUserInBackground);
+  };
+}
