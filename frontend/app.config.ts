@@ -8,6 +8,12 @@ const LOCATION_PERMISSION =
 const MICROPHONE_PERMISSION = 'Sunplot uses the microphone while you record a video of the house.';
 const SAVE_PHOTOS_PERMISSION = 'Sunplot saves the photos and videos that you choose to your gallery.';
 
+/** Google returns to an iOS app through a URL scheme that is its client id in reverse. */
+const GOOGLE_URL_SCHEME = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+const googleSignInPlugins: ExpoConfig['plugins'] = GOOGLE_URL_SCHEME
+  ? [['@react-native-google-signin/google-signin', { iosUrlScheme: GOOGLE_URL_SCHEME }]]
+  : [];
+
 const config: ExpoConfig = {
   name: 'Sunplot',
   slug: 'sunplot',
@@ -17,7 +23,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
   android: {
     package: APPLICATION_ID,
     // Viro's renderer declares these for headsets.
@@ -26,6 +32,8 @@ const config: ExpoConfig = {
   },
   extra: { apiPort: process.env.PORT ?? '4000' },
   plugins: [
+    ...googleSignInPlugins,
+    'expo-apple-authentication',
     ['@reactvision/react-viro', { provider: 'none', android: { xRMode: ['AR'] } }],
     [
       'expo-camera',

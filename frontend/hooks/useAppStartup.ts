@@ -3,21 +3,30 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { fonts } from '../components/ui/fonts';
 import type { DeviceAdapters } from '../native/deviceAdapters';
+import { loadSession } from '../services/account/session';
+import { connectSessionToApi, startSessionMonitor } from '../services/account/sessionMonitor';
 import { startConnectionMonitor } from '../services/connectionMonitor';
 import '../services/i18n';
 import { loadProjects } from '../services/projects/projectTransaction';
+import { jobQueue, startJobQueue } from '../services/queue/appQueue';
 import { useSettingsStore } from '../stores/settingsStore';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Reads what the first screen needs from the phone. Nothing here waits for the network. */
 function loadStoredState(adapters: DeviceAdapters): unknown[] {
-  return [loadFonts(fonts), useSettingsStore.persist.rehydrate(), loadProjects(adapters.files)];
+  return [
+    loadFonts(fonts),
+    loadSession(adapters.tokenStorage),
+    jobQueue.store.loadJobs(),
+    useSettingsStore.persist.rehydrate(),
+    loadProjects(adapters.files),
+  ];
 }
 
 /** Starts the background services; each entry is the function that stops one. */
 function startServices(adapters: DeviceAdapters): (() => void)[] {
-  return [startConnectionMonitor()];
+  return [startConnectionMonitor(), startSessionMonitor(), startJobQueue()];
 }
 
 /** Returns true when the first screen can render. */
@@ -25,6 +34,7 @@ export function useAppStartup(adapters: DeviceAdapters): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
+    connectSessionToApi(adapters.tokenStorage);
     void Promise.allSettled(loadStoredState(adapters)).then(() => setIsReady(true));
   }, [adapters]);
 

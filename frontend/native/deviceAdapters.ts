@@ -5,6 +5,7 @@ import type { LocationAdapter } from './adapters/location';
 import type { MapAdapter } from './adapters/map';
 import type { MediaLibraryAdapter } from './adapters/mediaLibrary';
 import type { SharingAdapter } from './adapters/sharing';
+import type { AppleSignInAdapter, GoogleSignInAdapter, TokenStorageAdapter } from './adapters/signIn';
 
 /** Everything that only a phone can do. Each entry point hands `App` its own implementations. */
 export interface DeviceAdapters {
@@ -15,4 +16,7 @@ export interface DeviceAdapters {
   map: MapAdapter;
   mediaLibrary: MediaLibraryAdapter;
   sharing: SharingAdapter;
+  tokenStorage: TokenStorageAdapter;
+  appleSignIn: AppleSignInAdapter;
+  googleSignIn: GoogleSignInAdapter;
 }

@@ -1,11 +1,14 @@
 import type { DeviceAdapters } from './deviceAdapters';
+import { phoneAppleSignIn } from './phone/appleSignIn';
 import { phoneAr } from './phone/ar';
 import { phoneCamera } from './phone/camera';
+import { phoneGoogleSignIn } from './phone/googleSignIn';
 import { phoneLocation } from './phone/location';
 import { phoneMap } from './phone/map';
 import { phoneMediaLibrary } from './phone/mediaLibrary';
 import { phoneFiles } from './phone/phoneFiles';
 import { phoneSharing } from './phone/sharing';
+import { phoneTokenStorage } from './phone/tokenStorage';
 
 export const phoneAdapters: DeviceAdapters = {
   ar: phoneAr,
@@ -15,4 +18,7 @@ export const phoneAdapters: DeviceAdapters = {
   map: phoneMap,
   mediaLibrary: phoneMediaLibrary,
   sharing: phoneSharing,
+  tokenStorage: phoneTokenStorage,
+  appleSignIn: phoneAppleSignIn,
+  googleSignIn: phoneGoogleSignIn,
 };

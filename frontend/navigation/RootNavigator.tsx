@@ -19,6 +19,7 @@ export function RootNavigator(): ReactElement {
         name="ModelDetail"
         getComponent={() => require('../screens/ModelDetailScreen').ModelDetailScreen}
       />
+      <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
     </Stack.Navigator>
   );
 }

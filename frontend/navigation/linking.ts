@@ -21,6 +21,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ArPlacement: 'place',
       RemoteTour: 'projects/:projectId/tour',
       ModelPreview: 'models/:modelId/preview',
+      SignIn: 'sign-in',
       RequestQuote: 'models/:modelId/quote',
       CompanyConsole: 'console',
     },

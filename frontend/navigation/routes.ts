@@ -24,6 +24,7 @@ export type RootStackParamList = {
   RemoteTour: { projectId: string };
   ModelPreview: { modelId: string };
 
+  SignIn: undefined;
   RequestQuote: { modelId: string; projectId?: string };
 
   CompanyConsole: undefined;

@@ -3,6 +3,7 @@ import { arStandIn, cameraStandIn, mediaLibraryStandIn, sharingStandIn } from '.
 import { browserFiles } from './browserFiles';
 import { locationStandIn } from './location';
 import { OutlineMapView } from './map/OutlineMapView';
+import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './signInStandIns';
 
 export const standInAdapters: DeviceAdapters = {
   ar: arStandIn,
@@ -12,4 +13,7 @@ export const standInAdapters: DeviceAdapters = {
   map: { MapView: OutlineMapView },
   mediaLibrary: mediaLibraryStandIn,
   sharing: sharingStandIn,
+  tokenStorage: tokenStorageStandIn,
+  appleSignIn: appleSignInStandIn,
+  googleSignIn: googleSignInStandIn,
 };

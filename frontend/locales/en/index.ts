@@ -1,3 +1,4 @@
+import { account } from './account';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -12,6 +13,7 @@ import { projects } from './projects';
 import { sun } from './sun';
 
 export const en = {
+  account,
   catalog,
   common,
   compare,

@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { account } from './account';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -13,6 +14,7 @@ import { projects } from './projects';
 import { sun } from './sun';
 
 export const es: typeof en = {
+  account,
   catalog,
   common,
   compare,
