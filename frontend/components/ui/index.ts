@@ -15,6 +15,7 @@ export * from './IconTile';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Notice';
+export * from './NumberField';
 export * from './OfflineBanner';
 export * from './OptionSheet';
 export * from './ProgressBar';

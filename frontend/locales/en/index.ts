@@ -7,6 +7,7 @@ import { map } from './map';
 import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
+import { numberField } from './numberField';
 import { plotPicker } from './plotPicker';
 import { pool } from './pool';
 import { projects } from './projects';
@@ -22,6 +23,7 @@ export const en = {
   modelDetail,
   nearby,
   north,
+  numberField,
   plotPicker,
   pool,
   projects,

@@ -8,6 +8,7 @@ import { map } from './map';
 import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
+import { numberField } from './numberField';
 import { plotPicker } from './plotPicker';
 import { pool } from './pool';
 import { projects } from './projects';
@@ -23,6 +24,7 @@ export const es: typeof en = {
   modelDetail,
   nearby,
   north,
+  numberField,
   plotPicker,
   pool,
   projects,
