@@ -1,13 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText, Header, Screen } from '../components/ui';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FavoriteButton } from '../components/catalog/FavoriteButton';
+import { ModelDetailSkeleton } from '../components/modelDetail/ModelDetailSkeleton';
+import { ModelFacts } from '../components/modelDetail/ModelFacts';
+import { ModelMedia } from '../components/modelDetail/ModelMedia';
+import { ModelUnavailable } from '../components/modelDetail/ModelUnavailable';
+import { Button, Header, OfflineBanner, Row, Screen, spacing } from '../components/ui';
 import { useModel } from '../hooks/catalog/useModel';
+import { useModelPrefetch } from '../hooks/catalog/useModelPrefetch';
 import type { ScreenProps } from '../navigation/routes';
+import { isNotFoundError } from '../services/ApiError';
+import type { ModelDetail } from '../types/catalog';
 
 export function ModelDetailScreen({ route }: ScreenProps<'ModelDetail'>): ReactElement {
-  const { data: model } = useModel(route.params.modelId);
+  const { modelId } = route.params;
+  const { data: model, error, isFetching, refetch } = useModel(modelId);
+  // A cached copy hides a failed refetch, but not the model's withdrawal.
+  if (model && !isNotFoundError(error)) return <LoadedModel key={model.id} model={model} />;
+  if (error && !isFetching) return <ModelUnavailable modelId={modelId} error={error} onRetry={() => void refetch()} />;
+  return <ModelDetailSkeleton />;
+}
+
+function LoadedModel({ model }: { model: ModelDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useModelPrefetch(model);
+  const params = { modelId: model.id };
   return (
-    <Screen header={<Header title={model?.name ?? ''} />}>
-      <AppText>{model?.description}</AppText>
+    <Screen
+      header={<Header title={model.name} trailing={<FavoriteButton model={model} />} />}
+      footer={
+        <Row style={styles.actions}>
+          <Button variant="secondary" label={t('modelDetail.requestQuote')} onPress={() => navigation.navigate('RequestQuote', params)} style={styles.action} />
+          <Button icon="scan" label={t('modelDetail.place')} onPress={() => navigation.navigate('ArPlacement', params)} style={styles.action} />
+        </Row>
+      }
+    >
+      <ModelMedia model={model} />
+      <OfflineBanner />
+      <ModelFacts model={model} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Side by side when both labels fit; otherwise the primary action goes on top.
+  actions: { flexWrap: 'wrap-reverse' },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

@@ -4,16 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { resolveFileUrl } from '../../services/apiClient';
 import type { ModelDetail } from '../../types/catalog';
+import { getPlanUrls } from '../../utils/getPlanUrls';
 import { Chip, createThemedStyles, Row, spacing } from '../ui';
 import { ZoomableView } from './ZoomableView';
-
-/** A company's own plan covers all floors and replaces the generated ones. */
-export function getPlanUrls({
-  planImageUrl,
-  version,
-}: Pick<ModelDetail, 'planImageUrl' | 'version'>): string[] {
-  return planImageUrl === version.planImageUrls[0] ? version.planImageUrls : [planImageUrl];
-}
 
 /** Fills its parent with a zoomable plan and, for several floors, a floor switch. */
 export function FloorPlanViewer({
