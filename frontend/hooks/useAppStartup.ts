@@ -9,6 +9,7 @@ import { startConnectionMonitor } from '../services/connectionMonitor';
 import '../services/i18n';
 import { loadProjects } from '../services/projects/projectTransaction';
 import { jobQueue, startJobQueue } from '../services/queue/appQueue';
+import { useFavoritesStore } from '../stores/favoritesStore';
 import { useSettingsStore } from '../stores/settingsStore';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,6 +21,7 @@ function loadStoredState(adapters: DeviceAdapters): unknown[] {
     loadSession(adapters.tokenStorage),
     jobQueue.store.loadJobs(),
     useSettingsStore.persist.rehydrate(),
+    useFavoritesStore.persist.rehydrate(),
     loadProjects(adapters.files),
   ];
 }

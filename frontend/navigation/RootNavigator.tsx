@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { useSettingsStore } from '../stores/settingsStore';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -9,6 +11,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // `getComponent` evaluates a screen's modules when it first opens, which keeps three.js out of start-up.
 // Every screen is a card, because iOS would draw a native modal above the sheets' portal.
 export function RootNavigator(): ReactElement {
+  const hasSeenOnboarding = useSettingsStore((state) => state.hasSeenOnboarding);
+  if (!hasSeenOnboarding) return <OnboardingScreen />;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
@@ -19,6 +23,24 @@ export function RootNavigator(): ReactElement {
         name="ModelDetail"
         getComponent={() => require('../screens/ModelDetailScreen').ModelDetailScreen}
       />
+      <Stack.Screen
+        name="FloorPlan"
+        getComponent={() => require('../screens/FloorPlanScreen').FloorPlanScreen}
+      />
+      <Stack.Screen name="Compare" getComponent={() => require('../screens/CompareScreen').CompareScreen} />
+      <Stack.Screen
+        name="CompanyProfile"
+        getComponent={() => require('../screens/CompanyProfileScreen').CompanyProfileScreen}
+      />
+      <Stack.Screen
+        name="SavedHomes"
+        getComponent={() => require('../screens/SavedHomesScreen').SavedHomesScreen}
+      />
+      <Stack.Screen
+        name="Downloads"
+        getComponent={() => require('../screens/DownloadsScreen').DownloadsScreen}
+      />
+      <Stack.Screen name="Article" getComponent={() => require('../screens/ArticleScreen').ArticleScreen} />
       <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
     </Stack.Navigator>
   );

@@ -56,6 +56,11 @@ export function TabNavigator(): ReactElement {
         component={CatalogScreen}
         options={getTabOptions(t('common.tabs.catalog'), 'home')}
       />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
+        options={getTabOptions(t('common.tabs.profile'), 'person')}
+      />
     </Tab.Navigator>
   );
 }

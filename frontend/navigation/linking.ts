@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       ModelDetail: 'models/:modelId',
       Compare: 'compare',
+      SavedHomes: 'saved',
       CompanyProfile: 'companies/:companyId',
       ArPlacement: 'place',
       RemoteTour: 'projects/:projectId/tour',

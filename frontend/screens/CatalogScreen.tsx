@@ -21,14 +21,21 @@ export function CatalogScreen(): ReactElement {
   const listRef = useRef<FlashListRef<ModelSummary>>(null);
   useScrollToTop(listRef);
 
-  const resetButton = hasActiveFilters(appliedFilters) ? <Button variant="secondary" label={t('catalog.resetFilters')} onPress={() => setFilters(NO_FILTERS)} /> : undefined;
+  const resetButton = hasActiveFilters(appliedFilters) ? (
+    <Button variant="secondary" label={t('catalog.resetFilters')} onPress={() => setFilters(NO_FILTERS)} />
+  ) : undefined;
   const emptyState = resetButton ? (
     <EmptyState icon="search-outline" title={t('catalog.noMatchTitle')} message={t('catalog.noMatchMessage')}>
       {resetButton}
     </EmptyState>
   ) : (
     <EmptyState icon="home-outline" title={t('catalog.emptyTitle')} message={t('catalog.emptyMessage')}>
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={() => void result.refetch()} />
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={() => void result.refetch()}
+      />
     </EmptyState>
   );
 

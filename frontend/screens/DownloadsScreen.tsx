@@ -1,7 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, ErrorState, Header, ListGroup, ListRow, ProgressBar, radii, Screen, Skeleton } from '../components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorState,
+  Header,
+  ListGroup,
+  ListRow,
+  ProgressBar,
+  radii,
+  Screen,
+  Skeleton,
+} from '../components/ui';
 import { useDeviceAdapters } from '../contexts/DeviceAdaptersContext';
 import { useFormatters } from '../hooks/useFormatters';
 import { clearModelCache, getModelStorageUsage, MAX_CACHE_BYTES } from '../services/modelCache';
@@ -11,7 +23,11 @@ export function DownloadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceAdapters();
   const { formatFileSize } = useFormatters();
-  const { data: usage, error, refetch } = useQuery({ queryKey: ['modelStorageUsage'], queryFn: () => getModelStorageUsage(files), gcTime: 0 });
+  const {
+    data: usage,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ['modelStorageUsage'], queryFn: () => getModelStorageUsage(files), gcTime: 0 });
 
   async function confirmClear(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -34,14 +50,28 @@ export function DownloadsScreen(): ReactElement {
             <AppText variant="title" isTabular>
               {formatFileSize(usage.cachedBytes)}
             </AppText>
-            <ProgressBar label={t('profile.downloads.viewed')} progress={Math.min(1, usage.cachedBytes / MAX_CACHE_BYTES)} />
+            <ProgressBar
+              label={t('profile.downloads.viewed')}
+              progress={Math.min(1, usage.cachedBytes / MAX_CACHE_BYTES)}
+            />
             <AppText variant="caption" color="textSecondary">
               {t('profile.downloads.viewedHint', { limit: formatFileSize(MAX_CACHE_BYTES) })}
             </AppText>
-            <Button variant="danger" icon="trash-outline" label={t('profile.downloads.clear')} isDisabled={usage.cachedBytes === 0} onPress={() => void confirmClear()} />
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('profile.downloads.clear')}
+              isDisabled={usage.cachedBytes === 0}
+              onPress={() => void confirmClear()}
+            />
           </Card>
           <ListGroup>
-            <ListRow icon="cube-outline" title={t('profile.downloads.pinned')} subtitle={t('profile.downloads.pinnedHint')} value={formatFileSize(usage.pinnedBytes)} />
+            <ListRow
+              icon="cube-outline"
+              title={t('profile.downloads.pinned')}
+              subtitle={t('profile.downloads.pinnedHint')}
+              value={formatFileSize(usage.pinnedBytes)}
+            />
           </ListGroup>
         </>
       )}

@@ -12,7 +12,9 @@ export function FloorPlanScreen({ route }: ScreenProps<'FloorPlan'>): ReactEleme
   const bottomInset = useBottomInset();
   return (
     <Screen isScrollable={false} header={<Header title={model?.name ?? ''} />}>
-      <View style={[styles.plan, { marginBottom: bottomInset }]}>{model && <FloorPlanViewer model={model} />}</View>
+      <View style={[styles.plan, { marginBottom: bottomInset }]}>
+        {model && <FloorPlanViewer model={model} />}
+      </View>
     </Screen>
   );
 }

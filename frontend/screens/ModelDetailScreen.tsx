@@ -19,7 +19,8 @@ export function ModelDetailScreen({ route }: ScreenProps<'ModelDetail'>): ReactE
   const { data: model, error, isFetching, refetch } = useModel(modelId);
   // A cached copy hides a failed refetch, but not the model's withdrawal.
   if (model && !isNotFoundError(error)) return <LoadedModel key={model.id} model={model} />;
-  if (error && !isFetching) return <ModelUnavailable modelId={modelId} error={error} onRetry={() => void refetch()} />;
+  if (error && !isFetching)
+    return <ModelUnavailable modelId={modelId} error={error} onRetry={() => void refetch()} />;
   return <ModelDetailSkeleton />;
 }
 
@@ -33,8 +34,18 @@ function LoadedModel({ model }: { model: ModelDetail }): ReactElement {
       header={<Header title={model.name} trailing={<FavoriteButton model={model} />} />}
       footer={
         <Row style={styles.actions}>
-          <Button variant="secondary" label={t('modelDetail.requestQuote')} onPress={() => navigation.navigate('RequestQuote', params)} style={styles.action} />
-          <Button icon="scan" label={t('modelDetail.place')} onPress={() => navigation.navigate('ArPlacement', params)} style={styles.action} />
+          <Button
+            variant="secondary"
+            label={t('modelDetail.requestQuote')}
+            onPress={() => navigation.navigate('RequestQuote', params)}
+            style={styles.action}
+          />
+          <Button
+            icon="scan"
+            label={t('modelDetail.place')}
+            onPress={() => navigation.navigate('ArPlacement', params)}
+            style={styles.action}
+          />
         </Row>
       }
     >

@@ -52,12 +52,20 @@ export function OnboardingScreen(): ReactElement {
         )}
       />
       <Row isSpaced style={[styles.footer, { marginBottom: bottomInset }]}>
-        <Row accessible role="img" aria-label={t('onboarding.page', { number: pageIndex + 1, total: PAGES.length })}>
+        <Row
+          accessible
+          role="img"
+          aria-label={t('onboarding.page', { number: pageIndex + 1, total: PAGES.length })}
+        >
           {PAGES.map(({ name }, index) => (
             <View key={name} style={[styles.dot, index === pageIndex && styles.activeDot]} />
           ))}
         </Row>
-        <Button label={t(isLastPage ? 'onboarding.start' : 'common.continue')} onPress={isLastPage ? finishOnboarding : () => carouselRef.current?.next()} style={styles.next} />
+        <Button
+          label={t(isLastPage ? 'onboarding.start' : 'common.continue')}
+          onPress={isLastPage ? finishOnboarding : () => carouselRef.current?.next()}
+          style={styles.next}
+        />
       </Row>
     </Screen>
   );

@@ -19,12 +19,22 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen header={<LargeHeader title={t('common.tabs.profile')} />}>
       <ListGroup>
-        <ListRow icon="heart-outline" title={t('catalog.saved.title')} value={favoriteCount > 0 ? String(favoriteCount) : undefined} onPress={() => navigation.navigate('SavedHomes')} />
+        <ListRow
+          icon="heart-outline"
+          title={t('catalog.saved.title')}
+          value={favoriteCount > 0 ? String(favoriteCount) : undefined}
+          onPress={() => navigation.navigate('SavedHomes')}
+        />
       </ListGroup>
       <PreferenceRows />
       <ListGroup title={t('profile.about')}>
         {ARTICLES.map(({ topic, icon }) => (
-          <ListRow key={topic} icon={icon} title={t(`articles.${topic}.title`)} onPress={() => navigation.navigate('Article', { topic })} />
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`articles.${topic}.title`)}
+            onPress={() => navigation.navigate('Article', { topic })}
+          />
         ))}
       </ListGroup>
       <AppText variant="caption" color="textSecondary" align="center">

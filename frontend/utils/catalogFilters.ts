@@ -35,6 +35,12 @@ export function isRangeReversed(min: number | null, max: number | null): boolean
   return min !== null && max !== null && min > max;
 }
 
+/** A number field holds NaN while its text is not a number. */
+export function areFiltersValid({ minAreaM2, maxAreaM2, minPrice, maxPrice }: CatalogFilters): boolean {
+  const hasInvalidNumber = [minAreaM2, maxAreaM2, minPrice, maxPrice].some(Number.isNaN);
+  return !hasInvalidNumber && !isRangeReversed(minAreaM2, maxAreaM2) && !isRangeReversed(minPrice, maxPrice);
+}
+
 export function hasActiveFilters(filters: CatalogFilters): boolean {
   const { searchText, bedrooms, minAreaM2, maxAreaM2, currency, near } = filters;
   return (

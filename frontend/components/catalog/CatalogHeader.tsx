@@ -31,25 +31,65 @@ export function CatalogHeader({ filters, resultCountText, onChange }: CatalogHea
       <LargeHeader
         title={t('catalog.title')}
         subtitle={t('catalog.subtitle')}
-        trailing={<IconButton icon="heart-outline" label={t('catalog.saved.title')} onPress={() => navigation.navigate('SavedHomes')} />}
+        trailing={
+          <IconButton
+            icon="heart-outline"
+            label={t('catalog.saved.title')}
+            onPress={() => navigation.navigate('SavedHomes')}
+          />
+        }
       />
       <Row style={styles.inset}>
         <View style={styles.fill}>
-          <SearchField label={t('catalog.search')} value={filters.searchText} onChangeText={(searchText) => onChange({ ...filters, searchText })} />
+          <SearchField
+            label={t('catalog.search')}
+            value={filters.searchText}
+            onChangeText={(searchText) => onChange({ ...filters, searchText })}
+          />
         </View>
-        <IconButton icon="options-outline" variant="primary" label={t('catalog.filters.title')} onPress={() => setOpenSheet('filters')} />
+        <IconButton
+          icon="options-outline"
+          variant="primary"
+          label={t('catalog.filters.title')}
+          onPress={() => setOpenSheet('filters')}
+        />
       </Row>
-      <FilterChips filters={filters} onOpenFilters={() => setOpenSheet('filters')} onOpenNear={() => setOpenSheet('near')} />
+      <FilterChips
+        filters={filters}
+        onOpenFilters={() => setOpenSheet('filters')}
+        onOpenNear={() => setOpenSheet('near')}
+      />
       <OfflineBanner style={styles.inset} />
       <Row isSpaced style={styles.summary}>
         <AppText aria-live="polite" variant="label" color="textSecondary">
           {resultCountText}
         </AppText>
-        <Button variant="plain" size="small" icon="swap-vertical" label={t(`catalog.sorts.${filters.sort}`)} onPress={() => setOpenSheet('sort')} />
+        <Button
+          variant="plain"
+          size="small"
+          icon="swap-vertical"
+          label={t(`catalog.sorts.${filters.sort}`)}
+          onPress={() => setOpenSheet('sort')}
+        />
       </Row>
-      <FilterSheet isOpen={openSheet === 'filters'} filters={filters} onApply={applyFilters} onClose={closeSheet} />
-      <NearSheet isOpen={openSheet === 'near'} isActive={filters.near !== null} onSelect={(near) => applyFilters({ near })} onClose={closeSheet} />
-      <SortSheet isOpen={openSheet === 'sort'} value={filters.sort} onChange={(sort) => applyFilters({ sort })} onClose={closeSheet} />
+      <FilterSheet
+        isOpen={openSheet === 'filters'}
+        filters={filters}
+        onApply={applyFilters}
+        onClose={closeSheet}
+      />
+      <NearSheet
+        isOpen={openSheet === 'near'}
+        isActive={filters.near !== null}
+        onSelect={(near) => applyFilters({ near })}
+        onClose={closeSheet}
+      />
+      <SortSheet
+        isOpen={openSheet === 'sort'}
+        value={filters.sort}
+        onChange={(sort) => applyFilters({ sort })}
+        onClose={closeSheet}
+      />
     </View>
   );
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModelListResult } from '../../hooks/catalog/useModelList';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import type { RootStackParamList } from '../../navigation/routes';
 import type { ModelSummary } from '../../types/catalog';
 import { spacing } from '../ui';
 import { CompareBar } from './CompareBar';
@@ -32,10 +30,10 @@ export function ModelList({
   errorAction,
   ref,
 }: ModelListProps): ReactElement {
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh(result.refetch);
   const openModel = useCallback(
-    (modelId: string) => navigation.push('ModelDetail', { modelId }),
+    (modelId: string) => navigation.navigate('ModelDetail', { modelId }),
     [navigation],
   );
   const renderCard = useCallback(

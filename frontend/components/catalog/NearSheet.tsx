@@ -24,14 +24,29 @@ function NearForm({ isActive, onSelect }: NearFormProps): ReactElement {
     <>
       <AppText color="textSecondary">{t('catalog.near.reason')}</AppText>
       <PlaceSearch onSelect={({ lat, lng, name }) => onSelect({ lat, lng, placeName: name })} />
-      {(status === 'denied' || status === 'unavailable') && <Notice tone="warning" message={t('catalog.near.locationFailed')} />}
-      {status !== 'denied' && <Button icon="navigate" label={t('catalog.near.useLocation')} isLoading={status === 'locating'} onPress={() => void selectDevicePosition()} />}
-      {isActive && <Button variant="neutral" label={t('catalog.near.anywhere')} onPress={() => onSelect(null)} />}
+      {(status === 'denied' || status === 'unavailable') && (
+        <Notice tone="warning" message={t('catalog.near.locationFailed')} />
+      )}
+      {status !== 'denied' && (
+        <Button
+          icon="navigate"
+          label={t('catalog.near.useLocation')}
+          isLoading={status === 'locating'}
+          onPress={() => void selectDevicePosition()}
+        />
+      )}
+      {isActive && (
+        <Button variant="neutral" label={t('catalog.near.anywhere')} onPress={() => onSelect(null)} />
+      )}
     </>
   );
 }
 
-export function NearSheet({ isOpen, onClose, ...formProps }: NearFormProps & { isOpen: boolean; onClose: () => void }): ReactElement {
+export function NearSheet({
+  isOpen,
+  onClose,
+  ...formProps
+}: NearFormProps & { isOpen: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet title={t('catalog.near.title')} isOpen={isOpen} onClose={onClose}>

@@ -31,7 +31,9 @@ export function ModelMedia({ model }: { model: ModelDetail }): ReactElement {
             icon="expand-outline"
             variant="overlay"
             label={t('modelDetail.fullScreen')}
-            onPress={() => navigation.navigate(view === 'plan' ? 'FloorPlan' : 'ModelPreview', { modelId: model.id })}
+            onPress={() =>
+              navigation.navigate(view === 'plan' ? 'FloorPlan' : 'ModelPreview', { modelId: model.id })
+            }
             style={styles.expand}
           />
         )}
@@ -48,6 +50,11 @@ export function ModelMedia({ model }: { model: ModelDetail }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { gap: spacing.md, marginTop: -spacing.sm },
-  media: { marginHorizontal: -spacing.lg, aspectRatio: MEDIA_ASPECT_RATIO, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
+  media: {
+    marginHorizontal: -spacing.lg,
+    aspectRatio: MEDIA_ASPECT_RATIO,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
   expand: { position: 'absolute', top: spacing.md, right: spacing.lg },
 }));

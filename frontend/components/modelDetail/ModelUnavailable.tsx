@@ -18,9 +18,23 @@ export function ModelUnavailable({ modelId, error, onRetry }: ModelUnavailablePr
   return (
     <Screen header={<Header title="" />}>
       {isNotFoundError(error) ? (
-        <EmptyState icon="home-outline" tone="neutral" title={t('modelDetail.notFoundTitle')} message={t('modelDetail.notFoundMessage')}>
-          <Button label={t('catalog.browse')} onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })} />
-          {isFavorite && <Button variant="plain" label={t('modelDetail.removeFavorite')} onPress={() => removeFavorite(modelId)} />}
+        <EmptyState
+          icon="home-outline"
+          tone="neutral"
+          title={t('modelDetail.notFoundTitle')}
+          message={t('modelDetail.notFoundMessage')}
+        >
+          <Button
+            label={t('catalog.browse')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true })}
+          />
+          {isFavorite && (
+            <Button
+              variant="plain"
+              label={t('modelDetail.removeFavorite')}
+              onPress={() => removeFavorite(modelId)}
+            />
+          )}
         </EmptyState>
       ) : (
         <ErrorState error={error} onRetry={onRetry} />

@@ -13,9 +13,23 @@ export function PreferenceRows(): ReactElement {
   return (
     <>
       <ListGroup title={t('profile.preferences')}>
-        <ListRow icon="contrast-outline" title={t('profile.appearance')} value={t(`profile.appearances.${appearance}`)} onPress={() => setOpenSheet('appearance')} />
-        <ListRow icon="language-outline" title={t('profile.language')} value={t(`profile.languages.${language}`)} onPress={() => setOpenSheet('language')} />
-        <ListRow icon="download-outline" title={t('profile.downloads.title')} onPress={() => navigation.navigate('Downloads')} />
+        <ListRow
+          icon="contrast-outline"
+          title={t('profile.appearance')}
+          value={t(`profile.appearances.${appearance}`)}
+          onPress={() => setOpenSheet('appearance')}
+        />
+        <ListRow
+          icon="language-outline"
+          title={t('profile.language')}
+          value={t(`profile.languages.${language}`)}
+          onPress={() => setOpenSheet('language')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('profile.downloads.title')}
+          onPress={() => navigation.navigate('Downloads')}
+        />
       </ListGroup>
       <OptionSheet
         title={t('profile.appearance')}

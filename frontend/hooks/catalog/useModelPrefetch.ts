@@ -11,6 +11,8 @@ export function useModelPrefetch(model: ModelDetail): void {
   const { files } = useDeviceAdapters();
   useEffect(() => {
     // The screen that needs a file downloads it again and reports a failure.
-    void Promise.allSettled([loadModelFiles(files, model.version)]).then(() => Image.prefetch(getPlanUrls(model).map(resolveFileUrl), 'disk'));
+    void Promise.allSettled([loadModelFiles(files, model.version)]).then(() =>
+      Image.prefetch(getPlanUrls(model).map(resolveFileUrl), 'disk'),
+    );
   }, [files, model]);
 }

@@ -42,6 +42,7 @@ export const catalog = {
     currencyHint: 'Choose a currency to set a price range.',
     from: 'From {{value}}',
     upTo: 'Up to {{value}}',
+    noLimit: 'No limit',
     reversedRange: 'The maximum is below the minimum.',
     reset: 'Reset',
     show: 'Show {{results}}',
@@ -70,8 +71,6 @@ export const catalog = {
   company: {
     title: 'Builder',
     serviceRegions: 'Builds in',
-    mapLabel: 'Map of the regions where {{name}} builds',
-    mapUnavailable: 'The map isn’t available right now.',
     noModels: 'No homes published yet',
     notFoundTitle: 'This builder is no longer listed',
     notFoundMessage: 'Find other builders and their homes in the catalog.',

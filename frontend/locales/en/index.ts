@@ -1,4 +1,5 @@
 import { account } from './account';
+import { articles } from './articles';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -8,13 +9,16 @@ import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
 import { numberField } from './numberField';
+import { onboarding } from './onboarding';
 import { plotPicker } from './plotPicker';
 import { pool } from './pool';
+import { profile } from './profile';
 import { projects } from './projects';
 import { sun } from './sun';
 
 export const en = {
   account,
+  articles,
   catalog,
   common,
   compare,
@@ -24,8 +28,10 @@ export const en = {
   nearby,
   north,
   numberField,
+  onboarding,
   plotPicker,
   pool,
+  profile,
   projects,
   sun,
 };

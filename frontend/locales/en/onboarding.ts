@@ -2,7 +2,17 @@ export const onboarding = {
   skip: 'Skip',
   start: 'Explore homes',
   page: 'Page {{number}} of {{total}}',
-  place: { title: 'See the house on your own plot', message: 'Pick a home and place it at full size through your camera. Turn it, walk around it and step inside.' },
-  sun: { title: 'Follow the sun, then add a pool', message: 'Check the light on your terrace at any hour of any day, and find the pool that fits.' },
-  quote: { title: 'Ask for a free quote when ready', message: 'Compare builders that work near you. Your details reach a company only when you say so.' },
+  place: {
+    title: 'See the house on your own plot',
+    message:
+      'Pick a home and place it at full size through your camera. Turn it, walk around it and step inside.',
+  },
+  sun: {
+    title: 'Follow the sun, then add a pool',
+    message: 'Check the light on your terrace at any hour of any day, and find the pool that fits.',
+  },
+  quote: {
+    title: 'Ask for a free quote when ready',
+    message: 'Compare builders that work near you. Your details reach a company only when you say so.',
+  },
 };

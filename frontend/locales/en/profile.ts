@@ -8,7 +8,8 @@ export const profile = {
   downloads: {
     title: 'Downloads',
     viewed: 'Homes you have viewed',
-    viewedHint: 'Their 3D files stay on this phone so that they open without a connection. Past {{limit}}, the oldest are removed.',
+    viewedHint:
+      'Their 3D files stay on this phone so that they open without a connection. Past {{limit}}, the oldest are removed.',
     pinned: 'Homes in your projects',
     pinnedHint: 'Kept for as long as the project',
     clear: 'Free up space',

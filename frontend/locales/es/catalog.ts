@@ -42,6 +42,7 @@ export const catalog = {
     currencyHint: 'Elige una moneda para fijar un rango de precios.',
     from: 'Desde {{value}}',
     upTo: 'Hasta {{value}}',
+    noLimit: 'Sin límite',
     reversedRange: 'El máximo es menor que el mínimo.',
     reset: 'Borrar',
     show: 'Ver {{results}}',
@@ -70,8 +71,6 @@ export const catalog = {
   company: {
     title: 'Empresa',
     serviceRegions: 'Construye en',
-    mapLabel: 'Mapa de las regiones donde construye {{name}}',
-    mapUnavailable: 'El mapa no está disponible ahora.',
     noModels: 'Aún no publica casas',
     notFoundTitle: 'Esta empresa ya no está en Sunplot',
     notFoundMessage: 'Encuentra otras empresas y sus casas en el catálogo.',

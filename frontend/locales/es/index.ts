@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { account } from './account';
+import { articles } from './articles';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -9,13 +10,16 @@ import { modelDetail } from './modelDetail';
 import { nearby } from './nearby';
 import { north } from './north';
 import { numberField } from './numberField';
+import { onboarding } from './onboarding';
 import { plotPicker } from './plotPicker';
 import { pool } from './pool';
+import { profile } from './profile';
 import { projects } from './projects';
 import { sun } from './sun';
 
 export const es: typeof en = {
   account,
+  articles,
   catalog,
   common,
   compare,
@@ -25,8 +29,10 @@ export const es: typeof en = {
   nearby,
   north,
   numberField,
+  onboarding,
   plotPicker,
   pool,
+  profile,
   projects,
   sun,
 };

@@ -8,11 +8,13 @@ export const profile = {
   downloads: {
     title: 'Descargas',
     viewed: 'Casas que has visto',
-    viewedHint: 'Sus archivos 3D quedan en este teléfono para abrirlas sin conexión. Al superar {{limit}}, se borran los más antiguos.',
+    viewedHint:
+      'Sus archivos 3D quedan en este teléfono para abrirlas sin conexión. Al superar {{limit}}, se borran los más antiguos.',
     pinned: 'Casas de tus proyectos',
     pinnedHint: 'Se conservan junto con el proyecto',
     clear: 'Liberar espacio',
     clearTitle: '¿Borrar los archivos 3D de las casas vistas?',
-    clearMessage: 'Necesitarás conexión para volver a abrir esas casas. Tus proyectos siguen funcionando sin conexión.',
+    clearMessage:
+      'Necesitarás conexión para volver a abrir esas casas. Tus proyectos siguen funcionando sin conexión.',
   },
 };
