@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountCard } from '../components/account/AccountCard';
+import { AccountRows } from '../components/account/AccountRows';
 import { PreferenceRows } from '../components/profile/PreferenceRows';
 import { AppText, LargeHeader, ListGroup, ListRow, Screen } from '../components/ui';
 import { useFavoritesStore } from '../stores/favoritesStore';
@@ -18,6 +20,7 @@ export function ProfileScreen(): ReactElement {
   const favoriteCount = useFavoritesStore((state) => state.models.length);
   return (
     <Screen header={<LargeHeader title={t('common.tabs.profile')} />}>
+      <AccountCard />
       <ListGroup>
         <ListRow
           icon="heart-outline"
@@ -37,6 +40,7 @@ export function ProfileScreen(): ReactElement {
           />
         ))}
       </ListGroup>
+      <AccountRows />
       <AppText variant="caption" color="textSecondary" align="center">
         Sunplot {Constants.expoConfig?.version}
       </AppText>
