@@ -26,6 +26,7 @@ function loadDevConfig(smtpUrl: string): Config {
   return loadConfig({
     ...devEnvironment,
     PUBLIC_URL: `http://${HOST}:${PORT}`,
+    RECEIVER_DIRECTORY: path.join(import.meta.dirname, '../../frontend/receiver/dist'),
     STORAGE_DIRECTORY: path.join(import.meta.dirname, '../storage', getDatabaseName(DATABASE_URL)),
     SMTP_URL: smtpUrl,
     ...process.env,

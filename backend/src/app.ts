@@ -10,6 +10,7 @@ import { createRequestLogger } from './middleware/requestLogger.ts';
 import { apiRoutes } from './routes/apiRoutes.ts';
 import { createFilesRouter } from './routes/filesRouter.ts';
 import { createHealthRouter } from './routes/healthRouter.ts';
+import { createTvPageRouter } from './routes/tvPageRouter.ts';
 
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
@@ -25,6 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createHealthRouter(dependencies));
   app.use(createFilesRouter(dependencies));
+  app.use(createTvPageRouter(dependencies));
   app.use(API_PREFIX, createApiRouter(apiRoutes, dependencies));
 
   app.use(handleUnknownRoute);

@@ -14,6 +14,8 @@ const configSchema = z.object({
   CORS_ORIGINS: commaSeparatedList.default([]),
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** The built TV page. Without it, /tv answers 404. */
+  RECEIVER_DIRECTORY: z.string().min(1).optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
   STORAGE_DIRECTORY: z.string().min(1),
   /** Keys the hashes of e-mail codes and encrypts Apple's refresh tokens. */

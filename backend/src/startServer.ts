@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { Dependencies } from './dependencies.ts';
+import { attachCastRelay } from './sockets/castRelay.ts';
 
 const STOP_TIMEOUT_MS = 10_000;
 /** A 200 MB upload takes 27 minutes at 1 Mbit/s; Node's default is 5 minutes. */
@@ -13,11 +14,12 @@ export async function startServer(
 ): Promise<() => Promise<void>> {
   const { config, logger } = dependencies;
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
+  const closeRelayAndServer = attachCastRelay(server, dependencies);
   await once(server.listen(config.PORT, config.HOST), 'listening');
   logger.info({ host: config.HOST, port: config.PORT }, 'Server listening');
 
   return async () => {
     setTimeout(() => server.closeAllConnections(), STOP_TIMEOUT_MS).unref();
-    await once(server.close(), 'close');
+    await closeRelayAndServer();
   };
 }

@@ -1,4 +1,5 @@
 import { deleteExpiredCredentialsJob } from './deleteExpiredCredentialsJob.ts';
+import { deleteExpiredPairingsJob } from './deleteExpiredPairingsJob.ts';
 import { deleteFilesJob } from './deleteFilesJob.ts';
 import type { Job } from './jobQueue.ts';
 import { revokeAppleTokenJob } from './revokeAppleTokenJob.ts';
@@ -7,6 +8,7 @@ import { sendMailJob } from './sendMailJob.ts';
 // prettier-ignore
 export const allJobs: Job[] = [
   deleteExpiredCredentialsJob,
+  deleteExpiredPairingsJob,
   deleteFilesJob,
   revokeAppleTokenJob,
   sendMailJob,

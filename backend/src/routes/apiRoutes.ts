@@ -1,6 +1,7 @@
 import type { Route } from '../http/defineRoute.ts';
 import { accountRoutes } from './accountRoutes.ts';
 import { authRoutes } from './authRoutes.ts';
+import { castRoutes } from './castRoutes.ts';
 import { quoteRoutes } from './quoteRoutes.ts';
 import { catalogRoutes } from './catalogRoutes.ts';
 import { placeRoutes } from './placeRoutes.ts';
@@ -9,6 +10,7 @@ import { placeRoutes } from './placeRoutes.ts';
 // prettier-ignore
 export const apiRoutes: Route[] = [
   ...accountRoutes,
+  ...castRoutes,
   ...catalogRoutes,
   ...placeRoutes,
   ...authRoutes,

@@ -1,9 +1,11 @@
 import { accountRows } from './accountRows.ts';
 import type { AuthorizationRow } from './authorizationRow.ts';
+import { castRows } from './castRows.ts';
 import { quoteRows } from './quoteRows.ts';
 
 // prettier-ignore
 export const allRows: AuthorizationRow[] = [
   ...accountRows,
+  ...castRows,
   ...quoteRows,
 ];
