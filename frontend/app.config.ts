@@ -5,6 +5,7 @@ const APPLICATION_ID = 'app.sunplot';
 const CAMERA_PERMISSION = 'Sunplot uses the camera to show a house at full size on your plot.';
 const LOCATION_PERMISSION =
   'Sunplot uses your location to work out the sun’s path over your plot and to find companies that build there.';
+const LOCAL_NETWORK_PERMISSION = 'Sunplot looks for TVs on your Wi‑Fi so that it can show your house on one.';
 const MICROPHONE_PERMISSION = 'Sunplot uses the microphone while you record a video of the house.';
 const SAVE_PHOTOS_PERMISSION = 'Sunplot saves the photos and videos that you choose to your gallery.';
 
@@ -23,7 +24,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+  ios: {
+    infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_PERMISSION },
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+  },
   android: {
     package: APPLICATION_ID,
     // Viro's renderer declares these for headsets.
@@ -54,6 +59,14 @@ const config: ExpoConfig = {
       },
     ],
     '@rnmapbox/maps',
+    [
+      'react-native-google-cast',
+      {
+        receiverAppId: process.env.EXPO_PUBLIC_CAST_APP_ID || undefined,
+        androidPlayServicesCastFrameworkVersion: '22.0.0',
+        expandedController: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',

@@ -1,16 +1,19 @@
 import type { ArAdapter } from './adapters/ar';
 import type { CameraAdapter } from './adapters/camera';
+import type { CastAdapter } from './adapters/cast';
 import type { FilesAdapter } from './adapters/filesAdapter';
 import type { LocationAdapter } from './adapters/location';
 import type { MapAdapter } from './adapters/map';
 import type { MediaLibraryAdapter } from './adapters/mediaLibrary';
 import type { SharingAdapter } from './adapters/sharing';
 import type { AppleSignInAdapter, GoogleSignInAdapter, TokenStorageAdapter } from './adapters/signIn';
+import type { TexturesAdapter } from './adapters/textures';
 
 /** Everything that only a phone can do. Each entry point hands `App` its own implementations. */
 export interface DeviceAdapters {
   ar: ArAdapter;
   camera: CameraAdapter;
+  cast: CastAdapter;
   files: FilesAdapter;
   location: LocationAdapter;
   map: MapAdapter;
@@ -19,4 +22,5 @@ export interface DeviceAdapters {
   tokenStorage: TokenStorageAdapter;
   appleSignIn: AppleSignInAdapter;
   googleSignIn: GoogleSignInAdapter;
+  textures: TexturesAdapter;
 }

@@ -6,13 +6,16 @@ import { phoneGoogleSignIn } from './phone/googleSignIn';
 import { phoneLocation } from './phone/location';
 import { phoneMap } from './phone/map';
 import { phoneMediaLibrary } from './phone/mediaLibrary';
+import { phoneCast } from './phone/phoneCast';
 import { phoneFiles } from './phone/phoneFiles';
+import { phoneTextures } from './phone/phoneTextures';
 import { phoneSharing } from './phone/sharing';
 import { phoneTokenStorage } from './phone/tokenStorage';
 
 export const phoneAdapters: DeviceAdapters = {
   ar: phoneAr,
   camera: phoneCamera,
+  cast: phoneCast,
   files: phoneFiles,
   location: phoneLocation,
   map: phoneMap,
@@ -21,4 +24,5 @@ export const phoneAdapters: DeviceAdapters = {
   tokenStorage: phoneTokenStorage,
   appleSignIn: phoneAppleSignIn,
   googleSignIn: phoneGoogleSignIn,
+  textures: phoneTextures,
 };

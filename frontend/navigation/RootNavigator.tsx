@@ -42,6 +42,17 @@ export function RootNavigator(): ReactElement {
       />
       <Stack.Screen name="Article" getComponent={() => require('../screens/ArticleScreen').ArticleScreen} />
       <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
+      {/* A drag turns the camera, so it must not also swipe the screen away. */}
+      <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Screen
+          name="RemoteTour"
+          getComponent={() => require('../screens/RemoteTourScreen').RemoteTourScreen}
+        />
+        <Stack.Screen
+          name="ModelPreview"
+          getComponent={() => require('../screens/ModelPreviewScreen').ModelPreviewScreen}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -41,7 +41,6 @@ export class Tour {
   readonly camera: TourCamera;
   readonly status: StoreApi<TourStatus>;
   readonly frameLoop = new FrameLoop((elapsedS) => this.drawFrame(elapsedS));
-  isMotionReduced = false;
   private readonly viewRenderer = new ViewRenderer();
   private readonly viewListeners = new Set<(view: ViewState) => void>();
   private surface: Surface | null = null;
@@ -52,11 +51,13 @@ export class Tour {
   /** Takes ownership of `house`. */
   constructor(
     readonly site: TourSite,
-    private readonly house: House,
+    house: House,
+    private readonly isMotionReduced = false,
   ) {
     this.camera = new TourCamera(site);
     this.status = createStore(() => this.getStatus());
     this.viewRenderer.plotScene.setHouse(house, site.layout);
+    if (site.hasScaleFigure) this.viewRenderer.plotScene.scene.add(createScaleFigure(house, site.placement));
   }
 
   /** Android replaces the GL context when the view is detached, so a tour can have several in turn. */
@@ -72,13 +73,6 @@ export class Tour {
     this.viewListeners.add(listener);
     listener(this.getView());
     return () => this.viewListeners.delete(listener);
-  }
-
-  /** Stands a 1.7 m figure before the front façade. The house must be at `ORIGIN_PLACEMENT`. */
-  addScaleFigure(): void {
-    const figure = createScaleFigure();
-    figure.position.set(0, 0, this.house.bounds.max.z + 0.6);
-    this.viewRenderer.plotScene.scene.add(figure);
   }
 
   setSunDirection(sunDirection: Vector3): void {

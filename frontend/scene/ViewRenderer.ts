@@ -1,4 +1,4 @@
-import { MathUtils, PerspectiveCamera, Raycaster, Vector2, type WebGLRenderer } from 'three';
+import { MathUtils, PerspectiveCamera, Raycaster, Vector2, Vector4, type WebGLRenderer } from 'three';
 
 import type { ViewState } from '../../backend/src/rules/cast';
 import type { Ray } from '../geometry/rays';
@@ -21,7 +21,7 @@ function hasChanged<Value extends object>(previous: Value | null | undefined, ne
 export class ViewRenderer {
   readonly plotScene = new PlotScene();
   private readonly camera = new PerspectiveCamera();
-  private readonly size = new Vector2();
+  private readonly viewport = new Vector4();
   private view: ViewState | null = null;
   private stageProgress = LAST_STAGE_INDEX;
   private indoorFraction = 0;
@@ -53,8 +53,8 @@ export class ViewRenderer {
   render(renderer: WebGLRenderer): void {
     if (!this.view) return;
     const { camera, view } = this;
-    renderer.getSize(this.size);
-    camera.aspect = this.size.x / this.size.y;
+    renderer.getViewport(this.viewport);
+    camera.aspect = this.viewport.width / this.viewport.height;
     camera.fov = getVerticalFovDeg(view.camera.fovDeg, camera.aspect);
     camera.position.copy(view.camera.position);
     camera.quaternion.copy(getOrientation(view.camera));

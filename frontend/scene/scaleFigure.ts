@@ -1,11 +1,16 @@
 import { CapsuleGeometry, Mesh, MeshLambertMaterial, SphereGeometry } from 'three';
 import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
-export const FIGURE_HEIGHT_M = 1.7;
-const HEAD_RADIUS_M = 0.115;
+import { getModelToPlot, transformGroundPoint } from '../geometry/frames';
+import type { HousePlacement } from '../geometry/types';
+import type { House } from './House';
 
-/** A standing person for judging the size of a house. */
-export function createScaleFigure(): Mesh {
+const FIGURE_HEIGHT_M = 1.7;
+const HEAD_RADIUS_M = 0.115;
+const DISTANCE_FROM_HOUSE_M = 0.6;
+
+/** A person who stands on the lawn in front of the house, for judging its size. */
+export function createScaleFigure(house: House, placement: HousePlacement): Mesh {
   const limbs = [-1, 1].flatMap((side) => [
     new CapsuleGeometry(0.08, 0.76).translate(side * 0.095, 0.46, 0),
     new CapsuleGeometry(0.05, 0.56).rotateZ(side * 0.1).translate(side * 0.245, 1.08, 0),
@@ -16,6 +21,8 @@ export function createScaleFigure(): Mesh {
     mergeGeometries([...limbs, torso, head]),
     new MeshLambertMaterial({ color: '#2563eb' }),
   );
+  const modelPoint = { x: 0, z: house.bounds.max.z + DISTANCE_FROM_HOUSE_M };
+  figure.position.copy({ ...transformGroundPoint(getModelToPlot(placement), modelPoint), y: 0 });
   figure.castShadow = true;
   return figure;
 }

@@ -5,11 +5,14 @@ import type { HouseSize } from '../geometry/shadowBox';
 import type { HousePlacement } from '../geometry/types';
 import { WalkableFloor, type HouseLayout } from '../geometry/WalkableFloor';
 import { getFramingDistanceM, OrbitRig } from './OrbitRig';
+import { ORIGIN_PLACEMENT } from './PlotScene';
 
 /** A house on its plot. A model manifest is a valid `layout`. */
 export interface TourSite extends Pick<ViewState, 'pool' | 'plot'> {
   layout: HouseLayout & HouseSize;
   placement: HousePlacement;
+  /** Adds a 1.7 m figure. */
+  hasScaleFigure?: boolean;
 }
 
 const MIN_RANGE_M = 25;
@@ -19,6 +22,11 @@ const INITIAL_PITCH_DEG = -22;
 const HOUSE_MARGIN_M = 1.5;
 /** A large plot is cropped, so that the house stays readable in the first picture. */
 const MAX_PLOT_TO_HOUSE_RATIO = 1.5;
+
+/** The site of a catalog model, which has no plot yet. */
+export function createPreviewSite(layout: TourSite['layout'], hasScaleFigure = false): TourSite {
+  return { layout, placement: ORIGIN_PLACEMENT, pool: null, plot: null, hasScaleFigure };
+}
 
 export function getHouseRadiusM({ footprintWidthM, footprintDepthM }: HouseSize): number {
   return Math.hypot(footprintWidthM, footprintDepthM) / 2;

@@ -10,6 +10,8 @@ const fontPath = createRequire(import.meta.url).resolve('@expo-google-fonts/inte
 const { glyphs, original_font_information, ...metrics } = new TTFLoader().parse(
   new Uint8Array(readFileSync(fontPath)).buffer,
 );
+// The space has no outline, so the parser gives it no extent.
+Object.assign(glyphs[' '], { x_min: 0, x_max: 0 });
 const subset = {
   ...metrics,
   original_font_information: {

@@ -1,6 +1,8 @@
 import type { DeviceAdapters } from '../../native/deviceAdapters';
 import { arStandIn, cameraStandIn, mediaLibraryStandIn, sharingStandIn } from './ar/standIns';
 import { browserFiles } from './browserFiles';
+import { browserTextures } from './browserTextures';
+import { castStandIn } from './castStandIn';
 import { locationStandIn } from './location';
 import { OutlineMapView } from './map/OutlineMapView';
 import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './signInStandIns';
@@ -8,6 +10,7 @@ import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './
 export const standInAdapters: DeviceAdapters = {
   ar: arStandIn,
   camera: cameraStandIn,
+  cast: castStandIn,
   files: browserFiles,
   location: locationStandIn,
   map: { MapView: OutlineMapView },
@@ -16,4 +19,5 @@ export const standInAdapters: DeviceAdapters = {
   tokenStorage: tokenStorageStandIn,
   appleSignIn: appleSignInStandIn,
   googleSignIn: googleSignInStandIn,
+  textures: browserTextures,
 };

@@ -1,5 +1,6 @@
 /** Keyed by the `code` of an `ApiError`. */
 export const errors = {
+  pairingCodeInvalid: 'That code doesn’t match a TV. Check the code that it shows now.',
   timeout: 'The server is taking too long to answer. Try again in a moment.',
   unreachable: 'We can’t reach Sunplot. Check your connection and try again.',
   unknown: 'Something went wrong. Please try again.',

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { articles } from './articles';
+import { cast } from './cast';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -15,10 +16,12 @@ import { pool } from './pool';
 import { profile } from './profile';
 import { projects } from './projects';
 import { sun } from './sun';
+import { tour } from './tour';
 
 export const en = {
   account,
   articles,
+  cast,
   catalog,
   common,
   compare,
@@ -34,4 +37,5 @@ export const en = {
   profile,
   projects,
   sun,
+  tour,
 };

@@ -1,4 +1,5 @@
 export const errors = {
+  pairingCodeInvalid: 'Ese código no es de ningún televisor. Revisa el que muestra ahora.',
   timeout: 'El servidor tarda demasiado en responder. Inténtalo de nuevo en un momento.',
   unreachable: 'No podemos conectar con Sunplot. Revisa tu conexión e inténtalo de nuevo.',
   unknown: 'Algo salió mal. Inténtalo de nuevo.',

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import { account } from './account';
 import { articles } from './articles';
+import { cast } from './cast';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -16,10 +17,12 @@ import { pool } from './pool';
 import { profile } from './profile';
 import { projects } from './projects';
 import { sun } from './sun';
+import { tour } from './tour';
 
 export const es: typeof en = {
   account,
   articles,
+  cast,
   catalog,
   common,
   compare,
@@ -35,4 +38,5 @@ export const es: typeof en = {
   profile,
   projects,
   sun,
+  tour,
 };

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCastPublisher } from '../../hooks/cast/useCastPublisher';
+import { useStageNames } from '../../hooks/tour/useStageNames';
+import type { TourResult } from '../../hooks/tour/useTour';
+import type { ModelDetail } from '../../types/catalog';
+import { createThemedStyles, ErrorState, Header, Screen, spacing } from '../ui';
+import { CameraPanel } from './CameraPanel';
+import { ConstructionPanel } from './ConstructionPanel';
+import { HouseProgress } from './HouseProgress';
+import { TourDock, type TourPanel } from './TourDock';
+import { TourHeader } from './TourHeader';
+import { TourView } from './TourView';
+
+interface FullScreenTourProps extends TourResult {
+  model: ModelDetail;
+  title: string;
+  subtitle: string;
+  /** Only a house on a plot has a true sun. */
+  sunPanel?: TourPanel;
+}
+
+export function FullScreenTour({
+  tour,
+  error,
+  retry,
+  model,
+  title,
+  subtitle,
+  sunPanel,
+}: FullScreenTourProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const stageNames = useStageNames(model);
+  const publishView = useCastPublisher(model);
+  useEffect(() => tour?.subscribeToView(publishView), [tour, publishView]);
+
+  if (!tour) {
+    return (
+      <Screen header={<Header title={title} />}>
+        {error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <HouseProgress versionId={model.version.id} />
+        )}
+      </Screen>
+    );
+  }
+
+  const panels: TourPanel[] = [
+    ...(sunPanel ? [sunPanel] : []),
+    {
+      label: t('tour.construction'),
+      icon: 'hammer-outline',
+      content: <ConstructionPanel tour={tour} stageNames={stageNames} />,
+    },
+    { label: t('tour.camera.title'), icon: 'game-controller-outline', content: <CameraPanel tour={tour} /> },
+  ];
+
+  return (
+    <View style={styles.screen}>
+      <TourView tour={tour} />
+      <View
+        style={[
+          styles.controls,
+          { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
+        <TourHeader tour={tour} title={title} subtitle={subtitle} />
+        <TourDock tour={tour} panels={panels} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  controls: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SunPanel } from '../components/sun/SunPanel';
+import { FullScreenTour } from '../components/tour/FullScreenTour';
+import { Button, EmptyState, Header, Screen } from '../components/ui';
+import { getInitialSunTime, getSunDirection, getSunPositionAtTime } from '../geometry/sunPosition';
+import { useTour } from '../hooks/tour/useTour';
+import { useFormatters } from '../hooks/useFormatters';
+import type { ScreenProps } from '../navigation/routes';
+import type { TourSite } from '../scene/tourSite';
+import { useProject } from '../stores/projectStore';
+import type { Project } from '../types/project';
+
+function createProjectSite(project: Project): TourSite {
+  const { offsetX, offsetZ, elevationM, headingDeg } = project;
+  return {
+    layout: project.model.version.manifest,
+    placement: { offsetX, offsetZ, elevationM, headingDeg },
+    pool: project.pool,
+    plot: { widthM: project.plotWidthM, depthM: project.plotDepthM, headingDeg: project.plotHeadingDeg },
+  };
+}
+
+function ProjectTour({ latestProject }: { latestProject: Project }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDimensions } = useFormatters();
+  // A background sync replaces the stored project, which must not restart a tour in progress.
+  const [project] = useState(latestProject);
+  const site = useMemo(() => createProjectSite(project), [project]);
+  const { tour, error, retry } = useTour(project.model.version, site);
+
+  const [sunTime, setSunTime] = useState(() => getInitialSunTime(project, new Date()));
+  useEffect(() => {
+    tour?.setSunDirection(getSunDirection(getSunPositionAtTime(project, sunTime)));
+  }, [tour, project, sunTime]);
+
+  return (
+    <FullScreenTour
+      tour={tour}
+      error={error}
+      retry={retry}
+      model={project.model}
+      title={latestProject.name}
+      subtitle={t('tour.plotSize', { dimensions: formatDimensions(project.plotWidthM, project.plotDepthM) })}
+      sunPanel={{
+        label: t('tour.sun'),
+        icon: 'sunny-outline',
+        content: <SunPanel location={project} time={sunTime} onTimeChange={setSunTime} />,
+      }}
+    />
+  );
+}
+
+export function RemoteTourScreen({ route, navigation }: ScreenProps<'RemoteTour'>): ReactElement {
+  const { t } = useTranslation();
+  const project = useProject(route.params.projectId);
+  if (project) return <ProjectTour key={project.id} latestProject={project} />;
+  return (
+    <Screen header={<Header title={t('tour.title')} />}>
+      <EmptyState
+        icon="home-outline"
+        title={t('tour.projectMissing.title')}
+        message={t('tour.projectMissing.message')}
+      >
+        <Button
+          label={t('tour.projectMissing.action')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Projects' })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
