@@ -11,13 +11,15 @@ import {
   closeGaps,
   fillHoles,
   getRegionArea,
+  intersectRegions,
+  offsetRegion,
   type Region,
   removeSlivers,
   simplifyRegion,
   subtractRegion,
   uniteRegions,
 } from '../geometry/region.ts';
-import { cutSegments, cutSolid } from '../geometry/section.ts';
+import { cutSegments, cutSolid, spansHeight } from '../geometry/section.ts';
 import type { GroundPoint } from '../manifestSchema.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 import { findOpenings, type Opening } from './findOpenings.ts';
@@ -29,6 +31,7 @@ const HIGH_CUTS_M = [2.153, 2.353];
 /** Gap widths to try in turn until the walls form a closed ring. */
 const OUTLINE_GAPS_M = [0.1, 1.3, 3.2];
 const MIN_ROOM_WIDTH_M = 0.8;
+const MAX_SILL_DEPTH_M = 0.3;
 
 /** The walls of one floor, in plan. */
 export interface Walls {
@@ -67,24 +70,29 @@ export function cutWalls(parts: Part[], elevationM: number, areWallsNamed: boole
   const high = uniteRegions(...HIGH_CUTS_M.map((heightM) => cutSolid(walls, elevationM + heightM)));
   const { openings, glazing } = findOpenings(parts, { low, middle, high, middleHeightM });
 
+  // Knee walls count, but not garden walls, which lie outside the full-height ones.
+  const wallHull = [getConvexHull(projectVertices(walls.filter((wall) => spansHeight(wall, middleHeightM))))];
+  const solid = uniteRegions(middle, intersectRegions(low, offsetRegion(wallHull, 0.01)));
   const openingRegion = openings.map((opening) => getRectangleCorners(opening));
   // An attic is enclosed by its roof.
-  const roof = cutSolid(filterByRole(parts, 'roof'), elevationM + LOW_CUT_M);
-  const enclosure = uniteRegions(middle, glazing, openingRegion, roof);
+  const roof = intersectRegions(cutSolid(filterByRole(parts, 'roof'), elevationM + LOW_CUT_M), wallHull);
+  const enclosure = uniteRegions(solid, glazing, openingRegion, roof);
   if (enclosure.length === 0) return createEmptyWalls(parts);
   const outline = traceOutline(enclosure);
 
   const cutThrough = openings.map((opening) =>
     getRectangleCorners(opening, 0, opening.kind === 'door' ? 0.3 : 0.02),
   );
+  // Window frames and sills stand proud of a wall, so only glazing well beyond the walls adds to the extent.
+  const glassWalls = subtractRegion(glazing, offsetRegion(wallHull, MAX_SILL_DEPTH_M));
   const wallPoints = cutSegments(walls, middleHeightM).flat();
   return {
-    solid: subtractRegion(middle, cutThrough),
+    solid: subtractRegion(solid, cutThrough),
     openings,
     glazing,
     outline,
     // Walls inferred from geometry include porch posts, which the outline leaves out.
-    extentPoints: areWallsNamed ? getConvexHull([...wallPoints, ...glazing.flat()]) : outline.flat(),
+    extentPoints: areWallsNamed ? getConvexHull([...wallPoints, ...glassWalls.flat()]) : outline.flat(),
   };
 }
 

@@ -2,7 +2,7 @@ import { groupBy, maxBy } from '../collections.ts';
 import { getSize, mergeBounds } from '../geometry/mesh.ts';
 import { getPlanBounds, getPlanSize } from '../geometry/polygon.ts';
 import { sampleSurfaces, type SurfaceHit } from '../geometry/sampleSurfaces.ts';
-import { cutSegments } from '../geometry/section.ts';
+import { cutSegments, spansHeight } from '../geometry/section.ts';
 import { filterByRole, isGlass, type Part, type Role } from '../sourceModel.ts';
 
 const MIN_HEADROOM_M = 1.9;
@@ -81,11 +81,11 @@ function hasStair(treadHeightsM: number[], fromM: number, toM: number): boolean 
   return heightsM.slice(1).every((heightM, index) => heightM - heightsM[index] <= MAX_RISER_HEIGHT_M);
 }
 
-function hasWindow(parts: Part[], elevationM: number): boolean {
-  return parts.some(
-    (part) =>
-      isGlass(part) && getSize(part.bounds).y > 0.6 && Math.abs(part.bounds.min.y - elevationM - 0.6) < 0.7,
-  );
+/** Whether panes stand at sill height across a good part of two façades; a loft has a gable light at most. */
+function hasWindows(parts: Part[], elevationM: number): boolean {
+  const panes = parts.filter((part) => isGlass(part) && spansHeight(part, elevationM + 1.3));
+  const size = getSize(mergeBounds(panes));
+  return Math.min(size.x, size.z) > 2;
 }
 
 /** Where the tall parts start, for a model that has no slab under its lowest storey. */
@@ -117,7 +117,7 @@ export function findFloorLevels(allParts: Part[]): FloorLevel[] {
       index === 0 ||
       isNamed ||
       areaM2 >= FULL_STOREY_AREA_RATIO * largestAreaM2 ||
-      hasWindow(allParts, elevationM) ||
+      hasWindows(allParts, elevationM) ||
       hasStair(treadHeightsM, sizeable[index - 1].elevationM, elevationM),
   );
 

@@ -18,11 +18,11 @@ import {
   subtractRegion,
   uniteRegions,
 } from '../geometry/region.ts';
-import { cutSolid } from '../geometry/section.ts';
+import { cutSolid, MAX_WALL_THICKNESS_M, spansHeight } from '../geometry/section.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 
 const MIN_OPENING_WIDTH_M = 0.3;
-const MAX_WALL_THICKNESS_M = 0.7;
+
 const MAX_LEAF_WIDTH_M = 1.25;
 const MIN_DOOR_HEIGHT_M = 1.6;
 
@@ -43,9 +43,7 @@ export interface WallSections {
 }
 
 function listDoorLeaves(parts: Part[], heightM: number): OrientedRectangle[] {
-  const doorParts = filterByRole(parts, 'door').filter(
-    ({ bounds }) => bounds.min.y < heightM && bounds.max.y > heightM,
-  );
+  const doorParts = filterByRole(parts, 'door').filter((part) => spansHeight(part, heightM));
   return [...groupBy(doorParts, (part) => part.elementId).values()]
     .filter((element) => getSize(mergeBounds(element)).y >= MIN_DOOR_HEIGHT_M)
     .flatMap((element) => {
@@ -60,7 +58,7 @@ function listDoorLeaves(parts: Part[], heightM: number): OrientedRectangle[] {
 /** The plan area of the windows that reach `heightM`, from one rectangle per frame member or pane. */
 function cutGlazing(parts: Part[], heightM: number): Region {
   const members = filterByRole(parts, 'window')
-    .filter(({ bounds }) => bounds.min.y < heightM && bounds.max.y > heightM)
+    .filter((part) => spansHeight(part, heightM))
     .map((part) => ({ part, rectangle: fitRectangle(projectVertices([part])) }));
   return uniteRegions(
     ...members.map(({ part, rectangle }) =>
@@ -96,14 +94,19 @@ export function findOpenings(
   const leafRegion = uniteRegions(leaves.map((leaf) => getRectangleCorners(leaf, 0, 0.01)));
   const glazing = cutGlazing(parts, sections.middleHeightM);
 
-  const classifyGap = (gap: OrientedRectangle): Opening['kind'] => {
-    if (containsPoint(sections.low, gap.center)) return 'window';
+  const classifyGap = (gap: OrientedRectangle): Opening['kind'] | 'lowWall' => {
+    if (containsPoint(sections.low, gap.center)) {
+      return overlaps(gap, glazing, 0.05) || containsPoint(sections.high, gap.center) ? 'window' : 'lowWall';
+    }
     if (overlaps(gap, leafRegion, 0.1)) return 'door';
     // In a file that names no doors, glass in a door-sized gap is the door's pane.
     if (leaves.length === 0 && gap.lengthM <= MAX_LEAF_WIDTH_M) return 'door';
     return overlaps(gap, glazing, 0.05) ? 'window' : 'passage';
   };
-  const gaps = listWallGaps(sections).map((gap) => ({ ...gap, kind: classifyGap(gap) }));
+  const gaps = listWallGaps(sections).flatMap((gap) => {
+    const kind = classifyGap(gap);
+    return kind === 'lowWall' ? [] : [{ ...gap, kind }];
+  });
 
   const doorGapRegion = gaps
     .filter(({ kind }) => kind === 'door')

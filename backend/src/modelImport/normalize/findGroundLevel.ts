@@ -3,7 +3,7 @@ import { sampleSurfaces } from '../geometry/sampleSurfaces.ts';
 import { mergeBounds } from '../geometry/mesh.ts';
 import type { Part } from '../sourceModel.ts';
 
-const MIN_PLINTH_HEIGHT_M = 0.02;
+const MIN_PLINTH_HEIGHT_M = 0.08;
 const MAX_PLINTH_HEIGHT_M = 1.3;
 /** A base no deeper than this is a slab or plinth that stands on the ground; a deeper one is footings. */
 const MAX_EXPOSED_BASE_M = 0.6;

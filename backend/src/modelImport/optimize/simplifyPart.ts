@@ -6,42 +6,43 @@ import type { Mesh } from '../sourceModel.ts';
 /** Multiples of a power of two have short float mantissas, which gzip compresses well. */
 const POSITION_STEPS_PER_METRE = 1024;
 const UV_STEPS = 2048;
-/** Makes the simplifier count a UV or colour difference of 1 like this distance. */
+/** The distance in metres that a UV or colour difference of 1 counts as. */
 const ATTRIBUTE_WEIGHT_M = 0.1;
 
-function snapValues<Values extends Float32Array | Float64Array>(values: Values, stepCount: number): Values {
-  return values.map((value) => Math.round(value * stepCount) / stepCount + 0) as Values;
+function snapValue(value: number, stepCount: number): number {
+  return Math.round(value * stepCount) / stepCount + 0;
 }
 
 /** Textures repeat, so subtracting whole tiles changes nothing and keeps the numbers small. */
 function normalizeUvs(uvs: Float32Array): Float32Array {
-  return snapValues(
-    uvs.map((value, offset) => (value || 0) - Math.floor(uvs[offset % 2] || 0)),
-    UV_STEPS,
-  );
+  return uvs.map((value, offset) => snapValue(value - Math.floor(uvs[offset % 2]), UV_STEPS) || 0);
 }
 
 /** Removes the vertices that change the surface by less than `errorM`, and snaps the others to a grid. */
 export function simplifyPart(source: Mesh, errorM: number): Mesh {
-  // Snapping first also closes hairline cracks, which the simplifier would keep as borders.
-  const mesh = {
-    ...source,
-    positions: snapValues(source.positions, POSITION_STEPS_PER_METRE),
-    uvs: source.uvs && normalizeUvs(source.uvs),
-  };
+  const normalized = { ...source, uvs: source.uvs && normalizeUvs(source.uvs) };
+  // The simplifier keeps every vertex that shares its position with another, even with an unused one.
+  const mesh = extractMesh(normalized, weldIndices(normalized));
+  const positions = getLocalPositions(mesh);
   const attributes = mesh.uvs ?? mesh.colors ?? new Float32Array();
-  const attributeCount = attributes.length / (mesh.positions.length / 3);
+  const attributeCount = attributes.length / (positions.length / 3);
+  // Attribute weights are relative to the mesh's extent.
+  const attributeWeight = ATTRIBUTE_WEIGHT_M / (MeshoptSimplifier.getScale(positions, 3) || 1);
   const [indices] = MeshoptSimplifier.simplifyWithAttributes(
-    weldIndices(mesh),
-    getLocalPositions(mesh),
+    mesh.indices,
+    positions,
     3,
     attributes,
     attributeCount,
-    Array<number>(attributeCount).fill(ATTRIBUTE_WEIGHT_M),
+    Array<number>(attributeCount).fill(attributeWeight),
     null,
     0,
     errorM,
     ['ErrorAbsolute'],
   );
-  return extractMesh(mesh, indices);
+  const simplified = extractMesh(mesh, indices);
+  return {
+    ...simplified,
+    positions: simplified.positions.map((value) => snapValue(value, POSITION_STEPS_PER_METRE)),
+  };
 }

@@ -6,8 +6,8 @@ import type { GroundPoint, Room } from '../manifestSchema.ts';
 import { drawText, measureText } from './drawText.ts';
 import { COLORS } from './svg.ts';
 
-const NAME_SIZE_PX = 40;
-const MIN_NAME_SIZE_PX = 20;
+const NAME_SIZE_PX = 36;
+const MIN_NAME_SIZE_PX = 16;
 const LINE_HEIGHT_RATIO = 1.25;
 
 /** The point furthest from the room's walls; in a rectangle that is its centre. */
@@ -52,7 +52,9 @@ function drawRoomLabel(room: Room, pixelM: number): string {
     { text: `${room.areaM2.toFixed(1)} m²`, sizeRatio: 0.8, color: COLORS.line },
   ];
   const widestM = Math.max(...lines.map(({ text, sizeRatio }) => measureText(text, fullSizeM * sizeRatio)));
-  const sizeM = fullSizeM * Math.min(1, maxWidthM / widestM);
+  const heightM = lines.length * fullSizeM * LINE_HEIGHT_RATIO;
+  const maxHeightM = 0.8 * getPlanSize(getPlanBounds(room.polygon)).depthM;
+  const sizeM = fullSizeM * Math.min(1, maxWidthM / widestM, maxHeightM / heightM);
   if (sizeM < MIN_NAME_SIZE_PX * pixelM) return '';
   return lines
     .map(({ text, sizeRatio, color }, index) => {

@@ -1,10 +1,11 @@
 import sharp from 'sharp';
+import { getSize } from '../geometry/mesh.ts';
 import { getPlanBounds, getPlanSize, type Polygon } from '../geometry/polygon.ts';
 import { intersectRegions, offsetRegion, strokeLines, uniteRegions } from '../geometry/region.ts';
 import { cutSolid } from '../geometry/section.ts';
 import type { ModelManifest } from '../manifestSchema.ts';
 import type { House } from '../normalize/normalizeModel.ts';
-import { filterByRole } from '../sourceModel.ts';
+import { filterByRole, type Part } from '../sourceModel.ts';
 import { drawDimensions } from './drawDimensions.ts';
 import { drawOpenings } from './drawOpenings.ts';
 import { drawRoomLabels } from './drawRoomLabels.ts';
@@ -13,8 +14,14 @@ import { COLORS, drawRegion } from './svg.ts';
 
 const PLAN_SIZE_PX = 2048;
 const DECK_BOARD_WIDTH_M = 0.2;
+const MAX_POST_WIDTH_M = 0.8;
 /** Walls modelled as single faces would otherwise be hairlines. */
 const WALL_STROKE_PX = 2;
+
+function isPost({ bounds }: Part): boolean {
+  const size = getSize(bounds);
+  return Math.max(size.x, size.z) <= MAX_POST_WIDTH_M;
+}
 
 function drawTerrace(polygon: Polygon, pixelM: number): string {
   const { minX, minZ, maxX, maxZ } = getPlanBounds(polygon);
@@ -39,7 +46,7 @@ function drawFloor(house: House, manifest: ModelManifest, floorIndex: number, pi
   const hairline = { stroke: COLORS.faintLine, strokeWidthM: 2 * pixelM };
   const drawnArea = offsetRegion(uniteRegions(storey.outline, terracePolygon ? [terracePolygon] : []), 0.2);
   const railings = cutSolid(filterByRole(house.parts, 'railing'), storey.elevationM + 0.6);
-  const posts = cutSolid(filterByRole(house.parts, 'framing'), storey.elevationM + 1.2);
+  const posts = cutSolid(filterByRole(house.parts, 'framing').filter(isPost), storey.elevationM + 1.2);
   return [
     terracePolygon ? drawTerrace(terracePolygon, pixelM) : '',
     drawRegion(storey.outline, { ...hairline, fill: COLORS.floor }),

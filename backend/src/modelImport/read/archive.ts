@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_UNPACKED_BYTES } from '../../rules/modelImport.ts';
 import { ModelImportError } from '../ModelImportError.ts';
 import { createNativeFormatError, detectFormat } from './detectFormat.ts';
@@ -53,6 +53,13 @@ export function unpackGzip(bytes: Uint8Array): Uint8Array {
   } catch (error) {
     throw error instanceof RangeError ? createTooLargeError() : error;
   }
+}
+
+/** Packs checked contents for the USD loader, which expects the root layer first and a `.usd` name. */
+export function packUsdz(rootPath: string, archive: Archive): Uint8Array {
+  const root = { [`${rootPath}.usd`]: archive.get(rootPath) ?? new Uint8Array() };
+  const others = [...archive].filter(([path]) => path !== rootPath);
+  return zipSync({ ...root, ...Object.fromEntries(others) }, { level: 0 });
 }
 
 function isModelFile(bytes: Uint8Array): boolean {

@@ -3,7 +3,14 @@ import { basename } from 'node:path';
 import { MAX_UPLOAD_BYTES } from '../../rules/modelImport.ts';
 import { ModelImportError } from '../ModelImportError.ts';
 import type { SourceModel } from '../sourceModel.ts';
-import { type Archive, findModelEntry, findReferencedFile, unpackGzip, unpackZip } from './archive.ts';
+import {
+  type Archive,
+  findModelEntry,
+  findReferencedFile,
+  packUsdz,
+  unpackGzip,
+  unpackZip,
+} from './archive.ts';
 import { createNativeFormatError, detectFormat } from './detectFormat.ts';
 
 /** Runs `read`, and reports any failure of a decoder as a damaged file of the format that `bytes` has. */
@@ -32,6 +39,10 @@ async function readModelFile(path: string, bytes: Uint8Array, archive: Archive):
   if (format === 'ifc') {
     const { readIfc } = await import('./readIfc.ts');
     return decode(bytes, () => readIfc(bytes));
+  }
+  if (format === 'usd') {
+    const { readUsd } = await import('./readUsd.ts');
+    return decode(bytes, () => readUsd(archive.size > 0 ? packUsdz(path, archive) : bytes));
   }
   throw (
     createNativeFormatError(path, bytes) ??
