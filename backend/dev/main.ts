@@ -12,6 +12,7 @@ import { registerShutdown } from '../src/shutdown.ts';
 import { startServer } from '../src/startServer.ts';
 import { createDatabaseIfMissing, getDatabaseName } from './databaseAdmin.ts';
 import { DEFAULT_DATABASE_URL, devEnvironment } from './devEnvironment.ts';
+import { seedCatalog } from './seed/seedCatalog.ts';
 import { startIdentityProvider } from './identityProvider.ts';
 import { startMailSink } from './mailSink.ts';
 
@@ -52,6 +53,7 @@ await prepareDatabase(config);
 
 const dependencies = { ...createDependencies(config), identityProviders: identityProvider.providers };
 await applyMigrations(dependencies);
+await seedCatalog(dependencies);
 
 const app = express();
 app.use('/dev', cors());
