@@ -105,7 +105,7 @@ export const hawthorn: HouseDesign = {
   finishes: {
     cladding: 'redBrick',
     roofing: 'darkMetal',
-    trim: 'plaster',
+    trim: 'graphite',
     ceiling: 'plaster',
     cabinets: 'navy',
     textile: 'rust',

@@ -7,7 +7,7 @@ import {
 } from './houseDesign.ts';
 import type { MaterialName } from './materials.ts';
 import type { MeshBuilder } from './meshBuilder.ts';
-import { containsPoint, divideRange, getCenter, hasOverlap } from './rectangles.ts';
+import { containsPoint, divideRange, expandRectangle, getCenter, hasOverlap } from './rectangles.ts';
 import { getSideStrip, layOutWalls } from './wallLayout.ts';
 
 export const TERRACE_ELEVATION_M = GROUND_FLOOR_ELEVATION_M - 0.02;
@@ -21,6 +21,17 @@ export function getEntranceBounds(design: HouseDesign): Rectangle {
       return getSideStrip(room.bounds, side, [entrance.startM - 0.15, entrance.endM + 0.15], [0.16, 1.3]);
   }
   throw new Error('floors[0] has no opening of kind "entrance"');
+}
+
+/** A thin surface over a recessed base, which leaves a shadow line below its edge. */
+function addPlatform(builder: MeshBuilder, surface: MaterialName, bounds: Rectangle, topM: number): void {
+  builder.addPrism(
+    surface === 'limestone' ? 'linen' : 'walnut',
+    expandRectangle(bounds, -0.04),
+    0,
+    topM - 0.045,
+  );
+  builder.addPrism(surface, bounds, topM - 0.045, topM);
 }
 
 function buildPergola(builder: MeshBuilder, trim: MaterialName, [minX, minZ, maxX, maxZ]: Rectangle): void {
@@ -62,9 +73,9 @@ export function buildTerrace(builder: MeshBuilder, design: HouseDesign): void {
   const [minX, , maxX, maxZ] = bounds;
   const entrance = getEntranceBounds(design);
   const steps = builder.selectNode('Plinth trim');
-  builder.selectNode('Terrace').addPrism(surface, bounds, 0, TERRACE_ELEVATION_M);
-  steps.addPrism(surface, [minX, maxZ, maxX, maxZ + 0.36], 0, TERRACE_ELEVATION_M / 2);
-  if (!containsPoint(bounds, ...getCenter(entrance))) steps.addPrism(surface, entrance, 0, 0.16);
+  addPlatform(builder.selectNode('Terrace'), surface, bounds, TERRACE_ELEVATION_M);
+  addPlatform(steps, surface, [minX, maxZ - 0.1, maxX, maxZ + 0.36], TERRACE_ELEVATION_M / 2);
+  if (!containsPoint(bounds, ...getCenter(entrance))) addPlatform(steps, surface, entrance, 0.16);
   if (pergolaBounds) buildPergola(builder.selectNode('Pergola trim'), design.finishes.trim, pergolaBounds);
   for (const [x, z] of posts) {
     builder

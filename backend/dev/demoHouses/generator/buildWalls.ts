@@ -54,10 +54,25 @@ function addWindow(addWallBox: AddWallBox, trim: MaterialName, opening: Opening)
   addWallBox('glass', [startM, endM], [sillM, headM], [0.045, 0.055]);
 }
 
+/** Gathered at both ends of the glazing, as alternating folds. */
+function addCurtains(addWallBox: AddWallBox, { startM, endM }: Opening): void {
+  for (const edgeM of [startM - 0.2, endM - 0.2]) {
+    for (let fold = 0; fold < 9; fold++) {
+      const foldM = edgeM + fold * 0.045;
+      addWallBox(
+        'linen',
+        [foldM, foldM + 0.045],
+        [0.02, CEILING_HEIGHT_M - 0.03],
+        [fold % 2 ? -0.1 : -0.14, -0.08],
+      );
+    }
+  }
+}
+
 function addEntrance(addWallBox: AddWallBox, trim: MaterialName, opening: Opening): void {
   const { startM, endM, headM } = opening;
   addFrame(addWallBox, trim, opening, [0, CLADDING_THICKNESS_M + 0.02]);
-  addWallBox('cedar', [startM, endM], [0, headM], [0.02, 0.07]);
+  addWallBox('stainedTimber', [startM, endM], [0, headM], [0.02, 0.07]);
   addWallBox('graphite', [endM - 0.17, endM - 0.14], [0.75, 1.55], [-0.02, 0.12]);
 }
 
@@ -102,6 +117,8 @@ function buildOpening(builder: MeshBuilder, trim: MaterialName, span: WallSpan, 
   if (opening.kind === 'entrance') addEntrance(addWallBox, trim, opening);
   else if (!isDoor) addWindow(addWallBox, trim, opening);
   else if (opening.enclosedRoom === span.room) addInteriorDoor(addWallBox, opening);
+  if (opening.kind === 'glazing')
+    addCurtains(createWallBoxAdder(builder.selectNode('Curtain trim'), span), opening);
 }
 
 /**

@@ -61,7 +61,7 @@ export class MeshBuilder {
   /** Revolves `profile`, listed from the bottom up, about the vertical through `baseCenter`. */
   addLathe(material: MaterialName, baseCenter: Point, profile: [radiusM: number, heightM: number][]): void {
     const points = profile.map(([radiusM, heightM]) => new Vector2(radiusM, heightM));
-    const segmentCount = profile.some(([radiusM]) => radiusM > 0.15) ? 20 : 10;
+    const segmentCount = profile.some(([radiusM]) => radiusM > 0.15) ? 24 : 14;
     const geometry = new LatheGeometry(points, segmentCount).toNonIndexed();
     this.addGeometry(material, geometry, new Matrix4().setPosition(...baseCenter));
   }

@@ -26,7 +26,7 @@ function sampleBrick(u: number, v: number): Texel {
   if ((v * 32) % 1 < 0.125 || column % 1 < 0.04) return [0.84 * grain, 0.86 * grain, 0.88 * grain];
   const tone = hashCell(Math.floor(column) % 10, rowIndex);
   const value = (0.7 + 0.22 * tone) * grain;
-  return [value, value * (0.72 + 0.12 * tone), value * (0.6 + 0.14 * tone)];
+  return [value, value * (0.8 + 0.12 * tone), value * (0.7 + 0.14 * tone)];
 }
 
 function sampleRoofTile(u: number, v: number): Texel {
