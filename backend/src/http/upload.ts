@@ -18,7 +18,7 @@ export interface UploadedFile {
 
 const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
 
-function createTooLargeError(maxSizeBytes: number): ApiError {
+export function createTooLargeError(maxSizeBytes: number): ApiError {
   return new ApiError(413, 'fileTooLarge', `file must be at most ${maxSizeBytes} bytes`);
 }
 

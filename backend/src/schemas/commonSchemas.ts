@@ -12,7 +12,9 @@ export const errorSchema = z
   })
   .meta({ id: 'ApiError' });
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+/** Lower case, as PostgreSQL returns it, so that ids compare equal and name the same storage key. */
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
