@@ -9,7 +9,7 @@ import { findModelVersion } from '../repositories/modelVersionRepository.ts';
 import {
   countProjects,
   deleteProjectRow,
-  listProjectSummaries,
+  listProjectRevisions,
   upsertProject,
   type ProjectRow,
 } from '../repositories/projectRepository.ts';
@@ -18,7 +18,7 @@ import { lockUser } from '../repositories/userRepository.ts';
 import { doesPoolOverlapHouse } from '../rules/pool.ts';
 import type { User } from '../schemas/accountSchemas.ts';
 import type { IdParams, PageQuery } from '../schemas/commonSchemas.ts';
-import type { Project, ProjectInput, ProjectSummary } from '../schemas/projectSchemas.ts';
+import type { Project, ProjectInput, ProjectRevision } from '../schemas/projectSchemas.ts';
 import {
   assertProjectNotDeleted,
   findOwnProject,
@@ -33,8 +33,8 @@ export const MAX_PROJECT_COUNT = 200;
 export function listProjects(
   { caller, query }: { caller: User; query: PageQuery },
   { database }: Dependencies,
-): Promise<Page<ProjectSummary>> {
-  return listProjectSummaries(database, caller.id, query);
+): Promise<Page<ProjectRevision>> {
+  return listProjectRevisions(database, caller.id, query);
 }
 
 export async function getProject(

@@ -1,5 +1,6 @@
 import { deleteExpiredCredentialsJob } from './deleteExpiredCredentialsJob.ts';
 import { deleteExpiredPairingsJob } from './deleteExpiredPairingsJob.ts';
+import { deleteAbandonedUploadJob } from './deleteAbandonedUploadJob.ts';
 import { deleteFilesJob } from './deleteFilesJob.ts';
 import type { Job } from './jobQueue.ts';
 import { revokeAppleTokenJob } from './revokeAppleTokenJob.ts';
@@ -9,6 +10,7 @@ import { sendMailJob } from './sendMailJob.ts';
 export const allJobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredPairingsJob,
+  deleteAbandonedUploadJob,
   deleteFilesJob,
   revokeAppleTokenJob,
   sendMailJob,

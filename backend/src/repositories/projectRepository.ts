@@ -4,7 +4,7 @@ import type { Database } from '../db/database.ts';
 import type { Projects } from '../db/schema.generated.ts';
 import { createPage, decodeCursor, type Page } from '../http/paging.ts';
 import type { PageQuery } from '../schemas/commonSchemas.ts';
-import type { ProjectSummary } from '../schemas/projectSchemas.ts';
+import type { ProjectRevision } from '../schemas/projectSchemas.ts';
 
 export type ProjectRow = Selectable<Projects>;
 
@@ -21,11 +21,11 @@ export function listProjectsOfOwner(database: Database, ownerId: string): Promis
     .execute();
 }
 
-export async function listProjectSummaries(
+export async function listProjectRevisions(
   database: Database,
   ownerId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<ProjectSummary>> {
+): Promise<Page<ProjectRevision>> {
   const afterId = decodeCursor(cursor, z.uuid());
   const mediaIds = sql<string[]>`array(select id from media where project_id = projects.id)`;
   let query = database

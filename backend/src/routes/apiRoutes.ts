@@ -5,6 +5,7 @@ import { castRoutes } from './castRoutes.ts';
 import { quoteRoutes } from './quoteRoutes.ts';
 import { catalogRoutes } from './catalogRoutes.ts';
 import { placeRoutes } from './placeRoutes.ts';
+import { projectRoutes } from './projectRoutes.ts';
 
 /** Every operation under /api/v1. Express matches in this order, so a literal path precedes `/:id`. */
 // prettier-ignore
@@ -13,6 +14,7 @@ export const apiRoutes: Route[] = [
   ...castRoutes,
   ...catalogRoutes,
   ...placeRoutes,
+  ...projectRoutes,
   ...authRoutes,
   ...quoteRoutes,
 ];

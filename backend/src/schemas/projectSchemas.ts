@@ -109,18 +109,18 @@ export const projectSchema = projectFieldsSchema
   })
   .meta({ id: 'Project' });
 
-const projectSummarySchema = projectSchema
+const projectRevisionSchema = projectSchema
   .pick({ id: true, name: true, revision: true })
   .extend({ mediaIds: z.array(idSchema) })
-  .meta({ id: 'ProjectSummary' });
+  .meta({ id: 'ProjectRevision' });
 
-export const projectPageSchema = createPageSchema(projectSummarySchema).meta({ id: 'ProjectPage' });
+export const projectPageSchema = createPageSchema(projectRevisionSchema).meta({ id: 'ProjectPage' });
 
 export type ProjectPool = z.infer<typeof poolSchema>;
 export type ProjectAnchor = z.infer<typeof anchorSchema>;
 export type ModelSnapshot = z.infer<typeof modelSnapshotSchema>;
 export type ProjectInput = z.infer<typeof projectInputSchema>;
 export type Project = z.infer<typeof projectSchema>;
-export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+export type ProjectRevision = z.infer<typeof projectRevisionSchema>;
 export type Media = z.infer<typeof mediaSchema>;
 export type MediaInput = z.infer<typeof mediaInputSchema>;
