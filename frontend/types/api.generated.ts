@@ -224,6 +224,93 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/projects": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the revision and media ids of each of the user's projects */
+        get: operations["listProjects"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/projects/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a project; 410 when it was deleted */
+        get: operations["getProject"];
+        /** Create or replace a project; 409 after an edit by another writer, 410 when it was deleted */
+        put: operations["saveProject"];
+        post?: never;
+        /** Delete a project with its media and files */
+        delete: operations["deleteProject"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add a photo, video, thumbnail or reference photo to a project; a repeat changes nothing */
+        post: operations["uploadMedia"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}/file": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a media file, or a range of it */
+        get: operations["downloadMedia"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a photo or video with its file */
+        delete: operations["deleteMedia"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/providers": {
         parameters: {
             query?: never;
@@ -428,6 +515,113 @@ export interface components {
          * @enum {string}
          */
         ModelSort: "newest" | "priceAsc" | "priceDesc" | "areaAsc" | "areaDesc";
+        ProjectInput: {
+            lat: number;
+            lng: number;
+            name: string;
+            plotLabel: string;
+            timeZone: string;
+            plotWidthM: number;
+            plotDepthM: number;
+            plotHeadingDeg: number;
+            headingDeg: number;
+            offsetX: number;
+            offsetZ: number;
+            elevationM: number;
+            pool: components["schemas"]["Pool"] | null;
+            anchor: {
+                [key: string]: unknown;
+            } | null;
+            /** Format: uuid */
+            modelVersionId: string;
+            /** @description A media id, which may be uploaded afterwards */
+            thumbnailId: string | null;
+            /** @description A media id, which may be uploaded afterwards */
+            referencePhotoId: string | null;
+            model: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                company: components["schemas"]["Company"];
+                areaM2: number;
+                bedrooms: number;
+                bathrooms: number;
+                floors: number;
+                price: number;
+                /** @description ISO 4217; Chile's UF is CLF */
+                currency: string;
+                priceScope: components["schemas"]["PriceScope"];
+                /** Format: date */
+                priceDate: string;
+                coverImage: components["schemas"]["ModelImage"];
+                description: string;
+                images: components["schemas"]["ModelImage"][];
+                roofType: components["schemas"]["RoofType"];
+                eaveDepthM: number;
+                footprintWidthM: number;
+                footprintDepthM: number;
+                stages: components["schemas"]["ModelStage"][];
+                /** @description The company's own plan, or else the generated plan of the lowest floor */
+                planImageUrl: string;
+            };
+            /** @description The revision that the edit started from; 0 for a new project */
+            baseRevision: number;
+            /**
+             * Format: uuid
+             * @description Identifies the phone's copy, so that it never conflicts with its own edits
+             */
+            writerId: string;
+            /** Format: date-time */
+            createdAt: string;
+            /**
+             * Format: date-time
+             * @description Increases with each edit of the same writer
+             */
+            updatedAt: string;
+        };
+        Pool: {
+            lengthM: number;
+            widthM: number;
+            depthM: number;
+            offsetX: number;
+            offsetZ: number;
+            rotationDeg: number;
+        };
+        Company: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            logoUrl: string | null;
+            description: string;
+            serviceRegions: components["schemas"]["Region"][];
+        };
+        Region: {
+            countryCode: string;
+            adminName: string;
+            bbox: [
+                number,
+                number,
+                number,
+                number
+            ] | null;
+        };
+        /** @enum {string} */
+        PriceScope: "kit" | "assembled" | "turnkey";
+        ModelImage: {
+            url: string;
+            thumbnailUrl: string;
+            blurhash: string;
+        };
+        /** @enum {string} */
+        RoofType: "gable" | "hip" | "flat" | "shed";
+        ModelStage: {
+            name: string;
+            meshGroup: components["schemas"]["Stage"];
+        };
+        /** @enum {string} */
+        Stage: "foundation" | "structure" | "roof" | "finishes";
+        /** @enum {string} */
+        MediaType: "photo" | "video" | "thumbnail" | "referencePhoto";
         NewQuote: {
             /**
              * Format: uuid
@@ -469,8 +663,6 @@ export interface components {
             /** @enum {string} */
             consentTextVersion: "v1";
         };
-        /** @enum {string} */
-        PriceScope: "kit" | "assembled" | "turnkey";
         User: {
             /** Format: uuid */
             id: string;
@@ -538,7 +730,7 @@ export interface components {
             /** Format: uuid */
             companyId: string;
             companyName: string;
-            coverImage: components["schemas"]["ModelImage"] | null;
+            coverImage: components["schemas"]["ModelImageOutput"] | null;
             projectId: string | null;
             /** @enum {string} */
             consentTextVersion: "v1";
@@ -556,11 +748,6 @@ export interface components {
                 widthM: number;
                 depthM: number;
             } | null;
-        };
-        ModelImage: {
-            url: string;
-            thumbnailUrl: string;
-            blurhash: string;
         };
         CastPairing: {
             code: string;
@@ -599,7 +786,7 @@ export interface components {
             priceScope: components["schemas"]["PriceScope"];
             /** Format: date */
             priceDate: string;
-            coverImage: components["schemas"]["ModelImage"];
+            coverImage: components["schemas"]["ModelImageOutput"];
         };
         CatalogCurrency: {
             /** @description ISO 4217; Chile's UF is CLF */
@@ -611,7 +798,7 @@ export interface components {
             /** Format: uuid */
             id: string;
             name: string;
-            company: components["schemas"]["Company"];
+            company: components["schemas"]["CompanyOutput"];
             areaM2: number;
             bedrooms: number;
             bathrooms: number;
@@ -622,44 +809,18 @@ export interface components {
             priceScope: components["schemas"]["PriceScope"];
             /** Format: date */
             priceDate: string;
-            coverImage: components["schemas"]["ModelImage"];
+            coverImage: components["schemas"]["ModelImageOutput"];
             description: string;
-            images: components["schemas"]["ModelImage"][];
+            images: components["schemas"]["ModelImageOutput"][];
             roofType: components["schemas"]["RoofType"];
             eaveDepthM: number;
             footprintWidthM: number;
             footprintDepthM: number;
-            stages: components["schemas"]["ModelStage"][];
+            stages: components["schemas"]["ModelStageOutput"][];
             /** @description The company's own plan, or else the generated plan of the lowest floor */
             planImageUrl: string;
             version: components["schemas"]["ModelVersion"];
         };
-        Company: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            logoUrl: string | null;
-            description: string;
-            serviceRegions: components["schemas"]["Region"][];
-        };
-        Region: {
-            countryCode: string;
-            adminName: string;
-            bbox: [
-                number,
-                number,
-                number,
-                number
-            ] | null;
-        };
-        /** @enum {string} */
-        RoofType: "gable" | "hip" | "flat" | "shed";
-        ModelStage: {
-            name: string;
-            meshGroup: components["schemas"]["Stage"];
-        };
-        /** @enum {string} */
-        Stage: "foundation" | "structure" | "roof" | "finishes";
         ModelVersion: {
             /** Format: uuid */
             id: string;
@@ -678,6 +839,8 @@ export interface components {
             footprintDepthM: number;
             heightM: number;
             eaveDepthM: number;
+            roofType: ("gable" | "hip" | "flat" | "shed") | null;
+            groundLevelM: number;
             floorCount: number;
             footprintPolygon: components["schemas"]["GroundPoint"][];
             terracePolygon: components["schemas"]["GroundPoint"][] | null;
@@ -750,7 +913,7 @@ export interface components {
             name: string;
             logoUrl: string | null;
             description: string;
-            serviceRegions: components["schemas"]["Region"][];
+            serviceRegions: components["schemas"]["RegionOutput"][];
             modelCount: number;
             /** @description The index in the page's `outlines` of the region that holds the point */
             outlineIndex: number;
@@ -793,7 +956,7 @@ export interface components {
             name: string;
             logoUrl: string | null;
             description: string;
-            serviceRegions: components["schemas"]["Region"][];
+            serviceRegions: components["schemas"]["RegionOutput"][];
             /** @description The service regions that can be drawn */
             outlines: components["schemas"]["RegionOutline"][];
         };
@@ -807,6 +970,62 @@ export interface components {
             adminName: string | null;
             lat: number;
             lng: number;
+        };
+        ProjectPage: {
+            items: components["schemas"]["ProjectRevision"][];
+            nextCursor: string | null;
+        };
+        ProjectRevision: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            revision: number;
+            mediaIds: string[];
+        };
+        Project: {
+            lat: number;
+            lng: number;
+            name: string;
+            plotLabel: string;
+            timeZone: string;
+            plotWidthM: number;
+            plotDepthM: number;
+            plotHeadingDeg: number;
+            headingDeg: number;
+            offsetX: number;
+            offsetZ: number;
+            elevationM: number;
+            pool: components["schemas"]["PoolOutput"] | null;
+            anchor: {
+                [key: string]: unknown;
+            } | null;
+            /** Format: uuid */
+            modelVersionId: string;
+            /** @description A media id, which may be uploaded afterwards */
+            thumbnailId: string | null;
+            /** @description A media id, which may be uploaded afterwards */
+            referencePhotoId: string | null;
+            /** Format: uuid */
+            id: string;
+            revision: number;
+            model: components["schemas"]["ModelDetail"];
+            /** @description Oldest first, including the thumbnail and the reference photo */
+            media: components["schemas"]["Media"][];
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        Media: {
+            /** Format: uuid */
+            id: string;
+            type: components["schemas"]["MediaType"];
+            /** @description Requires the owner's session */
+            url: string;
+            mimeType: string;
+            durationS: number | null;
+            /** Format: date-time */
+            createdAt: string;
         };
         SignInProviders: {
             google: boolean;
@@ -870,6 +1089,41 @@ export interface components {
                 modelId: string;
                 requestCount: number;
             }[];
+        };
+        ModelImageOutput: {
+            url: string;
+            thumbnailUrl: string;
+            blurhash: string;
+        };
+        CompanyOutput: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            logoUrl: string | null;
+            description: string;
+            serviceRegions: components["schemas"]["RegionOutput"][];
+        };
+        RegionOutput: {
+            countryCode: string;
+            adminName: string;
+            bbox: [
+                number,
+                number,
+                number,
+                number
+            ] | null;
+        };
+        ModelStageOutput: {
+            name: string;
+            meshGroup: components["schemas"]["Stage"];
+        };
+        PoolOutput: {
+            lengthM: number;
+            widthM: number;
+            depthM: number;
+            offsetX: number;
+            offsetZ: number;
+            rotationDeg: number;
         };
     };
     responses: never;
@@ -1361,6 +1615,241 @@ export interface operations {
                         region: components["schemas"]["RegionOutline"] | null;
                     };
                 };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listProjects: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProjectPage"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    getProject: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Project"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    saveProject: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProjectInput"];
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Project"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    deleteProject: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    uploadMedia: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: uuid */
+                    id: string;
+                    /** Format: uuid */
+                    projectId: string;
+                    type: components["schemas"]["MediaType"];
+                    /** @description Used when the video states no duration */
+                    durationS?: number;
+                    /** Format: date-time */
+                    createdAt: string;
+                    /**
+                     * Format: binary
+                     * @description At most 209715200 bytes
+                     */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Media"];
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    downloadMedia: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The file */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": string;
+                };
+            };
+            /** @description Failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    deleteMedia: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Failure */
             default: {

@@ -21,6 +21,8 @@ export function createManifest(overrides: Partial<ModelManifest> = {}): ModelMan
     footprintDepthM: 8,
     heightM: 5,
     eaveDepthM: 0.6,
+    roofType: 'gable',
+    groundLevelM: 0,
     floorCount: 1,
     footprintPolygon,
     terracePolygon: null,
