@@ -41,6 +41,7 @@ export function RootNavigator(): ReactElement {
         getComponent={() => require('../screens/DownloadsScreen').DownloadsScreen}
       />
       <Stack.Screen name="Article" getComponent={() => require('../screens/ArticleScreen').ArticleScreen} />
+      <Stack.Screen name="Project" getComponent={() => require('../screens/ProjectScreen').ProjectScreen} />
       <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
       {/* A drag turns the camera, so it must not also swipe the screen away. */}
       <Stack.Group screenOptions={{ gestureEnabled: false }}>

@@ -57,6 +57,16 @@ export function TabNavigator(): ReactElement {
         options={getTabOptions(t('common.tabs.catalog'), 'home')}
       />
       <Tab.Screen
+        name="Companies"
+        getComponent={() => require('../screens/CompaniesScreen').CompaniesScreen}
+        options={getTabOptions(t('common.tabs.companies'), 'map')}
+      />
+      <Tab.Screen
+        name="Projects"
+        getComponent={() => require('../screens/ProjectsScreen').ProjectsScreen}
+        options={getTabOptions(t('common.tabs.projects'), 'cube')}
+      />
+      <Tab.Screen
         name="Profile"
         getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
         options={getTabOptions(t('common.tabs.profile'), 'person')}

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       SavedHomes: 'saved',
       CompanyProfile: 'companies/:companyId',
       ArPlacement: 'place',
+      Project: 'projects/:projectId',
       RemoteTour: 'projects/:projectId/tour',
       ModelPreview: 'models/:modelId/preview',
       SignIn: 'sign-in',

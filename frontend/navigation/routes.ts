@@ -21,6 +21,9 @@ export type RootStackParamList = {
 
   ArPlacement: { modelId: string } | { projectId: string };
 
+  Project: { projectId: string };
+  ProjectMedia: { projectId: string; mediaId: string };
+
   RemoteTour: { projectId: string };
   ModelPreview: { modelId: string };
 

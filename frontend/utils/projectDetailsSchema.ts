@@ -6,24 +6,13 @@ import {
   PROJECT_NAME_MAX_LENGTH,
 } from '../../backend/src/rules/project';
 import type { ProjectDetails } from '../types/project';
-import { parseLocaleNumber } from './parseLocaleNumber';
 
-/** Converts the save form's texts; sizes are read in the number format of `locale`. */
-export function createProjectDetailsSchema(
-  t: TFunction,
-  locale: string,
-): z.ZodType<ProjectDetails, Record<keyof ProjectDetails, string>> {
+export function createProjectDetailsSchema(t: TFunction): z.ZodType<ProjectDetails, ProjectDetails> {
   const createTextSchema = (max: number): z.ZodString =>
     z.string().trim().max(max, t('projects.form.tooLong', { max }));
   const { min, max } = PLOT_SIDE_LIMITS_M;
   const sideMessage = t('projects.form.sideOutOfRange', { min, max });
-  const sideSchema = z
-    .string()
-    .transform((text) => {
-      const result = parseLocaleNumber(text, locale);
-      return result.status === 'valid' ? result.value : NaN;
-    })
-    .pipe(z.number(sideMessage).min(min, sideMessage).max(max, sideMessage));
+  const sideSchema = z.number(sideMessage).min(min, sideMessage).max(max, sideMessage);
   return z.object({
     name: createTextSchema(PROJECT_NAME_MAX_LENGTH).min(1, t('projects.form.nameRequired')),
     plotLabel: createTextSchema(PLOT_LABEL_MAX_LENGTH),

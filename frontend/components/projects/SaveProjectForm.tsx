@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
+import { PLOT_SIDE_LIMITS_M } from '../../../backend/src/rules/project';
 import type { ProjectDetails } from '../../types/project';
-import { formatNumberInput } from '../../utils/parseLocaleNumber';
 import { createProjectDetailsSchema } from '../../utils/projectDetailsSchema';
 import { Button, Notice, Row, spacing, TextField } from '../ui';
+import { NumberField } from '../ui/NumberField';
 
 interface SaveProjectFormProps {
   defaultValues: ProjectDetails;
@@ -67,8 +67,8 @@ export function SaveProjectForm({
                 label={t(`projects.form.${name}`)}
                 suffix="m"
                 value={field.value}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
+                onChange={field.onChange}
+                range={PLOT_SIDE_LIMITS_M}
                 error={fieldState.error?.message}
                 containerStyle={styles.side}
               />

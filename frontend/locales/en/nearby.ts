@@ -2,8 +2,8 @@ export const nearby = {
   title: 'Companies near me',
   mapLabel: 'Map of service areas',
   mapUnavailable: 'The list of companies still works.',
-  introMessage: 'Sunplot uses your location to list the companies that build where you are.',
-  searchInstead: 'Search for a place',
+  introMessage: 'Sunplot uses your location to list nearby companies. You can also search for a place above.',
+  introTitle: 'Who builds in your area?',
   deniedTitle: 'Where do you want to build?',
   deniedMessage: 'Location is off for Sunplot. Search for your plot’s town or region above.',
   unavailableTitle: 'We couldn’t find your location',
@@ -18,7 +18,6 @@ export const nearby = {
   emptyMessage: 'Try a neighbouring region, or browse every home in the catalog.',
   showArea: 'Show the service area of {{name}}',
   marker: '{{name}} on the map',
-  searchedPlace: 'Searched place',
   expandList: 'Expand the list',
   collapseList: 'Show more of the map',
 };

@@ -12,7 +12,8 @@ export const projects = {
   requestQuote: 'Request quote',
   options: 'Options for {{name}}',
   rename: 'Rename',
-  renamed: 'Project renamed',
+  renameHint: 'Project name, plot name and size',
+  renamed: 'Changes saved',
   delete: 'Delete project',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage_zero: 'Its saved position will be deleted. This can’t be undone.',
@@ -38,6 +39,8 @@ export const projects = {
     photo: 'Photo {{number}}',
     video: 'Video {{number}}',
     position: '{{number}} of {{total}}',
+    duration: '{{seconds}} s',
+    galleryDenied: 'Sunplot isn’t allowed to add to your gallery. Allow it in Settings, or share instead.',
     previous: 'Previous',
     next: 'Next',
     deleteTitle: {

@@ -2,8 +2,9 @@ export const nearby = {
   title: 'Empresas cerca de mí',
   mapLabel: 'Mapa de zonas de servicio',
   mapUnavailable: 'La lista de empresas sigue funcionando.',
-  introMessage: 'Sunplot usa tu ubicación para mostrar las empresas que construyen donde estás.',
-  searchInstead: 'Buscar un lugar',
+  introMessage:
+    'Sunplot usa tu ubicación para mostrar empresas cercanas. También puedes buscar un lugar arriba.',
+  introTitle: '¿Quién construye en tu zona?',
   deniedTitle: '¿Dónde quieres construir?',
   deniedMessage: 'Sunplot no tiene acceso a tu ubicación. Busca arriba la ciudad o región de tu terreno.',
   unavailableTitle: 'No pudimos encontrar tu ubicación',
@@ -18,7 +19,6 @@ export const nearby = {
   emptyMessage: 'Prueba con una región vecina o mira todas las casas del catálogo.',
   showArea: 'Mostrar la zona de servicio de {{name}}',
   marker: '{{name}} en el mapa',
-  searchedPlace: 'Lugar buscado',
   expandList: 'Ampliar la lista',
   collapseList: 'Ver más del mapa',
 };

@@ -12,7 +12,8 @@ export const projects = {
   requestQuote: 'Pedir cotización',
   options: 'Opciones de {{name}}',
   rename: 'Cambiar nombre',
-  renamed: 'Nombre cambiado',
+  renameHint: 'Nombre del proyecto, del terreno y sus medidas',
+  renamed: 'Cambios guardados',
   delete: 'Eliminar proyecto',
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteMessage_zero: 'Se eliminará su posición guardada. No se puede deshacer.',
@@ -37,6 +38,9 @@ export const projects = {
     photo: 'Foto {{number}}',
     video: 'Video {{number}}',
     position: '{{number}} de {{total}}',
+    duration: '{{seconds}} s',
+    galleryDenied:
+      'Sunplot no tiene permiso para guardar en tu galería. Actívalo en Ajustes o usa Compartir.',
     previous: 'Anterior',
     next: 'Siguiente',
     deleteTitle: {

@@ -13,6 +13,8 @@ export interface MapMarker {
   coordinates: Coordinates;
   /** Centred on `coordinates`. A draggable marker is drawn once as a bitmap, so its content cannot be pressed. */
   content: ReactElement;
+  /** Puts the bottom edge of `content` on `coordinates`, as for a pin. */
+  isAbovePoint?: boolean;
   /** Makes the marker draggable. */
   onDragEnd?: (coordinates: Coordinates) => void;
   /** The press handler of a draggable marker. */

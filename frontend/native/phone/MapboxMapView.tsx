@@ -77,14 +77,23 @@ export function MapboxMapView({
   );
 }
 
-function renderMarker({ id, coordinates, content, onDragEnd, onPress }: MapMarker): ReactElement {
+function renderMarker({
+  id,
+  coordinates,
+  content,
+  isAbovePoint,
+  onDragEnd,
+  onPress,
+}: MapMarker): ReactElement {
   const coordinate = [coordinates.lng, coordinates.lat];
+  const anchor = { x: 0.5, y: isAbovePoint ? 1 : 0.5 };
   const view = <View collapsable={false}>{content}</View>;
   return onDragEnd ? (
     <PointAnnotation
       key={id}
       id={id}
       coordinate={coordinate}
+      anchor={anchor}
       draggable
       onSelected={onPress}
       onDragEnd={(feature) => onDragEnd(getCoordinates(feature))}
@@ -92,7 +101,7 @@ function renderMarker({ id, coordinates, content, onDragEnd, onPress }: MapMarke
       {view}
     </PointAnnotation>
   ) : (
-    <MarkerView key={id} coordinate={coordinate} allowOverlap>
+    <MarkerView key={id} coordinate={coordinate} anchor={anchor} allowOverlap>
       {view}
     </MarkerView>
   );

@@ -19,10 +19,16 @@ export async function copyProjectFile(
   projectId: string,
   sourceUri: string,
   type: ProjectMedia['type'],
+  fileId: string = randomUUID(),
 ): Promise<StoragePath> {
-  const path: StoragePath = `${PROJECTS_DIRECTORY}/${projectId}/${randomUUID()}.${getExtension(sourceUri, type)}`;
+  const path: StoragePath = `${PROJECTS_DIRECTORY}/${projectId}/${fileId}.${getExtension(sourceUri, type)}`;
   await files.copyFile(sourceUri, path);
   return path;
+}
+
+/** The file name without its extension, which identifies an image on every phone of an account. */
+export function getProjectFileId(path: StoragePath): string {
+  return path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('.'));
 }
 
 export function getMediaMimeType({ path, type }: Pick<ProjectMedia, 'path' | 'type'>): string {

@@ -6,14 +6,21 @@ import { copyProjectFile, deleteUnreferencedFiles, listProjectDirectoryIds } fro
 import { deleteProjectRecord, readProjectRecords, writeProjectRecord } from './projectRecords';
 
 /** Copies a file into the project's directory and returns the path to store. */
-export type ImportFile = (sourceUri: string, type: ProjectMedia['type']) => Promise<StoragePath>;
+export type ImportFile = (
+  sourceUri: string,
+  type: ProjectMedia['type'],
+  fileId?: string,
+) => Promise<StoragePath>;
 
 let lastTask: Promise<unknown> = Promise.resolve();
 
-/** Reads the stored projects once, then deletes in the background what an interrupted change left behind. */
+/**
+ * Reads the stored projects once, then deletes in the background what an interrupted change left behind.
+ * A failure shows as the store's `status`.
+ */
 export async function loadProjects(files: FilesAdapter): Promise<void> {
-  await runExclusively(readStoredProjects);
-  void runExclusively(() => deleteUnusedFiles(files));
+  await Promise.allSettled([runExclusively(readStoredProjects)]);
+  if (useProjectStore.getState().status === 'ready') void runExclusively(() => deleteUnusedFiles(files));
 }
 
 /**
@@ -35,8 +42,8 @@ export function runProjectTransaction<Result extends Project | undefined>(
     }
     const current = getProject(projectId);
     try {
-      const project = await change(current, (sourceUri, type) =>
-        copyProjectFile(files, projectId, sourceUri, type),
+      const project = await change(current, (sourceUri, type, fileId) =>
+        copyProjectFile(files, projectId, sourceUri, type, fileId),
       );
       if (project && project.model.version.id !== current?.model.version.id) {
         await pinModelVersion(files, project.model.version);

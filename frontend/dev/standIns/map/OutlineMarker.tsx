@@ -25,7 +25,7 @@ export function OutlineMarker({ marker, camera }: { marker: MapMarker; camera: M
         left: position.x,
         top: position.y,
         width: 'max-content',
-        transform: 'translate(-50%, -50%)',
+        transform: `translate(-50%, ${marker.isAbovePoint ? -100 : -50}%)`,
         touchAction: 'none',
       }}
     >

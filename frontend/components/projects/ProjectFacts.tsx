@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { normalizeDegrees } from '../../geometry/angles';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Project } from '../../types/project';
+import { getCompassPoint } from '../../utils/compassPoint';
+import { formatCoordinates } from '../../utils/parseCoordinates';
+import { ListGroup, ListRow } from '../ui';
+
+export function ProjectFacts({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDimensions } = useFormatters();
+  const { pool, headingDeg } = project;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="resize"
+        title={t('projects.facts.plot')}
+        value={formatDimensions(project.plotWidthM, project.plotDepthM)}
+      />
+      <ListRow
+        icon="compass"
+        title={t('projects.facts.front')}
+        value={`${t(`north.points.${getCompassPoint(headingDeg)}`)}, ${normalizeDegrees(Math.round(headingDeg))}°`}
+      />
+      <ListRow
+        icon="water"
+        title={t('projects.facts.pool')}
+        value={pool ? formatDimensions(pool.widthM, pool.lengthM) : t('projects.facts.noPool')}
+      />
+      <ListRow icon="location" title={t('projects.facts.location')} subtitle={formatCoordinates(project)} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
+import { ProjectFacts } from '../components/projects/ProjectFacts';
+import { ProjectMediaGrid } from '../components/projects/ProjectMediaGrid';
+import { ProjectOpenButtons } from '../components/projects/ProjectOpenButtons';
+import { ProjectOptionsSheet } from '../components/projects/ProjectOptionsSheet';
+import { ProjectThumbnail } from '../components/projects/ProjectThumbnail';
+import {
+  AppText,
+  Card,
+  Header,
+  IconButton,
+  ListGroup,
+  ListRow,
+  radii,
+  RemoteImage,
+  Screen,
+  Section,
+  spacing,
+} from '../components/ui';
+import { useFormatters } from '../hooks/useFormatters';
+import type { ScreenProps } from '../navigation/routes';
+import { useProject } from '../stores/projectStore';
+
+export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea, formatDate } = useFormatters();
+  const project = useProject(route.params.projectId);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  if (!project) return <MissingProjectScreen />;
+
+  const { id: projectId, name, model } = project;
+  const optionsButton = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('projects.options', { name })}
+      onPress={() => setAreOptionsOpen(true)}
+    />
+  );
+  return (
+    <Screen
+      header={<Header title={name} trailing={optionsButton} />}
+      footer={<ProjectOpenButtons projectId={projectId} />}
+    >
+      <Card isPadded={false}>
+        <ProjectThumbnail project={project} />
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          {[project.plotLabel, t('projects.savedOn', { date: formatDate(project.updatedAt) })]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+      </Card>
+      <ListGroup>
+        <ListRow
+          leading={
+            <RemoteImage
+              url={model.coverImage.thumbnailUrl}
+              blurhash={model.coverImage.blurhash}
+              style={styles.cover}
+            />
+          }
+          title={model.name}
+          subtitle={`${model.company.name} · ${formatArea(model.areaM2)}`}
+          onPress={() => navigation.navigate('ModelDetail', { modelId: model.id })}
+        />
+        <ListRow
+          icon="chatbubble-ellipses"
+          title={t('projects.requestQuote')}
+          onPress={() => navigation.navigate('RequestQuote', { modelId: model.id, projectId })}
+        />
+      </ListGroup>
+      <Section title={t('projects.media.title')}>
+        <ProjectMediaGrid project={project} />
+      </Section>
+      <Section title={t('projects.facts.title')}>
+        <ProjectFacts project={project} />
+      </Section>
+      <ProjectOptionsSheet
+        project={project}
+        isOpen={areOptionsOpen}
+        onClose={() => setAreOptionsOpen(false)}
+        onDeleted={navigation.goBack}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  cover: { width: 36, height: 36, borderRadius: radii.sm },
+});

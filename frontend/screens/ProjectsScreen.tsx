@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProjectCard } from '../components/projects/ProjectCard';
+import { ProjectOptionsSheet } from '../components/projects/ProjectOptionsSheet';
+import { Button, EmptyState, ErrorState, LargeHeader, Notice, Screen, spacing } from '../components/ui';
+import { useDeviceAdapters } from '../contexts/DeviceAdaptersContext';
+import { loadProjects } from '../services/projects/projectTransaction';
+import { useProjectStore } from '../stores/projectStore';
+import type { Project } from '../types/project';
+
+// Projects are read before the first screen renders, so this screen has no loading state.
+export function ProjectsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { files } = useDeviceAdapters();
+  const { status, projects, unreadableIds } = useProjectStore();
+  // The project outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [options, setOptions] = useState<{ project: Project; isOpen: boolean } | null>(null);
+
+  function renderContent(): ReactElement {
+    if (status === 'failed') return <ErrorState error={null} onRetry={() => void loadProjects(files)} />;
+    if (projects.length === 0) {
+      return (
+        <EmptyState icon="cube-outline" title={t('projects.emptyTitle')} message={t('projects.emptyMessage')}>
+          <Button
+            label={t('projects.browse')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <FlashList
+        data={projects}
+        keyExtractor={({ id }) => id}
+        // A newly saved project goes to the top and must be visible there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: project }) => (
+          <View style={styles.item}>
+            <ProjectCard project={project} onOptions={() => setOptions({ project, isOpen: true })} />
+          </View>
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen isScrollable={projects.length === 0} header={<LargeHeader title={t('projects.title')} />}>
+      {unreadableIds.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('projects.unreadable', { count: unreadableIds.length })}
+          style={projects.length > 0 && styles.notice}
+        />
+      )}
+      {renderContent()}
+      {options && (
+        <ProjectOptionsSheet {...options} onClose={() => setOptions({ ...options, isOpen: false })} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.sm },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});
