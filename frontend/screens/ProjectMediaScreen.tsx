@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MediaExportButtons } from '../components/projects/MediaExportButtons';
+import { ExportActions } from '../components/capture/ExportActions';
 import { MediaPager } from '../components/projects/MediaPager';
 import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
 import { Header, IconButton, Screen } from '../components/ui';
 import { useProjectActions } from '../hooks/projects/useProjectActions';
+import { useFileUri } from '../hooks/useFileUri';
 import type { ScreenProps } from '../navigation/routes';
+import { getMediaMimeType } from '../services/projects/projectFiles';
 import { confirmAction } from '../stores/dialogStore';
 import { useProject } from '../stores/projectStore';
 import { showToast } from '../stores/toastStore';
@@ -21,10 +23,10 @@ export function ProjectMediaScreen({ navigation, route }: ScreenProps<'ProjectMe
       media.findIndex(({ id }) => id === mediaId),
     ),
   );
-  if (media.length === 0) return <MissingProjectScreen />;
-
   const index = Math.min(pageIndex, media.length - 1);
   const item = media[index];
+  const uri = useFileUri(item?.path);
+  if (media.length === 0) return <MissingProjectScreen />;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -55,7 +57,9 @@ export function ProjectMediaScreen({ navigation, route }: ScreenProps<'ProjectMe
           trailing={deleteButton}
         />
       }
-      footer={<MediaExportButtons key={item.id} media={item} />}
+      footer={
+        uri !== undefined && <ExportActions key={item.id} uri={uri} mimeType={getMediaMimeType(item)} />
+      }
     >
       <MediaPager key={media.length} media={media} index={index} onIndexChange={setPageIndex} />
     </Screen>

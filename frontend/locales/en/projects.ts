@@ -40,7 +40,6 @@ export const projects = {
     video: 'Video {{number}}',
     position: '{{number}} of {{total}}',
     duration: '{{seconds}} s',
-    galleryDenied: 'Sunplot isn’t allowed to add to your gallery. Allow it in Settings, or share instead.',
     previous: 'Previous',
     next: 'Next',
     deleteTitle: {

@@ -39,8 +39,6 @@ export const projects = {
     video: 'Video {{number}}',
     position: '{{number}} de {{total}}',
     duration: '{{seconds}} s',
-    galleryDenied:
-      'Sunplot no tiene permiso para guardar en tu galería. Actívalo en Ajustes o usa Compartir.',
     previous: 'Anterior',
     next: 'Siguiente',
     deleteTitle: {
