@@ -1,5 +1,6 @@
 import type { Pool } from '../../backend/src/rules/pool';
 import { normalizeDegrees } from './angles';
+import type { CameraPose } from './rays';
 import type { GroundPoint, HousePlacement, Vector3 } from './types';
 import { addPoints, rotatePoint } from './vectors';
 
@@ -20,6 +21,14 @@ export function transformPoint(transform: RigidTransform, point: Vector3): Vecto
 
 export function transformDirection(transform: RigidTransform, direction: Vector3): Vector3 {
   return { ...rotatePoint(direction, transform.yawDeg), y: direction.y };
+}
+
+export function transformCameraPose(transform: RigidTransform, camera: CameraPose): CameraPose {
+  return {
+    position: transformPoint(transform, camera.position),
+    forward: transformDirection(transform, camera.forward),
+    up: transformDirection(transform, camera.up),
+  };
 }
 
 export function transformBearing(transform: RigidTransform, bearingDeg: number): number {

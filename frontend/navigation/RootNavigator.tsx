@@ -54,6 +54,12 @@ export function RootNavigator(): ReactElement {
           getComponent={() => require('../screens/ModelPreviewScreen').ModelPreviewScreen}
         />
       </Stack.Group>
+      <Stack.Screen
+        name="ArPlacement"
+        // A swipe from the edge would compete with dragging the house.
+        options={{ gestureEnabled: false }}
+        getComponent={() => require('../screens/ArPlacementScreen').ArPlacementScreen}
+      />
     </Stack.Navigator>
   );
 }

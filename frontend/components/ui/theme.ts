@@ -6,6 +6,7 @@ const overlayColors = {
   onOverlaySecondary: '#CBD5E1',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   mediaBackground: '#000000',
+  recording: '#FF3B30',
   /** Floor plans are images with a white ground. */
   planBackground: '#FFFFFF',
   transparent: 'transparent',

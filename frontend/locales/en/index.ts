@@ -1,6 +1,8 @@
 import { account } from './account';
 import { articles } from './articles';
 import { cast } from './cast';
+import { ar } from './ar';
+import { capture } from './capture';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -22,6 +24,8 @@ export const en = {
   account,
   articles,
   cast,
+  ar,
+  capture,
   catalog,
   common,
   compare,

@@ -2,6 +2,8 @@ import type { en } from '../en';
 import { account } from './account';
 import { articles } from './articles';
 import { cast } from './cast';
+import { ar } from './ar';
+import { capture } from './capture';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
@@ -23,6 +25,8 @@ export const es: typeof en = {
   account,
   articles,
   cast,
+  ar,
+  capture,
   catalog,
   common,
   compare,

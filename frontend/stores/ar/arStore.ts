@@ -2,8 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { doesPoolOverlapHouse, type Pool } from '../../../backend/src/rules/pool';
 import type { AnchorRecord } from '../../geometry/anchorRecord';
 import { IDENTITY_TRANSFORM, type RigidTransform } from '../../geometry/frames';
+import type { NorthConfidence, NorthEstimate } from '../../geometry/heading';
+import type { SunTime } from '../../geometry/plotTime';
 import type { CameraPose } from '../../geometry/rays';
 import type { HouseSize } from '../../geometry/shadowBox';
+import type { PlotLocation } from '../../geometry/sunPosition';
 import type { GroundPoint, HousePlacement, Vector3 } from '../../geometry/types';
 import type { ArHouse, DetectedPlane, TrackingState } from '../../native/adapters/ar';
 
@@ -11,7 +14,7 @@ import type { ArHouse, DetectedPlane, TrackingState } from '../../native/adapter
 export type LocatingMode = 'place' | 'placeAtSavedHeading' | 'relocalize' | 'alignPoints';
 /** The toolbar is shown, alone (`edit`) or with a panel. */
 export type EditingMode = 'edit' | 'adjust' | 'sun' | 'pool' | 'north';
-export type SavingMode = 'saveLocation' | 'referencePhoto' | 'referencePoints' | 'saveForm';
+export type SavingMode = 'referencePhoto' | 'referencePoints' | 'saveForm';
 export type ArMode = LocatingMode | EditingMode | SavingMode | 'capture';
 
 /** The part of a model's manifest that the AR screen uses. */
@@ -38,6 +41,7 @@ export interface ArState extends SavedLayout {
   house: ArHouse | null;
   houseStatus: 'loading' | 'loaded' | 'failed';
 
+  viewSize: { width: number; height: number };
   tracking: TrackingState;
   /** In the session frame, like `groundPlane` and `tappedPoints`. */
   camera: CameraPose | null;
@@ -47,12 +51,11 @@ export interface ArState extends SavedLayout {
   plotToSession: RigidTransform;
   /** False until `plotToSession` has been fixed in this session. */
   isPlaced: boolean;
-  /** The compass's session bearing of north. */
-  compassNorthDeg: number | null;
+  compass: NorthEstimate | null;
   /** Only `compass` follows new readings. */
   northSource: 'compass' | 'corrected' | 'saved';
   /** Null until the plot's location is known. */
-  sunDirection: Vector3 | null;
+  sun: { location: PlotLocation; time: SunTime; direction: Vector3 } | null;
 
   /** The layout before the gesture in progress. */
   gestureStart: Layout | null;
@@ -72,15 +75,16 @@ export function createArStore(shape: HouseShape, savedLayout: SavedLayout | null
     shape,
     house: null,
     houseStatus: 'loading',
+    viewSize: { width: 0, height: 0 },
     tracking: 'unavailable',
     camera: null,
     groundPlane: null,
     tappedPoints: [],
     plotToSession: IDENTITY_TRANSFORM,
     isPlaced: false,
-    compassNorthDeg: null,
+    compass: null,
     northSource: savedLayout ? 'saved' : 'compass',
-    sunDirection: null,
+    sun: null,
     gestureStart: null,
     undoStack: [],
     hasUnsavedChanges: false,
@@ -101,8 +105,17 @@ export function isEditingMode(mode: ArMode): mode is EditingMode {
   return EDITING_MODES.includes(mode);
 }
 
+/** A north that the user corrected outranks any compass reading. */
+export function selectNorthConfidence({ northSource, compass }: ArState): NorthConfidence | null {
+  return northSource === 'corrected' ? 'high' : (compass?.confidence ?? null);
+}
+
 export function selectIsPoolOverlapping({ pool, shape, placement }: ArState): boolean {
   return pool !== null && doesPoolOverlapHouse(pool, shape.footprintPolygon, placement);
+}
+
+export function selectTrackedCamera({ tracking, camera }: ArState): CameraPose | null {
+  return tracking === 'normal' ? camera : null;
 }
 
 /** The session height of the ground, or null while no position on it can be trusted. */

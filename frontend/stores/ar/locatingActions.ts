@@ -25,7 +25,7 @@ export function getPoseAtPoint(
   facadePoint: Vector3,
   viewerPoint: GroundPoint,
 ): Pick<ArState, 'plotToSession' | 'placement'> {
-  const { placement, shape, compassNorthDeg } = state;
+  const { placement, shape, compass } = state;
 
   if (state.mode === 'place') {
     const sessionPlacement = placeFacingViewer(facadePoint, viewerPoint, shape.footprintDepthM);
@@ -38,7 +38,7 @@ export function getPoseAtPoint(
   }
 
   const facingViewerYawDeg = placement.headingDeg - getBearing(subtractPoints(viewerPoint, facadePoint));
-  const yawDeg = normalizeDegrees(compassNorthDeg === null ? facingViewerYawDeg : -compassNorthDeg);
+  const yawDeg = normalizeDegrees(compass ? -compass.northBearingDeg : facingViewerYawDeg);
   const origin = subtractPoints(
     facadePoint,
     rotatePoint(getFacadePoint(placement, shape.footprintDepthM), yawDeg),
@@ -85,7 +85,7 @@ export type AlignmentPointResult =
 
 /** Records a tap on a saved reference point. The second tap restores the house or clears both. */
 export function addAlignmentPoint(store: ArStore, point: Vector3): AlignmentPointResult {
-  const { anchor, tappedPoints, compassNorthDeg } = store.getState();
+  const { anchor, tappedPoints, compass } = store.getState();
   const firstPoint = tappedPoints.at(0);
   if (!firstPoint || !anchor?.referencePoints) {
     store.setState({ tappedPoints: [point] });
@@ -102,9 +102,9 @@ export function addAlignmentPoint(store: ArStore, point: Vector3): AlignmentPoin
 
   finishLocating(
     store,
-    compassNorthDeg === null
+    compass === null
       ? alignPoints(anchor.referencePoints, taps, point.y)
-      : alignUnorderedPoints(anchor.referencePoints, taps, point.y, -compassNorthDeg),
+      : alignUnorderedPoints(anchor.referencePoints, taps, point.y, -compass.northBearingDeg),
   );
   return { status: 'aligned' };
 }

@@ -9,6 +9,7 @@ import {
   transformPool,
   withNorthBearing,
 } from '../../geometry/frames';
+import type { NorthEstimate } from '../../geometry/heading';
 import type { ArStore, Layout } from './arStore';
 
 /** Smaller changes in the compass estimate would only make shadows jitter. */
@@ -35,12 +36,12 @@ function setNorth(store: ArStore, northBearingDeg: number): void {
   changePlotFrame(store, withNorthBearing(store.getState().plotToSession, northBearingDeg));
 }
 
-export function reportCompassNorth(store: ArStore, compassNorthDeg: number): void {
-  store.setState({ compassNorthDeg });
+export function reportCompass(store: ArStore, compass: NorthEstimate): void {
+  store.setState({ compass });
   const { northSource, gestureStart, plotToSession } = store.getState();
-  const changeDeg = Math.abs(getAngleDifference(getNorthBearing(plotToSession), compassNorthDeg));
+  const changeDeg = Math.abs(getAngleDifference(getNorthBearing(plotToSession), compass.northBearingDeg));
   if (northSource === 'compass' && !gestureStart && changeDeg >= MIN_COMPASS_CHANGE_DEG) {
-    setNorth(store, compassNorthDeg);
+    setNorth(store, compass.northBearingDeg);
   }
 }
 
@@ -50,7 +51,7 @@ export function correctNorth(store: ArStore, northBearingDeg: number): void {
 }
 
 export function resetNorthToCompass(store: ArStore): void {
-  const { compassNorthDeg } = store.getState();
-  if (compassNorthDeg !== null) setNorth(store, compassNorthDeg);
+  const { compass } = store.getState();
+  if (compass) setNorth(store, compass.northBearingDeg);
   store.setState({ northSource: 'compass', hasUnsavedChanges: true });
 }

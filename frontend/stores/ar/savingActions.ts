@@ -25,6 +25,10 @@ export interface ReferencePhoto {
   location: AnchorRecord['photoLocation'];
 }
 
+export function beginSaving(store: ArStore): void {
+  setMode(store, store.getState().anchor ? 'saveForm' : 'referencePhoto');
+}
+
 /** Starts a new anchor record. Reference points of an earlier one are kept until new ones are marked. */
 export function setReferencePhoto(store: ArStore, photo: ReferencePhoto): void {
   const { plotToSession, anchor, groundPlane } = store.getState();
@@ -84,9 +88,9 @@ export function fitPlotToHouse(store: ArStore): void {
 
 /** From here on the saved north holds, so that compass noise cannot make the project differ from the screen. */
 export function markSaved(store: ArStore): void {
-  store.setState(({ northSource }) => ({
+  store.setState(({ northSource, compass }) => ({
     hasUnsavedChanges: false,
-    northSource: northSource === 'compass' ? 'saved' : northSource,
+    northSource: northSource === 'compass' && compass ? 'saved' : northSource,
     mode: 'edit',
   }));
 }

@@ -37,9 +37,11 @@ export function selectAimedPose(state: ArState): ReturnType<typeof getPoseAtPoin
   return aimPoint && getPoseAtPoint(state, aimPoint, state.camera.position);
 }
 
-export function selectSunDirection({ sunDirection, plotHeadingDeg }: ArState): ArScene['sunDirection'] {
+function selectSunDirection({ sun, plotHeadingDeg }: ArState): ArScene['sunDirection'] {
   const { bearingFromFacadeDeg, altitudeDeg } = DEFAULT_SUN;
-  return sunDirection ?? getSunDirection({ azimuthDeg: plotHeadingDeg + bearingFromFacadeDeg, altitudeDeg });
+  return (
+    sun?.direction ?? getSunDirection({ azimuthDeg: plotHeadingDeg + bearingFromFacadeDeg, altitudeDeg })
+  );
 }
 
 export function selectScene(state: ArState): ArScene {
@@ -47,8 +49,7 @@ export function selectScene(state: ArState): ArScene {
   const aimedPose = selectAimedPose(state);
   const { plotToSession, placement } = aimedPose ?? state;
   // The house would cover what the user must photograph, match or tap in the other modes.
-  const isLayoutShown =
-    isEditingMode(mode) || mode === 'capture' || mode === 'saveLocation' || mode === 'saveForm';
+  const isLayoutShown = isEditingMode(mode) || mode === 'capture' || mode === 'saveForm';
   const isHouseVisible = isLayoutShown && state.houseStatus === 'loaded';
 
   return {

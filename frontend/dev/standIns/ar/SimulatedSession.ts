@@ -2,6 +2,7 @@ import {
   composeTransforms,
   invertTransform,
   type RigidTransform,
+  transformCameraPose,
   transformDirection,
   transformPoint,
 } from '../../../geometry/frames';
@@ -107,13 +108,9 @@ export class SimulatedSession {
     this.getProps().onTrackingChange(device.tracking);
     if (device.tracking === 'unavailable') return;
 
-    const { position, forward, up } = this.renderer.getCameraPose();
-    const worldToSession = this.getWorldToSession();
-    this.getProps().onCameraPose({
-      position: transformPoint(worldToSession, position),
-      forward: transformDirection(worldToSession, forward),
-      up: transformDirection(worldToSession, up),
-    });
+    this.getProps().onCameraPose(
+      transformCameraPose(this.getWorldToSession(), this.renderer.getCameraPose()),
+    );
   }
 
   private detectSurfaces(): void {

@@ -1,4 +1,5 @@
 import { ViroARSceneNavigator } from '@reactvision/react-viro';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { CameraPose } from '../../../geometry/rays';
 import type { ArViewProps } from '../../adapters/ar';
@@ -25,6 +26,8 @@ function useIsTeardownFinished(): boolean {
 }
 
 export function ViroArView({ ref, isActive, ...sceneProps }: ArViewProps): ReactElement | null {
+  // Walking around the house involves no touch for minutes.
+  useKeepAwake();
   const isTeardownFinished = useIsTeardownFinished();
   const navigatorRef = useRef<ViroARSceneNavigator>(null);
   const cameraPoseRef = useRef<CameraPose | null>(null);

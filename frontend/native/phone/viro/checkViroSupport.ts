@@ -1,5 +1,5 @@
 import { isARSupportedOnDevice } from '@reactvision/react-viro';
-import { withTimeout } from './withTimeout';
+import { withTimeout } from '../../../utils/withTimeout';
 
 const TIMEOUT_MS = 5000;
 const MAX_ATTEMPT_COUNT = 5;

@@ -1,9 +1,10 @@
 import type { ViroARSceneNavigator } from '@reactvision/react-viro';
+import { File, Paths } from 'expo-file-system';
 import { PixelRatio } from 'react-native';
 import type { CameraPose } from '../../../geometry/rays';
 import type { ArViewHandle, CapturedFile } from '../../adapters/ar';
 import { fromViroVector, type ViroVector } from './viroConversions';
-import { withTimeout } from './withTimeout';
+import { withTimeout } from '../../../utils/withTimeout';
 
 export type ViroNavigator = ViroARSceneNavigator['arSceneNavigator'];
 
@@ -23,12 +24,15 @@ function createFileName(): string {
   return `sunplot-${Date.now()}`;
 }
 
-/** Viro returns a bare path. Photos are PNG on iOS and JPEG on Android; neither has EXIF data. */
-function toCapturedFile({ success, url, errorCode }: ViroCaptureResult): CapturedFile {
+/** Photos are PNG on iOS and JPEG on Android. They are encoded from the frame buffer and have no location. */
+async function toCapturedFile({ success, url, errorCode }: ViroCaptureResult): Promise<CapturedFile> {
   if (!success || !url) throw new Error(`Viro capture failed with errorCode ${errorCode}`);
+  // Viro returns a bare path, on Android in a directory that the system never purges.
+  const file = new File(`file://${url}`);
+  await file.move(Paths.cache);
   const imageType = url.endsWith('.png') ? 'image/png' : 'image/jpeg';
   return {
-    uri: url.startsWith('file://') ? url : `file://${url}`,
+    uri: file.uri,
     mimeType: url.endsWith('.mp4') ? 'video/mp4' : imageType,
   };
 }
@@ -56,7 +60,7 @@ export function createViroHandle(
 
   async function finishCapture(name: string, call: () => Promise<ViroCaptureResult>): Promise<CapturedFile> {
     try {
-      return toCapturedFile(await withTimeout(call(), CAPTURE_TIMEOUT_MS, name));
+      return await toCapturedFile(await withTimeout(call(), CAPTURE_TIMEOUT_MS, name));
     } finally {
       isCapturing = false;
     }

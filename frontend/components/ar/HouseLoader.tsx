@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useArSession, useArState } from '../../contexts/ArSessionContext';
+import { useModelDownloadProgress, useModelFiles } from '../../hooks/useModelFiles';
+import type { ModelDetail } from '../../types/catalog';
+import { FloorPlanViewer } from '../modelDetail/FloorPlanViewer';
+import { AppText, Button, Card, ProgressBar, radii, Row, Sheet, spacing } from '../ui';
+
+function DownloadProgress({
+  versionId,
+  isDownloaded,
+}: {
+  versionId: string;
+  isDownloaded: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const progress = useModelDownloadProgress(versionId);
+  const label = t(isDownloaded ? 'ar.download.preparing' : 'ar.download.progress');
+  return (
+    <Card style={styles.card}>
+      <AppText variant="label">{label}</AppText>
+      <ProgressBar label={label} progress={isDownloaded ? 1 : progress} />
+    </Card>
+  );
+}
+
+/** Downloads the model's 3D files into the scene, and shows progress or failure until they are drawn. */
+export function HouseLoader({ model }: { model: ModelDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const { store } = useArSession();
+  const { modelFiles, error, retry } = useModelFiles(model.version);
+  const houseStatus = useArState((state) => state.houseStatus);
+  const [isPlanOpen, setIsPlanOpen] = useState(false);
+
+  useEffect(() => {
+    store.setState({ house: modelFiles ?? null, houseStatus: 'loading' });
+  }, [modelFiles, store]);
+
+  if (houseStatus === 'loaded') return null;
+  if (!error && houseStatus === 'loading') {
+    return <DownloadProgress versionId={model.version.id} isDownloaded={modelFiles !== undefined} />;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View role="alert">
+        <AppText variant="label">{t('ar.download.failedTitle')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('ar.download.failedMessage')}
+        </AppText>
+      </View>
+      <Row>
+        <Button label={t('common.retry')} icon="refresh" size="small" style={styles.action} onPress={retry} />
+        <Button
+          label={t('ar.download.plan')}
+          icon="grid-outline"
+          variant="secondary"
+          size="small"
+          style={styles.action}
+          onPress={() => setIsPlanOpen(true)}
+        />
+      </Row>
+      <Sheet title={t('ar.download.plan')} isOpen={isPlanOpen} onClose={() => setIsPlanOpen(false)}>
+        <View style={styles.plan}>
+          <FloorPlanViewer model={model} />
+        </View>
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  action: { flex: 1 },
+  plan: { aspectRatio: 1, borderRadius: radii.md, overflow: 'hidden' },
+});

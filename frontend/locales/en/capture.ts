@@ -1,0 +1,26 @@
+export const capture = {
+  kind: 'Photo or video',
+  photo: 'Photo',
+  video: 'Video',
+  takePhoto: 'Take photo',
+  startRecording: 'Start recording',
+  stopRecording: 'Stop recording',
+  secondsLeft: '{{seconds}} s left',
+  microphoneReason: 'Videos last up to 60 s and use the microphone.',
+  microphoneDenied:
+    'Your phone only records video with sound, so Sunplot needs the microphone. Photos work without it.',
+  failed: 'That didn’t work. Check that your phone has free space and try again.',
+  yourPhoto: 'Your photo',
+  yourVideo: 'Your video',
+  share: 'Share',
+  saveToGallery: 'Save to gallery',
+  savedToGallery: 'In your gallery',
+  galleryDenied:
+    'Sunplot isn’t allowed to add to your gallery. You can still share this or attach it to the project.',
+  attach: 'Attach to project',
+  attached: 'Attached to the project',
+  attachedOnSave: 'It will be attached when you save the project',
+  discardTitle: 'Discard this capture?',
+  discardMessage: 'You haven’t saved, shared or attached it.',
+  discard: 'Discard',
+};
