@@ -33,6 +33,8 @@ export interface WalkArea {
 const STANDING_CLEARANCE_M = 0.4;
 const SEARCH_STEP_M = 0.25;
 const MAX_SEARCH_RADIUS_M = 20;
+const BEARING_COUNT = 24;
+const MAX_VIEW_DISTANCE_M = 8;
 const DOOR_SEARCH_STEP_M = 0.1;
 const DOOR_PROBE_DEPTH_M = 0.7;
 
@@ -74,13 +76,29 @@ export class WalkableFloor {
   /** Returns the nearest point to `target` with room to stand, or null if none is within 20 m. */
   findStandingPoint(target: GroundPoint): GroundPoint | null {
     for (let radiusM = 0; radiusM <= MAX_SEARCH_RADIUS_M; radiusM += SEARCH_STEP_M) {
-      const sampleCount = radiusM === 0 ? 1 : 24;
+      const sampleCount = radiusM === 0 ? 1 : BEARING_COUNT;
       for (let index = 0; index < sampleCount; index += 1) {
         const point = addPoints(target, getBearingVector((360 * index) / sampleCount, radiusM));
         if (this.canStandAt(point)) return point;
       }
     }
     return null;
+  }
+
+  /** Returns the bearing with the most free space ahead and to its sides, so that a view starts on the room. */
+  findOpenBearing(point: GroundPoint): number {
+    const bearingsDeg = Array.from({ length: BEARING_COUNT }, (_, index) => (360 * index) / BEARING_COUNT);
+    const distancesM = bearingsDeg.map((bearingDeg) => this.getFreeDistanceM(point, bearingDeg));
+    const scores = distancesM.map(
+      (distanceM, index) =>
+        distanceM +
+        Math.min(
+          distancesM[(index + 1) % BEARING_COUNT],
+          distancesM[(index + BEARING_COUNT - 1) % BEARING_COUNT],
+        ) *
+          2,
+    );
+    return bearingsDeg[scores.indexOf(Math.max(...scores))];
   }
 
   /** Returns the X coordinate of the opening in the front façade that is nearest its middle, or 0. */
@@ -107,6 +125,14 @@ export class WalkableFloor {
     const approach = { x: start.x, z: Math.min(start.z, facadeZ + 2 * WALKER_RADIUS_M) };
     const end = moveWalker(this.walls, approach, { x: 0, z: goalZ - approach.z });
     return Math.hypot(end.x - start.x, end.z - goalZ) < DOOR_SEARCH_STEP_M / 2;
+  }
+
+  private getFreeDistanceM(point: GroundPoint, bearingDeg: number): number {
+    for (let distanceM = SEARCH_STEP_M; distanceM < MAX_VIEW_DISTANCE_M; distanceM += SEARCH_STEP_M) {
+      const wall = this.walls.findNearestWall(addPoints(point, getBearingVector(bearingDeg, distanceM)));
+      if (wall && wall.distanceM < SEARCH_STEP_M / 2) return distanceM;
+    }
+    return MAX_VIEW_DISTANCE_M;
   }
 
   private canStandAt(point: GroundPoint): boolean {

@@ -20,6 +20,13 @@ interface StagePart {
   clippingPlane: Plane;
 }
 
+/** Studs and rafters often lie flush with what covers them, and would flicker through it. */
+function pushBehindCoplanarSurfaces({ material }: HouseMesh): void {
+  material.polygonOffset = true;
+  material.polygonOffsetFactor = 1;
+  material.polygonOffsetUnits = 2;
+}
+
 /** The meshes of one model version, grouped by construction stage. */
 export class House {
   readonly object = new Group();
@@ -32,6 +39,7 @@ export class House {
       const group = new Group();
       group.name = STAGE_GROUPS[stageIndex];
       meshes.forEach((mesh) => group.add(mesh));
+      if (group.name === 'structure') meshes.forEach(pushBehindCoplanarSurfaces);
       const bounds = new Box3().setFromObject(group);
       this.bounds.union(bounds);
       this.object.add(group);

@@ -39,7 +39,7 @@ function createNoiseTexture(): DataTexture {
 export class Lawn {
   readonly object = new Mesh(
     createGroundGeometry(LAWN_OUTLINE),
-    new MeshLambertMaterial({ color: '#7f9d58', map: createNoiseTexture() }),
+    new MeshLambertMaterial({ color: '#809a68', map: createNoiseTexture() }),
   );
 
   constructor() {

@@ -1,26 +1,31 @@
-import { Color, DirectionalLight, Group, LightProbe } from 'three';
+import { Color, DirectionalLight, Group, LightProbe, PointLight } from 'three';
 
 import type { ShadowBox } from '../geometry/shadowBox';
+import type { Vector3 } from '../geometry/types';
 import type { Daylight } from './daylight';
 
 const SHADOW_MAP_SIZE_PX = 2048;
 const SHADOW_BIAS_M = 0.035;
-const INDOOR_AMBIENT_COLOR = new Color('#eae3d9');
+const INDOOR_AMBIENT_COLOR = new Color('#d2cfcb');
+const FILL_INTENSITY = 1.0;
+const FILL_RANGE_M = 11;
 
 /**
  * Spherical harmonics of the ambient light, relative to its colour. They make floors brighter than
  * ceilings and give each wall direction its own shade, so that corners stay readable without sun.
  */
-const AMBIENT_WEIGHTS = [3.3, 0.5, 0.2, 0.12, 0, 0, 0.35, 0.1, -0.25];
+const AMBIENT_WEIGHTS = [3.3, 0.3, 0.22, 0.18, 0, 0, 0.55, 0.1, -0.35];
 
 export class Lighting {
   private readonly sun = new DirectionalLight();
   private readonly ambient = new LightProbe();
+  /** Follows the camera indoors. It shades each wall with a gradient, which ambient light cannot. */
+  private readonly fill = new PointLight('#fff3e4', 0, FILL_RANGE_M, 0);
   private readonly outdoorAmbientColor = new Color();
   private readonly ambientColor = new Color();
   private indoorFraction = 0;
 
-  readonly object = new Group().add(this.sun, this.sun.target, this.ambient);
+  readonly object = new Group().add(this.sun, this.sun.target, this.ambient, this.fill);
 
   constructor() {
     this.sun.castShadow = true;
@@ -41,7 +46,12 @@ export class Lighting {
   setIndoorFraction(indoorFraction: number): void {
     if (indoorFraction === this.indoorFraction) return;
     this.indoorFraction = indoorFraction;
+    this.fill.intensity = FILL_INTENSITY * indoorFraction;
     this.updateAmbientLight();
+  }
+
+  setViewerPosition(position: Vector3): void {
+    this.fill.position.copy(position);
   }
 
   setShadowBox({ position, target, sizeM, nearM, farM }: ShadowBox): void {

@@ -5,10 +5,14 @@ import type { Vector3 } from '../geometry/types';
 import { getViewAxes, type CameraView } from './cameraView';
 import { dampValue } from './damping';
 
-interface Orbit extends Vector3 {
-  bearingDeg: number;
+/** A target, and how steeply and from how far the camera looks at it. */
+export interface Framing extends Vector3 {
   pitchDeg: number;
   distanceM: number;
+}
+
+interface Orbit extends Framing {
+  bearingDeg: number;
 }
 
 const ORBIT_KEYS = ['x', 'y', 'z', 'bearingDeg', 'pitchDeg', 'distanceM'] as const;
@@ -37,8 +41,8 @@ export class OrbitRig {
     this.current = { ...initial };
   }
 
-  setGoal(goal: Partial<Orbit>): void {
-    Object.assign(this.goal, goal);
+  setFraming(framing: Framing): void {
+    Object.assign(this.goal, framing);
   }
 
   rotateBy(bearingDeg: number, pitchDeg: number): void {

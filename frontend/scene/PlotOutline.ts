@@ -58,7 +58,7 @@ export class PlotOutline {
 
     this.object.rotation.y = -toRadians(headingDeg);
     this.object.add(
-      createGroundDecal(createGroundGeometry(inner), '#e4f5a8', 0.1),
+      createGroundDecal(createGroundGeometry(inner), '#e2f0b8', 0.14),
       createGroundDecal(createGroundGeometry(outer, inner), MARKING_COLOR, MARKING_OPACITY),
       northArrow,
       ...this.labels,

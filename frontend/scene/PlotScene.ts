@@ -129,6 +129,7 @@ export class PlotScene {
     camera.near = Math.max(MIN_NEAR_M, 0.6 * Math.min(heightM, this.getDistanceToHouse(camera.position)));
     camera.far = this.fog.far;
     camera.updateProjectionMatrix();
+    this.lighting.setViewerPosition(camera.position);
     this.plotOutline?.turnLabelsTowards(camera);
     renderer.render(this.scene, camera);
   }

@@ -11,7 +11,7 @@ import { configureRenderer, DEFAULT_SUN_DIRECTION } from './PlotScene';
 import { createScaleFigure } from './scaleFigure';
 import { LAST_STAGE_INDEX } from './stages';
 import { TourCamera, type TourMode } from './TourCamera';
-import type { TourSite } from './tourSite';
+import { getFloorFraming, getOverviewFraming, type TourSite } from './tourSite';
 import { ViewRenderer } from './ViewRenderer';
 
 /** What the controls show. It changes on a command or on entering a room, never on mere movement. */
@@ -46,6 +46,7 @@ export class Tour {
   private surface: Surface | null = null;
   private sunDirection = DEFAULT_SUN_DIRECTION;
   private stageIndex = LAST_STAGE_INDEX;
+  private freeAreaCenter = 0.5;
   private openFloorIndex: number | null = null;
 
   /** Takes ownership of `house`. */
@@ -80,6 +81,12 @@ export class Tour {
     this.commitChange();
   }
 
+  /** `centerFraction` is the middle of the area that no control covers, as a fraction from the top. */
+  setFreeAreaCenter(centerFraction: number): void {
+    this.freeAreaCenter = centerFraction;
+    this.commitChange();
+  }
+
   setMode(mode: TourMode): void {
     if (mode === this.camera.mode) return;
     if (mode === 'above') this.camera.showAbove();
@@ -90,7 +97,10 @@ export class Tour {
 
   setOpenFloor(floorIndex: number | null): void {
     this.openFloorIndex = floorIndex;
-    if (floorIndex !== null) this.camera.lookIntoFloor(floorIndex);
+    const { site } = this;
+    this.camera.orbit.setFraming(
+      floorIndex === null ? getOverviewFraming(site) : getFloorFraming(site, floorIndex),
+    );
     this.commitChange();
   }
 
@@ -100,7 +110,11 @@ export class Tour {
     const hasWalls = stageIndex !== FOUNDATION_STAGE_INDEX;
     if (hasWalls !== camera.walker.hasWalls && camera.mode === 'walk') {
       // An upper floor disappears under the walker, or a wall appears where the walker stands.
-      camera.standAt(this.getBuiltFloorIndex(camera.floorIndex), camera.walker.position);
+      camera.standAt(
+        this.getBuiltFloorIndex(camera.floorIndex),
+        camera.walker.position,
+        camera.walker.bearingDeg,
+      );
     }
     camera.walker.hasWalls = hasWalls;
     this.commitChange();
@@ -131,6 +145,7 @@ export class Tour {
     const animationS = this.isMotionReduced ? INSTANT_S : elapsedS;
     const isCameraMoving = this.camera.advance(elapsedS, animationS);
     const view = this.getView();
+    this.viewRenderer.centerGoal = this.camera.mode === 'above' ? this.freeAreaCenter : 0.5;
     const isSceneChanging = this.viewRenderer.advance(view, animationS);
     this.publishStatus();
     this.viewListeners.forEach((listener) => listener(view));

@@ -1,32 +1,19 @@
 import { MathUtils } from 'three';
 
 import { isPointInPolygon } from '../../backend/src/rules/groundPolygon';
-import { getBearing } from '../geometry/angles';
-import {
-  getModelToPlot,
-  invertTransform,
-  transformDirection,
-  transformGroundPoint,
-} from '../geometry/frames';
+import { getModelToPlot, invertTransform, transformGroundPoint } from '../geometry/frames';
 import { intersectGround, type Ray } from '../geometry/rays';
 import type { GroundPoint } from '../geometry/types';
 import { getEntranceFloorIndex, type WalkableFloor } from '../geometry/WalkableFloor';
 import { interpolateCamera, type CameraView } from './cameraView';
-import { getFramingDistanceM, type OrbitRig } from './OrbitRig';
-import {
-  createOrbitRig,
-  createWalkableFloor,
-  getHouseRadiusM,
-  getSiteRangeM,
-  type TourSite,
-} from './tourSite';
+import type { OrbitRig } from './OrbitRig';
+import { createOrbitRig, createWalkableFloor, getSiteRangeM, type TourSite } from './tourSite';
 import { WalkRig } from './WalkRig';
 
 export type TourMode = 'above' | 'walk';
 
 const TRANSITION_S = 0.8;
-const ROOF_OFF_PITCH_DEG = -60;
-const MIN_APPROACH_DISTANCE_M = 7;
+const MIN_APPROACH_DISTANCE_M = 10;
 
 /** Switches between the orbit and the walking camera, with a short flight from one to the other. */
 export class TourCamera {
@@ -56,28 +43,16 @@ export class TourCamera {
     this.walker.setJoystick(0, 0);
   }
 
-  /** Tilts the orbit so that it looks into the rooms of a floor. */
-  lookIntoFloor(floorIndex: number): void {
-    const { placement, layout } = this.site;
-    this.orbit.setGoal({
-      x: placement.offsetX,
-      y: Math.max(placement.elevationM + layout.floors[floorIndex].elevationM, 0),
-      z: placement.offsetZ,
-      pitchDeg: ROOF_OFF_PITCH_DEG,
-      distanceM: getFramingDistanceM(getHouseRadiusM(layout) + 1),
-    });
-  }
-
   /** Stands in the garden, facing the front door. */
   standAtEntrance(): void {
     const { footprintDepthM, heightM } = this.site.layout;
     const x = this.getFloor(this.entranceFloorIndex).findFrontDoorX();
-    const z = footprintDepthM / 2 + Math.max(MIN_APPROACH_DISTANCE_M, heightM * 1.2);
+    const z = footprintDepthM / 2 + Math.max(MIN_APPROACH_DISTANCE_M, heightM * 1.6);
     this.standAt(this.entranceFloorIndex, { x, z }, 0);
   }
 
   /** `target` and `bearingDeg` are in the model frame. */
-  standAt(floorIndex: number, target: GroundPoint, bearingDeg = this.walker.bearingDeg): void {
+  standAt(floorIndex: number, target: GroundPoint, bearingDeg?: number): void {
     const start = this.getCamera();
     if (!this.walker.standAt(this.getFloor(floorIndex), target, bearingDeg)) return;
     this.floorIndex = floorIndex;
@@ -97,10 +72,9 @@ export class TourCamera {
     const gardenPoint = intersectLevel(0);
 
     if (floorPoint && isPointInPolygon(floorPoint, floor.outlinePolygon)) {
-      this.standAt(floorIndex, floorPoint, getBearing(transformDirection(plotToModel, ray.direction)));
+      this.standAt(floorIndex, floorPoint);
     } else if (gardenPoint) {
-      const towardsHouse = { x: -gardenPoint.x, z: -gardenPoint.z };
-      this.standAt(this.entranceFloorIndex, gardenPoint, getBearing(towardsHouse));
+      this.standAt(this.entranceFloorIndex, gardenPoint);
     }
   }
 

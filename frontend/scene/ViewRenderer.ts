@@ -8,6 +8,7 @@ import { PlotScene } from './PlotScene';
 import { LAST_STAGE_INDEX } from './stages';
 
 const STAGES_PER_S = 1.1;
+const CENTER_DAMPING_PER_S = 10;
 const EXPOSURE_DAMPING_PER_S = 5;
 
 /** Compares flat objects by value, because each message from a phone carries new copies. */
@@ -20,6 +21,9 @@ function hasChanged<Value extends object>(previous: Value | null | undefined, ne
 /** Draws a `ViewState`. The phone and the TV both use it, so equal states give equal pictures. */
 export class ViewRenderer {
   readonly plotScene = new PlotScene();
+  /** Where the camera's axis meets the picture, as a fraction from the top. */
+  centerGoal = 0.5;
+  private center = 0.5;
   private readonly camera = new PerspectiveCamera();
   private readonly viewport = new Vector4();
   private view: ViewState | null = null;
@@ -47,15 +51,21 @@ export class ViewRenderer {
     this.indoorFraction = dampValue(this.indoorFraction, indoorGoal, EXPOSURE_DAMPING_PER_S, elapsedS);
     plotScene.setIndoorFraction(this.indoorFraction);
 
-    return this.stageProgress !== view.stageIndex || this.indoorFraction !== indoorGoal;
+    this.center = dampValue(this.center, this.centerGoal, CENTER_DAMPING_PER_S, elapsedS);
+    return (
+      this.stageProgress !== view.stageIndex ||
+      this.indoorFraction !== indoorGoal ||
+      this.center !== this.centerGoal
+    );
   }
 
   render(renderer: WebGLRenderer): void {
     if (!this.view) return;
     const { camera, view } = this;
     renderer.getViewport(this.viewport);
-    camera.aspect = this.viewport.width / this.viewport.height;
-    camera.fov = getVerticalFovDeg(view.camera.fovDeg, camera.aspect);
+    const { width, height } = this.viewport;
+    camera.setViewOffset(width, height, 0, (0.5 - this.center) * height, width, height);
+    camera.fov = getVerticalFovDeg(view.camera.fovDeg, width / height);
     camera.position.copy(view.camera.position);
     camera.quaternion.copy(getOrientation(view.camera));
     this.plotScene.render(renderer, camera);

@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { getBearingVector } from '../geometry/angles';
+import { getBearing, getBearingVector } from '../geometry/angles';
 import { transformBearing, transformPoint, type RigidTransform } from '../geometry/frames';
 import type { GroundPoint } from '../geometry/types';
 import { addPoints } from '../geometry/vectors';
@@ -36,16 +36,22 @@ export class WalkRig {
     this.area = floor.getArea(this.position);
   }
 
-  /** Stands as near to `target` as walls allow. Returns false, and stays, if `floor` has no room there. */
-  standAt(floor: WalkableFloor, target: GroundPoint, bearingDeg: number): boolean {
+  /**
+   * Stands as near to `target` as walls allow. Returns false, and stays, if `floor` has no room there.
+   * Without `bearingDeg`, the walker faces the open part of a room or, outdoors, the house.
+   */
+  standAt(floor: WalkableFloor, target: GroundPoint, bearingDeg?: number): boolean {
     const position = floor.findStandingPoint(this.clampToRange(target));
     if (!position) return false;
     this.floor = floor;
     this.position = position;
-    this.bearingDeg = bearingDeg;
     this.pitchDeg = INITIAL_PITCH_DEG;
     this.area = floor.getArea(position);
     this.elevationM = this.area.elevationM;
+    const towardsHouse = { x: -position.x, z: -position.z };
+    this.bearingDeg =
+      bearingDeg ??
+      (this.area.kind === 'indoors' ? floor.findOpenBearing(position) : getBearing(towardsHouse));
     return true;
   }
 

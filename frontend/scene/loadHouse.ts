@@ -1,9 +1,7 @@
 import {
-  DoubleSide,
   LinearFilter,
   LinearMipmapLinearFilter,
   Mesh,
-  MeshLambertMaterial,
   RepeatWrapping,
   type BufferGeometry,
   type MeshStandardMaterial,
@@ -13,6 +11,7 @@ import {
 import { GLTFLoader, type GLTFLoaderPlugin, type GLTFParser } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
 import { House, type HouseMesh } from './House';
+import { createHouseMaterial } from './houseMaterial';
 import { STAGE_GROUPS } from './stages';
 
 /** Turns an embedded PNG or JPEG into a texture. Browsers and expo-gl need different image objects. */
@@ -23,7 +22,7 @@ export interface HouseFiles {
   glassBytes: ArrayBuffer | null;
 }
 
-const MAX_GLASS_OPACITY = 0.35;
+const MAX_GLASS_OPACITY = 0.22;
 
 /** Replaces the loader's own image path, which needs `Blob` and object URLs. */
 function createTexturePlugin(parser: GLTFParser, decodeTexture: DecodeTexture): GLTFLoaderPlugin {
@@ -45,18 +44,6 @@ function createTexturePlugin(parser: GLTFParser, decodeTexture: DecodeTexture): 
   };
 }
 
-/** Lambert shading costs a fraction of the standard model, and building materials are matte. */
-function createMatteMaterial(source: MeshStandardMaterial): MeshLambertMaterial {
-  return new MeshLambertMaterial({
-    color: source.color,
-    map: source.map,
-    vertexColors: source.vertexColors,
-    alphaTest: source.alphaTest,
-    side: DoubleSide,
-    clipShadows: true,
-  });
-}
-
 function listMeshes(root: Object3D): Mesh<BufferGeometry, MeshStandardMaterial>[] {
   const meshes: Mesh<BufferGeometry, MeshStandardMaterial>[] = [];
   root.traverse((object) => {
@@ -66,14 +53,14 @@ function listMeshes(root: Object3D): Mesh<BufferGeometry, MeshStandardMaterial>[
 }
 
 function createOpaqueMesh(source: Mesh<BufferGeometry, MeshStandardMaterial>): HouseMesh {
-  const mesh = new Mesh(source.geometry, createMatteMaterial(source.material));
+  const mesh = new Mesh(source.geometry, createHouseMaterial(source.material));
   mesh.castShadow = true;
   mesh.receiveShadow = true;
   return mesh;
 }
 
 function createGlassMesh(source: Mesh<BufferGeometry, MeshStandardMaterial>): HouseMesh {
-  const material = createMatteMaterial(source.material);
+  const material = createHouseMaterial(source.material);
   material.transparent = true;
   material.opacity = Math.min(source.material.opacity, MAX_GLASS_OPACITY);
   material.depthWrite = false;

@@ -1,10 +1,12 @@
 import type { ViewState } from '../../backend/src/rules/cast';
 import { getPoolCorners } from '../../backend/src/rules/pool';
 import { getModelToPlot, invertTransform, transformGroundPoint } from '../geometry/frames';
+import { getOffset } from '../geometry/placement';
 import type { HouseSize } from '../geometry/shadowBox';
 import type { HousePlacement } from '../geometry/types';
+import { getDistance, getMidpoint } from '../geometry/vectors';
 import { WalkableFloor, type HouseLayout } from '../geometry/WalkableFloor';
-import { getFramingDistanceM, OrbitRig } from './OrbitRig';
+import { getFramingDistanceM, OrbitRig, type Framing } from './OrbitRig';
 import { ORIGIN_PLACEMENT } from './PlotScene';
 
 /** A house on its plot. A model manifest is a valid `layout`. */
@@ -18,17 +20,18 @@ export interface TourSite extends Pick<ViewState, 'pool' | 'plot'> {
 const MIN_RANGE_M = 25;
 const COPING_MARGIN_M = 0.1;
 const CORNER_VIEW_DEG = 28;
-const INITIAL_PITCH_DEG = -22;
+const OVERVIEW_PITCH_DEG = -20;
+const ROOF_OFF_PITCH_DEG = -62;
 const HOUSE_MARGIN_M = 1.5;
 /** A large plot is cropped, so that the house stays readable in the first picture. */
-const MAX_PLOT_TO_HOUSE_RATIO = 1.5;
+const MAX_PLOT_TO_HOUSE_RATIO = 1.3;
 
 /** The site of a catalog model, which has no plot yet. */
 export function createPreviewSite(layout: TourSite['layout'], hasScaleFigure = false): TourSite {
   return { layout, placement: ORIGIN_PLACEMENT, pool: null, plot: null, hasScaleFigure };
 }
 
-export function getHouseRadiusM({ footprintWidthM, footprintDepthM }: HouseSize): number {
+function getHouseRadiusM({ footprintWidthM, footprintDepthM }: HouseSize): number {
   return Math.hypot(footprintWidthM, footprintDepthM) / 2;
 }
 
@@ -44,22 +47,36 @@ export function getSiteRangeM(site: TourSite): number {
   return rangeM + Math.hypot(placement.offsetX, placement.offsetZ);
 }
 
-/** The camera starts on a front corner of the house. */
-export function createOrbitRig(site: TourSite): OrbitRig {
-  const { placement, layout } = site;
+/** Frames the house and the pool, with some of the plot around them. */
+export function getOverviewFraming(site: TourSite): Framing {
+  const { placement, layout, pool } = site;
   const houseRadiusM = Math.max(getHouseRadiusM(layout), layout.heightM * 0.75) + HOUSE_MARGIN_M;
   const plotRadiusM = Math.min(getPlotRadiusM(site), houseRadiusM * MAX_PLOT_TO_HOUSE_RATIO);
-  return new OrbitRig(
-    {
-      x: placement.offsetX,
-      y: Math.max(placement.elevationM + layout.heightM * 0.3, 0),
-      z: placement.offsetZ,
-      bearingDeg: placement.headingDeg + 180 + CORNER_VIEW_DEG,
-      pitchDeg: INITIAL_PITCH_DEG,
-      distanceM: getFramingDistanceM(Math.max(houseRadiusM, plotRadiusM)),
-    },
-    getSiteRangeM(site),
-  );
+  const houseCenter = getOffset(placement);
+  const center = pool ? getMidpoint(houseCenter, getMidpoint(houseCenter, getOffset(pool))) : houseCenter;
+  const poolRadiusM = pool ? getDistance(center, getOffset(pool)) + pool.widthM / 2 : 0;
+  return {
+    ...center,
+    y: Math.max(placement.elevationM + layout.heightM * 0.3, 0),
+    pitchDeg: OVERVIEW_PITCH_DEG,
+    distanceM: getFramingDistanceM(Math.max(houseRadiusM, plotRadiusM, poolRadiusM)),
+  };
+}
+
+/** Looks steeply into the rooms of one floor. */
+export function getFloorFraming({ placement, layout }: TourSite, floorIndex: number): Framing {
+  return {
+    ...getOffset(placement),
+    y: Math.max(placement.elevationM + layout.floors[floorIndex].elevationM, 0),
+    pitchDeg: ROOF_OFF_PITCH_DEG,
+    distanceM: getFramingDistanceM(getHouseRadiusM(layout) + HOUSE_MARGIN_M / 2),
+  };
+}
+
+/** The camera starts on a front corner of the house. */
+export function createOrbitRig(site: TourSite): OrbitRig {
+  const bearingDeg = site.placement.headingDeg + 180 + CORNER_VIEW_DEG;
+  return new OrbitRig({ ...getOverviewFraming(site), bearingDeg }, getSiteRangeM(site));
 }
 
 export function createWalkableFloor(

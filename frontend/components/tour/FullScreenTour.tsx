@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCastPublisher } from '../../hooks/cast/useCastPublisher';
 import { useStageNames } from '../../hooks/tour/useStageNames';
@@ -34,6 +34,7 @@ export function FullScreenTour({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const stageNames = useStageNames(model);
   const publishView = useCastPublisher(model);
   useEffect(() => tour?.subscribeToView(publishView), [tour, publishView]);
@@ -70,6 +71,12 @@ export function FullScreenTour({
         ]}
       >
         <TourHeader tour={tour} title={title} subtitle={subtitle} />
+        <View
+          style={styles.freeArea}
+          onLayout={({ nativeEvent: { layout } }) =>
+            tour.setFreeAreaCenter((layout.y + layout.height / 2) / windowHeight)
+          }
+        />
         <TourDock tour={tour} panels={panels} />
       </View>
     </View>
@@ -78,5 +85,6 @@ export function FullScreenTour({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  controls: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
+  controls: { flex: 1, pointerEvents: 'box-none' },
+  freeArea: { flexGrow: 1, minHeight: spacing.sm, pointerEvents: 'none' },
 }));

@@ -28,7 +28,7 @@ export const cast = {
   },
   mirroring: {
     title: 'Screen mirroring',
-    subtitle: 'Shows everything on this phone’s screen.',
+    subtitle: 'Shows this phone’s whole screen.',
     controlCenterStep: 'Swipe down from the top right corner to open Control Center.',
     chooseTvStep: 'Tap Screen Mirroring and choose your TV.',
     settingsStep: 'Choose your TV in the cast settings, then come back here.',

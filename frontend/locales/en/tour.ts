@@ -25,7 +25,7 @@ export const tour = {
     ground: 'Ground floor',
     upper: 'Upstairs',
     level: 'Level {{level}}',
-    entrance: 'Go to entrance',
+    entrance: 'Entrance',
   },
   construction: 'Construction',
   stageCount: 'Construction stage {{number}} of {{total}}',

@@ -25,7 +25,7 @@ export const tour = {
     ground: 'Planta baja',
     upper: 'Planta alta',
     level: 'Nivel {{level}}',
-    entrance: 'Ir a la entrada',
+    entrance: 'Entrada',
   },
   construction: 'Construcción',
   stageCount: 'Etapa de construcción {{number}} de {{total}}',
