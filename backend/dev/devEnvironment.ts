@@ -10,6 +10,7 @@ export const devEnvironment = {
   AUTH_SECRET: 'development-only-secret-never-used-in-production',
   /** The dev entry replaces it with the mail sink's address, and tests replace the mailer. */
   SMTP_URL: 'smtp://sink.invalid',
+  ADMIN_EMAILS: 'admin@sunplot.example',
   MAIL_FROM: 'Sunplot <hello@sunplot.example>',
   EMAIL_CODES_PER_IP_PER_HOUR: '10000',
   QUOTES_PER_USER_PER_DAY: '10000',

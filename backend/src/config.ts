@@ -20,6 +20,8 @@ const configSchema = z.object({
   STORAGE_DIRECTORY: z.string().min(1),
   /** Keys the hashes of e-mail codes and encrypts Apple's refresh tokens. */
   AUTH_SECRET: z.string().min(32),
+  /** The addresses that can sign in to the back office. */
+  ADMIN_EMAILS: z.string().toLowerCase().pipe(commaSeparatedList).default([]),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
   EMAIL_CODES_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(30),

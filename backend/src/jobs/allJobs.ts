@@ -2,6 +2,7 @@ import { deleteExpiredCredentialsJob } from './deleteExpiredCredentialsJob.ts';
 import { deleteExpiredPairingsJob } from './deleteExpiredPairingsJob.ts';
 import { deleteAbandonedUploadJob } from './deleteAbandonedUploadJob.ts';
 import { deleteFilesJob } from './deleteFilesJob.ts';
+import { importModelJob } from './importModelJob.ts';
 import type { Job } from './jobQueue.ts';
 import { revokeAppleTokenJob } from './revokeAppleTokenJob.ts';
 import { sendMailJob } from './sendMailJob.ts';
@@ -14,4 +15,5 @@ export const allJobs: Job[] = [
   deleteFilesJob,
   revokeAppleTokenJob,
   sendMailJob,
+  importModelJob,
 ];

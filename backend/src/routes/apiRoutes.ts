@@ -2,6 +2,8 @@ import type { Route } from '../http/defineRoute.ts';
 import { accountRoutes } from './accountRoutes.ts';
 import { authRoutes } from './authRoutes.ts';
 import { castRoutes } from './castRoutes.ts';
+import { consoleCompanyRoutes } from './consoleCompanyRoutes.ts';
+import { consoleModelRoutes } from './consoleModelRoutes.ts';
 import { quoteRoutes } from './quoteRoutes.ts';
 import { catalogRoutes } from './catalogRoutes.ts';
 import { placeRoutes } from './placeRoutes.ts';
@@ -17,4 +19,6 @@ export const apiRoutes: Route[] = [
   ...projectRoutes,
   ...authRoutes,
   ...quoteRoutes,
+  ...consoleCompanyRoutes,
+  ...consoleModelRoutes,
 ];

@@ -1,5 +1,4 @@
-/** The largest accepted difference between a declared and a measured footprint side. */
-export const FOOTPRINT_TOLERANCE_RATIO = 0.05;
+import { FOOTPRINT_TOLERANCE_RATIO, getFootprintErrorRatio } from './modelImport.ts';
 
 export const PUBLISHING_PROBLEMS = [
   'companyNotListed',
@@ -22,7 +21,7 @@ export const PUBLISHING_PROBLEMS = [
 
 export type PublishingProblem = (typeof PUBLISHING_PROBLEMS)[number];
 
-export interface Footprint {
+interface Footprint {
   footprintWidthM: number;
   footprintDepthM: number;
 }
@@ -53,31 +52,24 @@ export interface PublishingCandidate {
   regionCount: number;
 }
 
-/**
- * The larger relative error of the two sides. The sides are compared long with long and short with
- * short, because choosing another front side swaps the measured width and depth.
- */
-export function getFootprintErrorRatio(declared: Footprint, measured: Footprint): number {
-  const getSideError = (selectSide: (...lengths: number[]) => number): number => {
-    const declaredM = selectSide(declared.footprintWidthM, declared.footprintDepthM);
-    const measuredM = selectSide(measured.footprintWidthM, measured.footprintDepthM);
-    return Math.abs(measuredM - declaredM) / declaredM;
-  };
+/** The relative error of the measured footprint, or null while a declared side is missing. */
+export function getScaleErrorRatio(
+  specs: Pick<DraftSpecs, keyof Footprint>,
+  measured: Footprint,
+): number | null {
+  if (specs.footprintWidthM === null || specs.footprintDepthM === null) return null;
+  const errorRatio = getFootprintErrorRatio(
+    { widthM: measured.footprintWidthM, depthM: measured.footprintDepthM },
+    { widthM: specs.footprintWidthM, depthM: specs.footprintDepthM },
+  );
   // Rounded so that an error of exactly 5% does not fail through floating-point noise.
-  return Number(Math.max(getSideError(Math.max), getSideError(Math.min)).toFixed(6));
-}
-
-export function getDeclaredFootprint({
-  footprintWidthM,
-  footprintDepthM,
-}: Pick<DraftSpecs, keyof Footprint>): Footprint | null {
-  return footprintWidthM === null || footprintDepthM === null ? null : { footprintWidthM, footprintDepthM };
+  return Number(errorRatio.toFixed(6));
 }
 
 /** Everything that prevents publishing, in the order of `PUBLISHING_PROBLEMS`. */
 export function listPublishingProblems(candidate: PublishingCandidate): PublishingProblem[] {
   const { specs, manifest } = candidate;
-  const declaredFootprint = getDeclaredFootprint(specs);
+  const scaleErrorRatio = manifest && getScaleErrorRatio(specs, manifest);
   const isPresent: Record<PublishingProblem, boolean> = {
     companyNotListed: !candidate.isCompanyListed,
     regionMissing: candidate.regionCount === 0,
@@ -85,11 +77,8 @@ export function listPublishingProblems(candidate: PublishingCandidate): Publishi
     fileMissing: manifest === null && !candidate.isImporting,
     importInProgress: candidate.isImporting,
     roofMissing: manifest?.warnings.some((warning) => warning.code === 'roofMissing') ?? false,
-    footprintMissing: declaredFootprint === null,
-    footprintMismatch:
-      manifest !== null &&
-      declaredFootprint !== null &&
-      getFootprintErrorRatio(declaredFootprint, manifest) > FOOTPRINT_TOLERANCE_RATIO,
+    footprintMissing: specs.footprintWidthM === null || specs.footprintDepthM === null,
+    footprintMismatch: scaleErrorRatio !== null && scaleErrorRatio > FOOTPRINT_TOLERANCE_RATIO,
     nameMissing: specs.name === '',
     areaMissing: specs.areaM2 === null,
     roomCountsMissing: [specs.bedrooms, specs.bathrooms, specs.floors].includes(null),

@@ -3,6 +3,7 @@ import type { AuthorizationRow } from './authorizationRow.ts';
 import { castRows } from './castRows.ts';
 import { catalogRows } from './catalogRows.ts';
 import { projectRows } from './projectRows.ts';
+import { consoleRows } from './consoleRows.ts';
 import { quoteRows } from './quoteRows.ts';
 
 // prettier-ignore
@@ -12,4 +13,5 @@ export const allRows: AuthorizationRow[] = [
   ...catalogRows,
   ...projectRows,
   ...quoteRows,
+  ...consoleRows,
 ];

@@ -1,0 +1,107 @@
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, createValidationError } from '../../http/apiError.ts';
+import type { CompanyMember } from '../../middleware/permissions.ts';
+import {
+  deleteDraft,
+  deleteModel,
+  insertEmptyModel,
+  listEditorModels,
+  type ModelKey,
+} from '../../repositories/console/editorModelRepository.ts';
+import { toIsoDate } from '../../repositories/listedCompany.ts';
+import { MAX_MODEL_COUNT } from '../../rules/console.ts';
+import type { IdParams } from '../../schemas/commonSchemas.ts';
+import type { ConsoleModelSummary, EditorModel, ModelSpecs } from '../../schemas/consoleModelSchemas.ts';
+import { getImageUrl } from '../../services/catalogFiles.ts';
+import { changeModel, editDraft } from '../../services/console/changeModel.ts';
+import { getEditorModel } from '../../services/console/getEditorModel.ts';
+import { getPublishedContent, getWorkingContent } from '../../services/console/modelContent.ts';
+import { runInTransaction } from '../../services/runInTransaction.ts';
+
+/** The offset of the earliest time zone, where the next calendar day starts first. */
+const MAX_UTC_OFFSET_MS = 14 * 60 * 60_000;
+const MIN_PRICE_DATE = '2000-01-01';
+
+export interface ModelRequest {
+  caller: CompanyMember;
+  params: IdParams;
+}
+
+export function getModelKey({ caller, params }: ModelRequest): ModelKey {
+  return { companyId: caller.companyId, modelId: params.id };
+}
+
+export function checkPriceDate(priceDate: string, now: Date): void {
+  const maxDate = toIsoDate(new Date(now.getTime() + MAX_UTC_OFFSET_MS));
+  if (priceDate < MIN_PRICE_DATE || priceDate > maxDate) {
+    const message = `priceDate must be between ${MIN_PRICE_DATE} and ${maxDate}; received ${priceDate}`;
+    throw createValidationError(message, { priceDate: 'invalid' });
+  }
+}
+
+export async function listCompanyModels(
+  { caller }: { caller: CompanyMember },
+  { database }: Dependencies,
+): Promise<{ items: ConsoleModelSummary[] }> {
+  const models = await listEditorModels(database, caller.companyId);
+  return {
+    items: models.map((model) => {
+      const { specs, imageIds } =
+        model.status === 'draft' ? getWorkingContent(model) : getPublishedContent(model);
+      return {
+        ...model,
+        ...specs,
+        hasUnpublishedChanges: model.status !== 'draft' && model.draft !== null,
+        thumbnailUrl: imageIds.length > 0 ? getImageUrl(imageIds[0], 'thumbnail') : null,
+      };
+    }),
+  };
+}
+
+/** The draft starts with the currency of the company's newest model. */
+export async function createDraft(
+  { caller: { companyId } }: { caller: CompanyMember },
+  dependencies: Dependencies,
+): Promise<EditorModel> {
+  const models = await listEditorModels(dependencies.database, companyId);
+  if (models.length >= MAX_MODEL_COUNT) {
+    throw new ApiError(409, 'tooManyModels', `A company can have at most ${MAX_MODEL_COUNT} models`);
+  }
+  const currency = models.find((model) => model.currency !== null)?.currency ?? null;
+  const modelId = await insertEmptyModel(dependencies.database, companyId, currency);
+  return getEditorModel(dependencies, { companyId, modelId });
+}
+
+export function readEditorModel(request: ModelRequest, dependencies: Dependencies): Promise<EditorModel> {
+  return getEditorModel(dependencies, getModelKey(request));
+}
+
+export async function updateSpecs(
+  request: ModelRequest & { body: Partial<ModelSpecs> },
+  dependencies: Dependencies,
+): Promise<EditorModel> {
+  const { body } = request;
+  if (body.priceDate) checkPriceDate(body.priceDate, dependencies.clock.now());
+  await editDraft(dependencies, getModelKey(request), ({ specs }) => ({ specs: { ...specs, ...body } }));
+  return readEditorModel(request, dependencies);
+}
+
+export async function discardChanges(
+  request: ModelRequest,
+  dependencies: Dependencies,
+): Promise<EditorModel> {
+  await changeModel(dependencies, getModelKey(request), (model, { database }) =>
+    deleteDraft(database, model.id),
+  );
+  return readEditorModel(request, dependencies);
+}
+
+/** A model that was published once can only be archived, because buyers' projects refer to it. */
+export function deleteDraftModel(request: ModelRequest, dependencies: Dependencies): Promise<void> {
+  return runInTransaction(dependencies, async (scoped) => {
+    const { id, status } = await discardChanges(request, scoped);
+    if (status !== 'draft')
+      throw new ApiError(409, 'modelWasPublished', `status must be draft; it is ${status}`);
+    await deleteModel(scoped.database, id);
+  });
+}
