@@ -47,6 +47,12 @@ export const modelSpecsSchema = z
 
 export const modelSpecsPatchSchema = modelSpecsSchema.partial().meta({ id: 'ModelSpecsPatch' });
 
+export const modelFileFieldsSchema = z.object({
+  fileName: z
+    .string()
+    .optional()
+    .describe("Replaces the file part's name, which a phone's picker can change"),
+});
 export const imageParamsSchema = z.object({ id: z.uuid(), imageId: z.uuid() });
 export const priceConfirmationSchema = z.object({
   priceDate: z.iso.date().describe("Today, on the member's calendar"),

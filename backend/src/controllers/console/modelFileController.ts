@@ -9,10 +9,14 @@ import { issueUploadLink } from '../../services/console/uploadLinks.ts';
 import { getModelKey, readEditorModel, type ModelRequest } from './editorController.ts';
 
 export async function uploadModelFile(
-  request: ModelRequest & { file: UploadedFile },
+  request: ModelRequest & { file: UploadedFile; body: { fileName?: string } },
   dependencies: Dependencies,
 ): Promise<EditorModel> {
-  await importUploadedFile(dependencies, getModelKey(request), request.file);
+  const { file, body } = request;
+  await importUploadedFile(dependencies, getModelKey(request), {
+    ...file,
+    originalName: body.fileName ?? file.originalName,
+  });
   return readEditorModel(request, dependencies);
 }
 
