@@ -38,6 +38,17 @@ test('a new name survives a restart and stays text', async ({ page }) => {
   await expect(page.getByText(name)).toBeVisible();
 });
 
+test('closing the rename sheet asks before it loses typed text', async ({ page }) => {
+  await seedProject(page);
+  await page.goto('/projects');
+  await page.getByRole('button', { name: 'Options for Lake house' }).click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Project name' }).fill('Unsaved name');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByRole('textbox', { name: 'Project name' })).toHaveValue('Unsaved name');
+});
+
 test('deleting one photo in the viewer keeps the other', async ({ page }) => {
   const project = await seedProject(page, { photoCount: 2 });
   await page.goto(`/projects/${project.id}`);

@@ -42,6 +42,10 @@ export function RootNavigator(): ReactElement {
       />
       <Stack.Screen name="Article" getComponent={() => require('../screens/ArticleScreen').ArticleScreen} />
       <Stack.Screen name="Project" getComponent={() => require('../screens/ProjectScreen').ProjectScreen} />
+      <Stack.Screen
+        name="ProjectMedia"
+        getComponent={() => require('../screens/ProjectMediaScreen').ProjectMediaScreen}
+      />
       <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
       {/* A drag turns the camera, so it must not also swipe the screen away. */}
       <Stack.Group screenOptions={{ gestureEnabled: false }}>

@@ -80,7 +80,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
       <ProjectOptionsSheet
         project={project}
         isOpen={areOptionsOpen}
-        onClose={() => setAreOptionsOpen(false)}
+        onOpenChange={setAreOptionsOpen}
         onDeleted={navigation.goBack}
       />
     </Screen>

@@ -59,7 +59,7 @@ export function ProjectsScreen(): ReactElement {
       )}
       {renderContent()}
       {options && (
-        <ProjectOptionsSheet {...options} onClose={() => setOptions({ ...options, isOpen: false })} />
+        <ProjectOptionsSheet {...options} onOpenChange={(isOpen) => setOptions({ ...options, isOpen })} />
       )}
     </Screen>
   );

@@ -49,16 +49,21 @@ export function transformPolygonToPlot(polygon: GroundPolygon, pose: GroundPose)
   }));
 }
 
-/** The corners in the plot frame. A positive `marginM` moves every side outwards. */
-export function getPoolCorners(pool: Pool, marginM = 0): GroundPoint[] {
-  const x = pool.widthM / 2 + marginM;
-  const z = pool.lengthM / 2 + marginM;
-  const localCorners = [
+/** Centred on the origin, with the width along X. */
+export function getRectangleCorners(widthM: number, depthM: number): GroundPoint[] {
+  const x = widthM / 2;
+  const z = depthM / 2;
+  return [
     { x: -x, z: -z },
     { x, z: -z },
     { x, z },
     { x: -x, z },
   ];
+}
+
+/** The corners in the plot frame. A positive `marginM` moves every side outwards. */
+export function getPoolCorners(pool: Pool, marginM = 0): GroundPoint[] {
+  const localCorners = getRectangleCorners(pool.widthM + 2 * marginM, pool.lengthM + 2 * marginM);
   return transformPolygonToPlot(localCorners, { ...pool, headingDeg: pool.rotationDeg });
 }
 

@@ -4,7 +4,18 @@ import { View } from 'react-native';
 import type { NearbyCompany } from '../../hooks/companies/useNearbyCompanies';
 import { CompanyLogo } from '../catalog/CompanyLogo';
 import { PressableScale } from '../interactive/PressableScale';
-import { AppText, createThemedStyles, IconButton, radii, Row, shadows, Skeleton, spacing } from '../ui';
+import {
+  AppText,
+  createThemedStyles,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  radii,
+  Row,
+  shadows,
+  Skeleton,
+  spacing,
+} from '../ui';
+import { CompanyModelStrip } from './CompanyModelStrip';
 
 const LOGO_SIZE = 52;
 
@@ -25,30 +36,36 @@ export function NearbyCompanyRow({
   const styles = useStyles();
   const modelCountText = t('nearby.modelCount', { count: company.modelCount });
   return (
-    <Row style={[styles.card, isSelected && styles.selected]}>
+    <View style={[styles.card, isSelected && styles.selected]}>
       <PressableScale
         aria-label={`${company.name}, ${modelCountText}`}
         pressedScale={0.98}
         onPress={onOpen}
         style={styles.summary}
       >
-        <CompanyLogo logoUrl={company.logoUrl} size={LOGO_SIZE} />
-        <View style={styles.texts}>
-          <AppText variant="subheading" numberOfLines={2}>
-            {company.name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {`${modelCountText} · ${company.serviceRegions.map(({ adminName }) => adminName).join(', ')}`}
-          </AppText>
-        </View>
+        <Row gap="md" style={styles.heading}>
+          <CompanyLogo logoUrl={company.logoUrl} size={LOGO_SIZE} />
+          <View style={styles.texts}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {company.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {`${modelCountText} · ${company.serviceRegions.map(({ adminName }) => adminName).join(', ')}`}
+            </AppText>
+          </View>
+        </Row>
+        {company.modelCount > 0 && (
+          <CompanyModelStrip companyId={company.id} modelCount={company.modelCount} />
+        )}
       </PressableScale>
       <IconButton
         icon={isSelected ? 'map' : 'map-outline'}
         variant={isSelected ? 'primary' : 'tinted'}
         label={t('nearby.showArea', { name: company.name })}
         onPress={onSelect}
+        style={styles.areaButton}
       />
-    </Row>
+    </View>
   );
 }
 
@@ -75,7 +92,9 @@ const useStyles = createThemedStyles((colors) => ({
     ...shadows.card,
   },
   selected: { borderColor: colors.accent },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { gap: spacing.md },
+  heading: { paddingRight: MIN_TOUCH_SIZE + spacing.sm },
+  areaButton: { position: 'absolute', top: spacing.lg, right: spacing.md },
   texts: { flex: 1, gap: 2 },
   skeletonTexts: { gap: spacing.sm },
 }));

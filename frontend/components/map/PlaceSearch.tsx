@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import type { Coordinates } from '../../geometry/sunPosition';
 import { type Place, usePlaceSearch } from '../../hooks/location/usePlaceSearch';
 import { isConnectionError } from '../../services/ApiError';
@@ -10,7 +10,18 @@ import {
   MAX_COORDINATE_TEXT_LENGTH,
   parseCoordinates,
 } from '../../utils/parseCoordinates';
-import { AppText, Button, Card, ListRow, Row, SearchField, shadows, Skeleton, spacing } from '../ui';
+import {
+  AppText,
+  Button,
+  Card,
+  createThemedStyles,
+  ListRow,
+  Row,
+  SearchField,
+  shadows,
+  Skeleton,
+  spacing,
+} from '../ui';
 
 /** A link or a number is an attempt at coordinates. It is never sent to the server as a name. */
 const COORDINATE_ATTEMPT_PATTERN = /https?:|geo:|\d[.,°]\d|^[\d\s.,;+−-]+$/i;
@@ -32,6 +43,7 @@ export function PlaceSearch({
   trailing,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [text, setText] = useState('');
   const coordinates = onCoordinatesSelect ? parseCoordinates(text) : null;
   const isCoordinateAttempt =
@@ -110,6 +122,7 @@ export function PlaceSearch({
 }
 
 function SearchMessage({ message, children }: { message: string; children?: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
     <View role="status" style={styles.message}>
       <AppText color="textSecondary">{message}</AppText>
@@ -118,10 +131,10 @@ function SearchMessage({ message, children }: { message: string; children?: Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { gap: spacing.sm },
   field: { flex: 1 },
   // Low enough to stay above the keyboard on a small phone.
-  results: { maxHeight: 270, ...shadows.floating },
+  results: { maxHeight: 270, borderWidth: 1, borderColor: colors.border, ...shadows.floating },
   message: { gap: spacing.sm, padding: spacing.lg },
-});
+}));

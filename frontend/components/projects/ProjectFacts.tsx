@@ -6,6 +6,7 @@ import type { Project } from '../../types/project';
 import { getCompassPoint } from '../../utils/compassPoint';
 import { formatCoordinates } from '../../utils/parseCoordinates';
 import { ListGroup, ListRow } from '../ui';
+import { SitePlan } from './SitePlan';
 
 export function ProjectFacts({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function ProjectFacts({ project }: { project: Project }): ReactElement {
   const { pool, headingDeg } = project;
   return (
     <ListGroup>
+      <SitePlan project={project} />
       <ListRow
         icon="resize"
         title={t('projects.facts.plot')}

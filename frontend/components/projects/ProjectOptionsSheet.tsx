@@ -11,7 +11,7 @@ import { SaveProjectForm } from './SaveProjectForm';
 interface ProjectOptionsSheetProps {
   project: Project;
   isOpen: boolean;
-  onClose: () => void;
+  onOpenChange: (isOpen: boolean) => void;
   onDeleted?: () => void;
 }
 
@@ -19,12 +19,13 @@ interface ProjectOptionsSheetProps {
 export function ProjectOptionsSheet({
   project,
   isOpen,
-  onClose,
+  onOpenChange,
   onDeleted,
 }: ProjectOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { updateProject, deleteProject } = useProjectActions();
   const [isRenaming, setIsRenaming] = useState(false);
+  const [draft, setDraft] = useState<ProjectDetails | null>(null);
   const rename = useMutation({
     mutationFn: (details: ProjectDetails) => updateProject(project.id, details),
     onSuccess() {
@@ -34,9 +35,25 @@ export function ProjectOptionsSheet({
   });
 
   function closeSheet(): void {
-    onClose();
+    onOpenChange(false);
     setIsRenaming(false);
+    setDraft(null);
     rename.reset();
+  }
+
+  // A swipe has already dismissed the sheet, so "Keep editing" opens it again with the draft.
+  async function confirmClosing(): Promise<void> {
+    if (!draft) return closeSheet();
+    onOpenChange(false);
+    const isDiscarded = await confirmAction({
+      title: t('projects.discardTitle'),
+      message: t('projects.discardMessage'),
+      confirmLabel: t('projects.discard'),
+      cancelLabel: t('projects.keepEditing'),
+      isDestructive: true,
+    });
+    if (isDiscarded) closeSheet();
+    else onOpenChange(true);
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -59,10 +76,15 @@ export function ProjectOptionsSheet({
 
   const { name, plotLabel, plotWidthM, plotDepthM } = project;
   return (
-    <Sheet title={isRenaming ? t('projects.rename') : name} isOpen={isOpen} onClose={closeSheet}>
+    <Sheet
+      title={isRenaming ? t('projects.rename') : name}
+      isOpen={isOpen}
+      onClose={() => void confirmClosing()}
+    >
       {isRenaming ? (
         <SaveProjectForm
-          defaultValues={{ name, plotLabel, plotWidthM, plotDepthM }}
+          onDraftChange={setDraft}
+          defaultValues={draft ?? { name, plotLabel, plotWidthM, plotDepthM }}
           submitLabel={t('common.save')}
           isSaving={rename.isPending}
           hasFailed={rename.isError}
@@ -79,6 +101,7 @@ export function ProjectOptionsSheet({
           <ListRow
             icon="trash"
             tone="danger"
+            trailing={false}
             title={t('projects.delete')}
             onPress={() => void confirmDeletion()}
           />

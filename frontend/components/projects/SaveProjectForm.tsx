@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,8 @@ interface SaveProjectFormProps {
   isSaving: boolean;
   hasFailed: boolean;
   onSubmit: (details: ProjectDetails) => void;
+  /** Receives the unvalidated values after each edit. */
+  onDraftChange?: (draft: ProjectDetails) => void;
   /** Defaults to "Save project". */
   submitLabel?: string;
   /** Shown between the fields and the button. */
@@ -25,14 +27,21 @@ export function SaveProjectForm({
   isSaving,
   hasFailed,
   onSubmit,
+  onDraftChange,
   submitLabel,
   children,
 }: SaveProjectFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     defaultValues,
     resolver: zodResolver(createProjectDetailsSchema(t)),
   });
+
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => onDraftChange?.({ ...values }) }),
+    [subscribe, onDraftChange],
+  );
 
   return (
     <View style={styles.form}>

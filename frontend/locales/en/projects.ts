@@ -20,6 +20,10 @@ export const projects = {
   deleteMessage_one: 'Its saved position and one photo or video will be deleted. This can’t be undone.',
   deleteMessage_other:
     'Its saved position and {{count}} photos and videos will be deleted. This can’t be undone.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'The project keeps its previous name and plot size.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   deleted: 'Project deleted',
   deleteFailed: 'We couldn’t delete it. Please try again.',
   missingTitle: 'This project is no longer here',
@@ -27,6 +31,7 @@ export const projects = {
   savedOn: 'Saved {{date}}',
   facts: {
     title: 'On the plot',
+    sitePlan: 'Plan of the plot with the house on it. North is up.',
     plot: 'Plot',
     front: 'Front faces',
     pool: 'Pool',

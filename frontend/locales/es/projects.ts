@@ -19,6 +19,10 @@ export const projects = {
   deleteMessage_zero: 'Se eliminará su posición guardada. No se puede deshacer.',
   deleteMessage_one: 'Se eliminarán su posición guardada y una foto o video. No se puede deshacer.',
   deleteMessage_other: 'Se eliminarán su posición guardada y {{count}} fotos y videos. No se puede deshacer.',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'El proyecto conservará su nombre y sus medidas anteriores.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
   deleted: 'Proyecto eliminado',
   deleteFailed: 'No pudimos eliminarlo. Inténtalo de nuevo.',
   missingTitle: 'Este proyecto ya no está',
@@ -26,6 +30,7 @@ export const projects = {
   savedOn: 'Guardado el {{date}}',
   facts: {
     title: 'En el terreno',
+    sitePlan: 'Plano del terreno con la casa. El norte está arriba.',
     plot: 'Terreno',
     front: 'El frente mira al',
     pool: 'Piscina',

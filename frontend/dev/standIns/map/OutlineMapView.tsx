@@ -22,6 +22,7 @@ const PALETTES = {
   satellite: { water: '#9CC7E4', land: '#DCE6C8', border: '#A9B892', label: '#556043' },
 };
 const MIN_LABELED_REGION_WIDTH = 56;
+const MIN_LABELED_SCALE = 3000;
 const WHEEL_ZOOM_RATE = 0.003;
 
 /** A map without tiles: it draws the server's region outlines. Drag pans and the wheel zooms. */
@@ -81,9 +82,15 @@ function OutlineMap({
   }, [status]);
 
   const palette = PALETTES[mapStyle];
-  const labeledOutlines = outlines.filter(
-    ({ bbox }) => ((bbox[2] - bbox[0]) / 360) * camera.scale > MIN_LABELED_REGION_WIDTH,
-  );
+  const isWorldScale = camera.scale < MIN_LABELED_SCALE;
+  const markerPoints = markers.map(({ coordinates }) => projectToScreen(coordinates, camera));
+  const labeledOutlines = outlines.filter(({ bbox: [west, , east], center }) => {
+    const { x, y } = projectToScreen(center, camera);
+    const isUnderMarker = markerPoints.some(
+      (point) => Math.abs(point.x - x) < 48 && Math.abs(point.y - y) < 16,
+    );
+    return !isWorldScale && !isUnderMarker && ((east - west) / 360) * camera.scale > MIN_LABELED_REGION_WIDTH;
+  });
   return (
     <>
       <svg
@@ -104,7 +111,13 @@ function OutlineMap({
         strokeLinejoin="round"
       >
         {outlines.map(({ polygon }, index) => (
-          <path key={index} d={createSvgPath(polygon, camera)} fill={palette.land} stroke={palette.border} />
+          <path
+            key={index}
+            d={createSvgPath(polygon, camera)}
+            fill={palette.land}
+            stroke={palette.border}
+            strokeWidth={isWorldScale ? 0.3 : 1}
+          />
         ))}
         {polygons.map(({ id, geometry, isHighlighted }) => {
           const { fillOpacity, lineWidth } = POLYGON_STYLES[isHighlighted ? 'highlighted' : 'normal'];
