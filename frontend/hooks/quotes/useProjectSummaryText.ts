@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import type { ProjectSummary } from '../../types/account';
+import { getCompassPoint } from '../../utils/compassPoint';
+import { useFormatters } from '../useFormatters';
+
+export function useProjectSummaryText(): (summary: ProjectSummary) => string {
+  const { t } = useTranslation();
+  const { formatDimensions, formatLength } = useFormatters();
+  return ({ plotWidthM, plotDepthM, headingDeg, pool }) =>
+    [
+      t('quotes.summary.plot', { size: formatDimensions(plotWidthM, plotDepthM) }),
+      t('quotes.summary.heading', {
+        direction: t(`north.points.${getCompassPoint(headingDeg)}`),
+        degrees: Math.round(headingDeg),
+      }),
+      pool
+        ? t('quotes.summary.pool', {
+            size: formatDimensions(pool.widthM, pool.lengthM),
+            depth: formatLength(pool.depthM),
+          })
+        : t('quotes.summary.noPool'),
+    ].join(' · ');
+}
