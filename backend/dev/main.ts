@@ -13,6 +13,7 @@ import { startServer } from '../src/startServer.ts';
 import { createDatabaseIfMissing, getDatabaseName } from './databaseAdmin.ts';
 import { DEFAULT_DATABASE_URL, devEnvironment } from './devEnvironment.ts';
 import { seedCatalog } from './seed/seedCatalog.ts';
+import { seedTestLogins } from './testLogins.ts';
 import { startIdentityProvider } from './identityProvider.ts';
 import { startMailSink } from './mailSink.ts';
 
@@ -54,6 +55,7 @@ await prepareDatabase(config);
 const dependencies = { ...createDependencies(config), identityProviders: identityProvider.providers };
 await applyMigrations(dependencies);
 await seedCatalog(dependencies);
+await seedTestLogins(dependencies.database);
 
 const app = express();
 app.use('/dev', cors());

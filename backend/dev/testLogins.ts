@@ -19,5 +19,9 @@ export async function seedTestLogins(database: Database): Promise<void> {
     displayName: `${name} sales`,
     companyId: id,
   }));
-  await database.insertInto('users').values(members).execute();
+  await database
+    .insertInto('users')
+    .values(members)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

@@ -9,6 +9,7 @@ import { startConnectionMonitor } from '../services/connectionMonitor';
 import '../services/i18n';
 import { loadProjects } from '../services/projects/projectTransaction';
 import { jobQueue, startJobQueue } from '../services/queue/appQueue';
+import '../services/quotes/quoteJobs';
 import { useFavoritesStore } from '../stores/favoritesStore';
 import { useSettingsStore } from '../stores/settingsStore';
 

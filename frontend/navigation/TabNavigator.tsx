@@ -67,6 +67,11 @@ export function TabNavigator(): ReactElement {
         options={getTabOptions(t('common.tabs.projects'), 'cube')}
       />
       <Tab.Screen
+        name="Requests"
+        getComponent={() => require('../screens/RequestsScreen').RequestsScreen}
+        options={getTabOptions(t('common.tabs.requests'), 'chatbubbles')}
+      />
+      <Tab.Screen
         name="Profile"
         getComponent={() => require('../screens/ProfileScreen').ProfileScreen}
         options={getTabOptions(t('common.tabs.profile'), 'person')}

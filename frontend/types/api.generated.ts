@@ -1153,6 +1153,12 @@ export interface components {
                 subject: string;
             }[];
             quoteRequests: components["schemas"]["Quote"][];
+            projects: components["schemas"]["Project"][];
+            searches: {
+                filters: unknown;
+                /** Format: date-time */
+                createdAt: string;
+            }[];
         };
         Quote: {
             /** Format: uuid */
@@ -1203,50 +1209,39 @@ export interface components {
                 depthM: number;
             } | null;
         };
-        CastPairing: {
-            code: string;
+        Project: {
+            lat: number;
+            lng: number;
+            name: string;
+            plotLabel: string;
+            timeZone: string;
+            plotWidthM: number;
+            plotDepthM: number;
+            plotHeadingDeg: number;
+            headingDeg: number;
+            offsetX: number;
+            offsetZ: number;
+            elevationM: number;
+            pool: components["schemas"]["PoolOutput"] | null;
+            anchor: {
+                [key: string]: unknown;
+            } | null;
             /** Format: uuid */
-            channelId: string;
-            expiresInS: number;
-        };
-        CastChannel: {
-            /** Format: uuid */
-            channelId: string;
-        };
-        ModelPage: {
-            items: components["schemas"]["ModelSummary"][];
-            nextCursor: string | null;
-            /** @description Only on the first page. Counting stops at 1,000. */
-            resultCount: number | null;
-            /** @description True when more models match than resultCount says */
-            isResultCountCapped: boolean;
-        };
-        ModelSummary: {
+            modelVersionId: string;
+            /** @description A media id, which may be uploaded afterwards */
+            thumbnailId: string | null;
+            /** @description A media id, which may be uploaded afterwards */
+            referencePhotoId: string | null;
             /** Format: uuid */
             id: string;
-            name: string;
-            company: {
-                /** Format: uuid */
-                id: string;
-                name: string;
-            };
-            areaM2: number;
-            bedrooms: number;
-            bathrooms: number;
-            floors: number;
-            price: number;
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            priceScope: components["schemas"]["PriceScope"];
-            /** Format: date */
-            priceDate: string;
-            coverImage: components["schemas"]["ModelImageOutput"];
-        };
-        CatalogCurrency: {
-            /** @description ISO 4217; Chile's UF is CLF */
-            currency: string;
-            minPrice: number;
-            maxPrice: number;
+            revision: number;
+            model: components["schemas"]["ModelDetail"];
+            /** @description Oldest first, including the thumbnail and the reference photo */
+            media: components["schemas"]["Media"][];
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
         };
         ModelDetail: {
             /** Format: uuid */
@@ -1350,6 +1345,62 @@ export interface components {
                 [key: string]: string | number;
             };
         };
+        Media: {
+            /** Format: uuid */
+            id: string;
+            type: components["schemas"]["MediaType"];
+            /** @description Requires the owner's session */
+            url: string;
+            mimeType: string;
+            durationS: number | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CastPairing: {
+            code: string;
+            /** Format: uuid */
+            channelId: string;
+            expiresInS: number;
+        };
+        CastChannel: {
+            /** Format: uuid */
+            channelId: string;
+        };
+        ModelPage: {
+            items: components["schemas"]["ModelSummary"][];
+            nextCursor: string | null;
+            /** @description Only on the first page. Counting stops at 1,000. */
+            resultCount: number | null;
+            /** @description True when more models match than resultCount says */
+            isResultCountCapped: boolean;
+        };
+        ModelSummary: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            company: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+            };
+            areaM2: number;
+            bedrooms: number;
+            bathrooms: number;
+            floors: number;
+            price: number;
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            priceScope: components["schemas"]["PriceScope"];
+            /** Format: date */
+            priceDate: string;
+            coverImage: components["schemas"]["ModelImageOutput"];
+        };
+        CatalogCurrency: {
+            /** @description ISO 4217; Chile's UF is CLF */
+            currency: string;
+            minPrice: number;
+            maxPrice: number;
+        };
         NearbyCompanyPage: {
             items: components["schemas"]["NearbyCompany"][];
             nextCursor: string | null;
@@ -1429,51 +1480,6 @@ export interface components {
             name: string;
             revision: number;
             mediaIds: string[];
-        };
-        Project: {
-            lat: number;
-            lng: number;
-            name: string;
-            plotLabel: string;
-            timeZone: string;
-            plotWidthM: number;
-            plotDepthM: number;
-            plotHeadingDeg: number;
-            headingDeg: number;
-            offsetX: number;
-            offsetZ: number;
-            elevationM: number;
-            pool: components["schemas"]["PoolOutput"] | null;
-            anchor: {
-                [key: string]: unknown;
-            } | null;
-            /** Format: uuid */
-            modelVersionId: string;
-            /** @description A media id, which may be uploaded afterwards */
-            thumbnailId: string | null;
-            /** @description A media id, which may be uploaded afterwards */
-            referencePhotoId: string | null;
-            /** Format: uuid */
-            id: string;
-            revision: number;
-            model: components["schemas"]["ModelDetail"];
-            /** @description Oldest first, including the thumbnail and the reference photo */
-            media: components["schemas"]["Media"][];
-            /** Format: date-time */
-            createdAt: string;
-            /** Format: date-time */
-            updatedAt: string;
-        };
-        Media: {
-            /** Format: uuid */
-            id: string;
-            type: components["schemas"]["MediaType"];
-            /** @description Requires the owner's session */
-            url: string;
-            mimeType: string;
-            durationS: number | null;
-            /** Format: date-time */
-            createdAt: string;
         };
         SignInProviders: {
             google: boolean;
@@ -1699,6 +1705,14 @@ export interface components {
             thumbnailUrl: string;
             blurhash: string;
         };
+        PoolOutput: {
+            lengthM: number;
+            widthM: number;
+            depthM: number;
+            offsetX: number;
+            offsetZ: number;
+            rotationDeg: number;
+        };
         CompanyOutput: {
             /** Format: uuid */
             id: string;
@@ -1724,14 +1738,6 @@ export interface components {
         GroundPointOutput: {
             x: number;
             z: number;
-        };
-        PoolOutput: {
-            lengthM: number;
-            widthM: number;
-            depthM: number;
-            offsetX: number;
-            offsetZ: number;
-            rotationDeg: number;
         };
     };
     responses: never;

@@ -9,8 +9,10 @@ import {
   suspendCompanyWithoutMembers,
   updateUser,
 } from '../repositories/userRepository.ts';
+import { listSearchEventsOfUser } from '../repositories/searchEventRepository.ts';
 import type { AccountExport } from '../schemas/accountExportSchema.ts';
 import type { User, UserChanges } from '../schemas/accountSchemas.ts';
+import { exportProjects } from '../services/projectViews.ts';
 import { toQuoteView } from '../services/quoteViews.ts';
 
 export async function getAccount({ caller }: { caller: User }): Promise<User> {
@@ -28,11 +30,14 @@ export async function exportAccount(
   { caller }: { caller: User },
   { database, clock }: Dependencies,
 ): Promise<AccountExport> {
+  const searches = await listSearchEventsOfUser(database, caller.id);
   return {
     exportedAt: clock.now().toISOString(),
     user: caller,
     signInProviders: await listIdentities(database, caller.id),
     quoteRequests: (await listQuotes(database, { userId: caller.id })).map(toQuoteView),
+    projects: await exportProjects(database, caller.id),
+    searches: searches.map(({ filters, createdAt }) => ({ filters, createdAt: createdAt.toISOString() })),
   };
 }
 

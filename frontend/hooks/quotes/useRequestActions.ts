@@ -18,7 +18,7 @@ export interface RequestActions {
   editRequest: (request: RequestItem) => void;
 }
 
-function showError(error: unknown): void {
+function showError(error: Error): void {
   showToast(getErrorMessage(error), 'error');
 }
 

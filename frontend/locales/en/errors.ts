@@ -14,4 +14,5 @@ export const errors = {
   modelUnavailable: 'This home is no longer in the catalog, so its builder can’t receive your request.',
   tooManyQuotes: 'You’ve reached today’s limit of quote requests. Try again tomorrow.',
   quoteAlreadyHandled: 'The company has already answered this request.',
+  validationFailed: 'Some of the details aren’t valid. Check them and try again.',
 };

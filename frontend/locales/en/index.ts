@@ -17,6 +17,7 @@ import { plotPicker } from './plotPicker';
 import { pool } from './pool';
 import { profile } from './profile';
 import { projects } from './projects';
+import { quotes } from './quotes';
 import { sun } from './sun';
 import { tour } from './tour';
 
@@ -42,4 +43,5 @@ export const en = {
   projects,
   sun,
   tour,
+  quotes,
 };

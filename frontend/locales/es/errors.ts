@@ -13,4 +13,5 @@ export const errors = {
   modelUnavailable: 'Esta casa ya no está en el catálogo, así que la empresa no puede recibir tu solicitud.',
   tooManyQuotes: 'Llegaste al límite de solicitudes de hoy. Inténtalo de nuevo mañana.',
   quoteAlreadyHandled: 'La empresa ya respondió esta solicitud.',
+  validationFailed: 'Algunos datos no son válidos. Revísalos e inténtalo de nuevo.',
 };

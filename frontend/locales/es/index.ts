@@ -18,6 +18,7 @@ import { plotPicker } from './plotPicker';
 import { pool } from './pool';
 import { profile } from './profile';
 import { projects } from './projects';
+import { quotes } from './quotes';
 import { sun } from './sun';
 import { tour } from './tour';
 
@@ -43,4 +44,5 @@ export const es: typeof en = {
   projects,
   sun,
   tour,
+  quotes,
 };

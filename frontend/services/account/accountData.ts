@@ -2,7 +2,9 @@ import { queryClient } from '../queryClient';
 import { jobQueue } from '../queue/appQueue';
 
 export interface SignOutHook {
-  /** True when the feature holds work that is neither on the server nor in the queue. */
+  /** Kinds of queued jobs that count as unsent work only if `hasUnsentWork` says so. */
+  coveredJobKinds?: string[];
+  /** True when the feature holds work that is not on the server. */
   hasUnsentWork?(accountId: string): boolean;
   removeAccountData(accountId: string): Promise<void>;
 }
@@ -21,9 +23,11 @@ export function getAccountQueryKey(accountId: string | undefined): readonly unkn
 }
 
 export function hasUnsentWork(accountId: string): boolean {
+  const hooks = [...signOutHooks];
+  const coveredKinds = hooks.flatMap((hook) => hook.coveredJobKinds ?? []);
   return (
-    jobQueue.store.getJobs().some((job) => job.accountId === accountId) ||
-    [...signOutHooks].some((hook) => hook.hasUnsentWork?.(accountId))
+    jobQueue.store.getJobs().some((job) => job.accountId === accountId && !coveredKinds.includes(job.kind)) ||
+    hooks.some((hook) => hook.hasUnsentWork?.(accountId))
   );
 }
 

@@ -12,6 +12,7 @@ function toRequestItem({ payload, enqueuedAt, rejection }: QueuedJob<QueuedQuote
   const { seenPrice, ...fields } = payload.body;
   return {
     phone: null,
+    message: '',
     projectId: null,
     projectSummary: null,
     ...fields,
