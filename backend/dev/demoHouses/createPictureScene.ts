@@ -43,12 +43,19 @@ function createFrontView(design: HouseDesign, setup: PictureSetup, house: Triang
   }
   const size = extent.getSize(new Vector3());
   const middle = extent.getCenter(new Vector3());
-  const focalRatio = Math.min(0.83 / size.x, 0.41 / size.y);
+  const focalRatio = Math.min(0.81 / size.x, 0.41 / size.y);
+  const middleRatio = 0.63 - 0.25 * size.y * focalRatio;
   target
     .sub(position)
     .applyAxisAngle(new Vector3(0, 1, 0), -Math.atan(middle.x))
     .add(position);
-  return { position, target, focalRatio, horizonRatio: 0.535 - middle.y * focalRatio * 1.5, exposure: 0.88 };
+  return {
+    position,
+    target,
+    focalRatio,
+    horizonRatio: middleRatio - middle.y * focalRatio * 1.5,
+    exposure: 0.88,
+  };
 }
 
 /** Looks along the terrace from beyond its right-hand corner, or across the pool. */
@@ -61,14 +68,14 @@ function createTerraceView({ terrace }: HouseDesign, { hasPool }: PictureSetup):
   return { position, target, focalRatio: 0.82, horizonRatio: hasPool ? 0.46 : 0.53, exposure: 0.85 };
 }
 
-function createInteriorView({ interior: [x, z, targetX, targetZ] }: PictureSetup): View {
+function createInteriorView({ interior: [x, z, targetX, targetZ], interiorExposure }: PictureSetup): View {
   const position = new Vector3(x, GROUND_FLOOR_ELEVATION_M + 1.3, z);
   return {
     position,
     target: new Vector3(targetX, 0, targetZ),
     focalRatio: 0.6,
-    horizonRatio: 0.45,
-    exposure: 1.5,
+    horizonRatio: 0.43,
+    exposure: interiorExposure,
   };
 }
 

@@ -10,6 +10,7 @@ export interface PictureSetup {
   sunBearingDeg: number;
   /** Where the interior camera stands on the ground floor, and the point that it faces. */
   interior: [x: number, z: number, targetX: number, targetZ: number];
+  interiorExposure: number;
 }
 
 const { southernChile, centralChile, spain, pacificNorthwest } = LANDSCAPES;
@@ -21,6 +22,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: -30,
     sunBearingDeg: 42,
     interior: [5.1, 4.4, 0, 4.5],
+    interiorExposure: 1.6,
   },
   lenga: {
     landscape: southernChile,
@@ -28,6 +30,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 32,
     sunBearingDeg: -42,
     interior: [5.2, 6.5, 12, 4.2],
+    interiorExposure: 1.8,
   },
   araucaria: {
     landscape: southernChile,
@@ -35,6 +38,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: -28,
     sunBearingDeg: 44,
     interior: [5, 5.6, 0.6, 8.8],
+    interiorExposure: 1.9,
   },
   quillay: {
     landscape: centralChile,
@@ -42,6 +46,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 30,
     sunBearingDeg: -40,
     interior: [8.6, 2.4, 4.6, 5.6],
+    interiorExposure: 1.8,
   },
   boldo: {
     landscape: centralChile,
@@ -49,6 +54,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 20,
     sunBearingDeg: 62,
     interior: [5.9, 6.1, 14, 4.6],
+    interiorExposure: 1.7,
   },
   peumo: {
     landscape: centralChile,
@@ -56,6 +62,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 28,
     sunBearingDeg: -42,
     interior: [8.7, 5.7, 14, 5.3],
+    interiorExposure: 1.05,
   },
   cala: {
     landscape: spain,
@@ -63,6 +70,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 24,
     sunBearingDeg: -46,
     interior: [8.3, 5.3, 13, 4.9],
+    interiorExposure: 1.2,
   },
   olivar: {
     landscape: spain,
@@ -70,6 +78,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 28,
     sunBearingDeg: -30,
     interior: [4.9, 6.8, 12, 4.4],
+    interiorExposure: 1.7,
   },
   almendro: {
     landscape: spain,
@@ -77,6 +86,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 16,
     sunBearingDeg: 60,
     interior: [6.6, 6.7, 15, 5.2],
+    interiorExposure: 1.7,
   },
   juniper: {
     landscape: pacificNorthwest,
@@ -84,6 +94,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 32,
     sunBearingDeg: -38,
     interior: [3.9, 3.4, 9.4, 3.2],
+    interiorExposure: 1.45,
   },
   alder: {
     landscape: pacificNorthwest,
@@ -91,6 +102,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 18,
     sunBearingDeg: 62,
     interior: [7, 6.5, 15, 4.6],
+    interiorExposure: 1.55,
   },
   hawthorn: {
     landscape: pacificNorthwest,
@@ -98,6 +110,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     cameraBearingDeg: 26,
     sunBearingDeg: -42,
     interior: [10.6, 6.6, 16, 6],
+    interiorExposure: 1.1,
   },
 };
 

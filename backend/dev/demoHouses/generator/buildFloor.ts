@@ -18,7 +18,6 @@ const ROOM_NAMES: Partial<Record<RoomKind, Record<HouseDesign['language'], strin
   living: { en: 'Living', es: 'Estar' },
   dining: { en: 'Dining', es: 'Comedor' },
   kitchen: { en: 'Kitchen', es: 'Cocina' },
-  hall: { en: 'Hall', es: 'Pasillo' },
   bedroom: { en: 'Bedroom', es: 'Dormitorio' },
   bathroom: { en: 'Bath', es: 'Baño' },
   study: { en: 'Study', es: 'Estudio' },

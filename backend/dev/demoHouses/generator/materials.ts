@@ -38,7 +38,7 @@ const definitions = {
   graphite: { color: '#27292c', roughness: 0.5 },
   ceramic: { color: '#f5f4f0', roughness: 0.3 },
   linen: { color: '#ddd5c6' },
-  wool: { color: '#b9ad9a' },
+  wool: { color: '#a39884' },
   rust: { color: '#a5634a' },
   ochre: { color: '#bd9450' },
   olive: { color: '#6f7d5f' },

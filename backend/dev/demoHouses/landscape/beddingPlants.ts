@@ -35,15 +35,15 @@ function defineTuft(heightM: number, bladeColors: [string, string], flowerColor?
         bladeRoot,
         lean,
         heightM * scale * builder.random(0.6, 1.1),
-        0.009,
+        0.008,
         colors,
       );
       if (!spikeColor) continue;
       const axis = lean.clone().add(UP).normalize();
       builder.addLeaf(
         tip,
-        axis.clone().multiplyScalar(0.11),
-        0.026,
+        axis.clone().multiplyScalar(0.075),
+        0.017,
         axis,
         spikeColor.clone().multiplyScalar(builder.random(0.6, 1.3)),
       );
@@ -59,7 +59,7 @@ export const BEDDING_PLANTS = {
   oleander: defineShrub(0.8, '#55703a', '#d9588a'),
   featherGrass: defineTuft(0.8, ['#7c8c42', '#e2cf94']),
   sedge: defineTuft(0.6, ['#4e7030', '#9cb04e']),
-  lavender: defineTuft(0.52, ['#62784e', '#93a47e'], '#8f78c4'),
+  lavender: defineTuft(0.52, ['#62784e', '#93a47e'], '#9d8cba'),
 } satisfies Record<string, BuildPlant>;
 
 export type BeddingPlantName = keyof typeof BEDDING_PLANTS;

@@ -29,7 +29,7 @@ export interface Garden {
   viewpoints: Vector3[];
 }
 
-const WATER_COLOR = toLinearColor('#2fa9bd');
+const WATER_COLOR = toLinearColor('#3d9cb4');
 const WATER: Surface = {
   kind: 'water',
   sampleColor: ({ x, z }, _u, _v, _footprintM, target) => {

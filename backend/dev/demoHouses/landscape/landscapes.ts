@@ -33,7 +33,7 @@ export const LANDSCAPES = {
     woodlandTreeCount: 44,
     beddingPlants: ['featherGrass', 'lavender', 'whiteRose', 'featherGrass', 'boxwood'],
     foregroundPlant: 'lavender',
-    mountains: { heightM: 820, color: '#54504c', snowLineM: 450 },
+    mountains: { heightM: 700, color: '#5c5650', snowLineM: 350 },
   },
   spain: {
     lawnColors: ['#62753e', '#969858'],
@@ -43,7 +43,7 @@ export const LANDSCAPES = {
     woodlandTreeCount: 56,
     beddingPlants: ['lavender', 'featherGrass', 'oleander', 'lavender', 'boxwood'],
     foregroundPlant: 'lavender',
-    mountains: { heightM: 380, color: '#5f6148', snowLineM: Infinity },
+    mountains: { heightM: 380, color: '#5f6148', snowLineM: 2000 },
   },
   pacificNorthwest: {
     lawnColors: ['#4b6a36', '#788b4a'],

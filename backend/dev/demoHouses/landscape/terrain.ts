@@ -8,8 +8,8 @@ import type { Landscape } from './landscapes.ts';
 import { FOLIAGE, UP } from './plantBuilder.ts';
 
 const WHITE = new Vector3(1, 1, 1);
-const SNOW_COLOR = new Vector3(0.56, 0.6, 0.7);
-const LAWN_BLADE_COUNT = 520_000;
+const SNOW_COLOR = new Vector3(0.72, 0.76, 0.86);
+const LAWN_BLADE_COUNT = 700_000;
 const VOLCANO_DISTANCE_M = 2700;
 
 type GetGroundColor = (x: number, z: number, target: Vector3) => Vector3;
@@ -68,15 +68,15 @@ export function addLawn(
     const angleRad = Math.atan2(6 - viewpoint.x, 6 - viewpoint.z) + random(-0.85, 0.85);
     const root = new Vector3().setFromCylindricalCoords(distanceM, angleRad, -viewpoint.y).add(viewpoint);
     if (pavedAreas.some((area) => containsPoint(area, root.x, root.z))) continue;
-    const heightM = random(0.04, 0.085) * (0.7 + 0.9 * sampleNoise(root.x * 2.5, root.z * 2.5));
+    const heightM = random(0.035, 0.07) * (0.7 + 0.9 * sampleNoise(root.x * 2.5, root.z * 2.5));
     const side = new Vector3().setFromCylindricalCoords(
-      0.003 + distanceM * 0.0005,
+      0.002 + distanceM * 0.00045,
       random(0, 2 * Math.PI),
       0,
     );
-    const normal = new Vector3(random(-0.6, 0.6), 0.7, random(-0.6, 0.6));
-    const color = getGroundColor(root.x, root.z, new Vector3()).multiplyScalar(random(0.7, 1.2));
-    const rootColor = color.clone().multiplyScalar(0.55);
+    const normal = new Vector3(random(-0.45, 0.45), 0.8, random(-0.45, 0.45));
+    const color = getGroundColor(root.x, root.z, new Vector3()).multiplyScalar(random(0.95, 1.45));
+    const rootColor = color.clone().multiplyScalar(0.6);
     geometry.decoration.addTriangle(FOLIAGE, [
       { position: root.clone().sub(side), normal, color: rootColor },
       { position: root.clone().add(side), normal, color: rootColor },
@@ -95,10 +95,10 @@ export function addMountains(
   const volcano = new Vector3().setFromCylindricalCoords(VOLCANO_DISTANCE_M, volcanoBearingRad, 0);
   const getHeightM = (x: number, z: number): number => {
     let ridge = 0;
-    for (const frequency of [1, 2.1, 4.3, 9, 19]) {
+    for (const frequency of [1, 2.1, 4.3, 9, 19, 37]) {
       const noise = sampleNoise(
-        ((x * 0.8 + z * 0.6) * frequency) / 900,
-        ((z * 0.8 - x * 0.6) * frequency) / 900,
+        ((x * 0.8 + z * 0.6) * frequency) / 1200,
+        ((z * 0.8 - x * 0.6) * frequency) / 1200,
       );
       ridge += (0.55 * (1 - Math.abs(2 * noise - 1))) / frequency;
     }
@@ -107,7 +107,10 @@ export function addMountains(
       ridge ** 2 *
       MathUtils.smoothstep(Math.hypot(x, z), 500, 3000) *
       (0.55 + 0.6 * sampleNoise(x / 1300, z / 1300));
-    const coneM = 720 * Math.exp(-Math.hypot(x - volcano.x, z - volcano.z) / 760) * (0.9 + 0.13 * ridge);
+    const coneM =
+      720 *
+      Math.exp(-Math.hypot(x - volcano.x, z - volcano.z) / 760) *
+      (0.86 + 0.15 * ridge + 0.05 * sampleFractalNoise(Math.atan2(x - volcano.x, z - volcano.z) * 7, 0, 3));
     const heightM = mountains.hasVolcano ? Math.max(rangeM, coneM) : rangeM;
     return heightM * MathUtils.smoothstep(Math.hypot(x, z), 500, 900) - 1;
   };
@@ -120,20 +123,22 @@ export function addMountains(
       12,
       position.y - getHeightM(x, z + 12),
     ).normalize();
-    const mottling = sampleFractalNoise(x / 70, z / 70, 3);
-    const snowWeight = MathUtils.smoothstep(
-      position.y + (mottling - 0.5) * 260,
-      mountains.snowLineM,
-      mountains.snowLineM + 30,
-    );
-    return {
-      position,
-      normal,
-      color: rockColor
-        .clone()
-        .multiplyScalar(0.5 + mottling)
-        .lerp(SNOW_COLOR, snowWeight),
-    };
+    return { position, normal, color: WHITE };
+  };
+  const surface: Surface = {
+    kind: 'foliage',
+    sampleColor: ({ x, y, z }, _u, _v, _footprintM, target) => {
+      const mottling = sampleFractalNoise((Math.atan2(x, z) * VOLCANO_DISTANCE_M) / 45, y / 70, 5);
+      const snowWeight = MathUtils.smoothstep(
+        y + (mottling - 0.5) * 420,
+        mountains.snowLineM,
+        mountains.snowLineM + 30,
+      );
+      target
+        .copy(rockColor)
+        .multiplyScalar(0.2 + 1.8 * mottling)
+        .lerp(SNOW_COLOR, snowWeight);
+    },
   };
   const rings = Array.from({ length: 100 }, (_, ring) =>
     Array.from({ length: 901 }, (_, sector) => createVertex(ring, sector)),
@@ -141,8 +146,8 @@ export function addMountains(
   for (let ring = 1; ring < rings.length; ring++) {
     const [inner, outer] = [rings[ring - 1], rings[ring]];
     for (let sector = 1; sector < inner.length; sector++) {
-      geometry.decoration.addTriangle(FOLIAGE, [inner[sector - 1], inner[sector], outer[sector]]);
-      geometry.decoration.addTriangle(FOLIAGE, [inner[sector - 1], outer[sector], outer[sector - 1]]);
+      geometry.decoration.addTriangle(surface, [inner[sector - 1], inner[sector], outer[sector]]);
+      geometry.decoration.addTriangle(surface, [inner[sector - 1], outer[sector], outer[sector - 1]]);
     }
   }
 }

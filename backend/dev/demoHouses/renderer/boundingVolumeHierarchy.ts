@@ -2,7 +2,7 @@ import { Box3, Vector3 } from 'three';
 import { SET_STRIDE } from './rasterize.ts';
 import type { TriangleSet } from './triangleSet.ts';
 
-const LEAF_SIZE = 4;
+const LEAF_SIZE = 3;
 const BIN_COUNT = 12;
 
 interface Primitive {
@@ -17,10 +17,11 @@ function getHalfArea({ min, max }: Box3): number {
 }
 
 /** Splits by the binned surface area heuristic. */
-function splitPrimitives(primitives: Primitive[]): [Primitive[], Primitive[]] {
+function splitPrimitives(primitives: Primitive[]): { halves: Primitive[][]; splitAxis: number } {
   const centerBox = new Box3();
   for (const { center } of primitives) centerBox.expandByPoint(center);
   let lowestCost = Infinity;
+  let splitAxis = 0;
   let isLeft = (_primitive: Primitive, index: number): boolean => index % 2 === 0;
   for (const axis of [0, 1, 2]) {
     const minimum = centerBox.min.getComponent(axis);
@@ -43,22 +44,27 @@ function splitPrimitives(primitives: Primitive[]): [Primitive[], Primitive[]] {
         getHalfArea(sweepBox.union(bins[split - 1].box)) * leftCount + bins[split].rightArea * rightCount;
       if (leftCount === 0 || rightCount === 0 || cost >= lowestCost) continue;
       lowestCost = cost;
+      splitAxis = axis;
       isLeft = (primitive) => getBin(primitive) < split;
     }
   }
-  return [primitives.filter(isLeft), primitives.filter((primitive, index) => !isLeft(primitive, index))];
+  const halves = [
+    primitives.filter(isLeft),
+    primitives.filter((primitive, index) => !isLeft(primitive, index)),
+  ];
+  return { halves, splitAxis };
 }
 
 export class BoundingVolumeHierarchy {
   /** Six values per node. */
   private readonly bounds: Float32Array;
-  /** Per node: the first child or first triangle, and the triangle count, which is 0 for inner nodes. */
+  /** Per node: the first child or first triangle, the triangle count (0 for inner nodes), and the split axis. */
   private readonly links: Int32Array;
   /** Per triangle in leaf order: one corner and two edges. */
   private readonly triangles: Float32Array;
   private readonly ids: number[] = [];
   private readonly stack = new Int32Array(128);
-  private readonly inverseDirection = new Vector3();
+
   private nodeCount = 1;
 
   constructor(private readonly sets: TriangleSet[]) {
@@ -69,35 +75,55 @@ export class BoundingVolumeHierarchy {
       }),
     );
     this.bounds = new Float32Array(primitives.length * 12);
-    this.links = new Int32Array(primitives.length * 4);
+    this.links = new Int32Array(primitives.length * 6);
     this.triangles = new Float32Array(primitives.length * 9);
     this.buildNode(0, primitives);
   }
 
   /** The id of the nearest triangle along the ray, encoded as in VisibilityBuffer, or -1. */
   findNearestHit(origin: Vector3, direction: Vector3): number {
-    const { links, stack } = this;
-    this.inverseDirection.set(1 / direction.x, 1 / direction.y, 1 / direction.z);
+    const { bounds, links, stack } = this;
+    const { x, y, z } = origin;
+    const inverseX = 1 / direction.x;
+    const inverseY = 1 / direction.y;
+    const inverseZ = 1 / direction.z;
+    const nearX = inverseX < 0 ? 3 : 0;
+    const nearY = inverseY < 0 ? 4 : 1;
+    const nearZ = inverseZ < 0 ? 5 : 2;
+    const signBits = (inverseX < 0 ? 1 : 0) | (inverseY < 0 ? 2 : 0) | (inverseZ < 0 ? 4 : 0);
     let nearestM = Infinity;
     let nearestId = -1;
     let stackSize = 1;
     stack[0] = 0;
     while (stackSize > 0) {
       const node = stack[--stackSize];
-      const first = links[node * 2];
-      const count = links[node * 2 + 1];
+      // The slab test is inline and avoids Math.min and Math.max, because this loop dominates the render time.
+      const at = node * 6;
+      let entry = (bounds[at + nearX] - x) * inverseX;
+      let exit = (bounds[at + 3 - nearX] - x) * inverseX;
+      const entryY = (bounds[at + nearY] - y) * inverseY;
+      const exitY = (bounds[at + 5 - nearY] - y) * inverseY;
+      const entryZ = (bounds[at + nearZ] - z) * inverseZ;
+      const exitZ = (bounds[at + 7 - nearZ] - z) * inverseZ;
+      if (entryY > entry) entry = entryY;
+      if (entryZ > entry) entry = entryZ;
+      if (exitY < exit) exit = exitY;
+      if (exitZ < exit) exit = exitZ;
+      if (entry > exit || exit < 0 || entry > nearestM) continue;
+
+      const first = links[node * 3];
+      const count = links[node * 3 + 1];
+      if (count === 0) {
+        const nearChild = (signBits >> links[node * 3 + 2]) & 1;
+        stack[stackSize++] = first + 1 - nearChild;
+        stack[stackSize++] = first + nearChild;
+      }
       for (let triangle = first; triangle < first + count; triangle++) {
         const distanceM = this.intersectTriangle(triangle, origin, direction);
         if (distanceM >= nearestM) continue;
         nearestM = distanceM;
         nearestId = this.ids[triangle];
       }
-      if (count > 0) continue;
-      const leftM = this.intersectBox(first, origin);
-      const rightM = this.intersectBox(first + 1, origin);
-      const nearChild = leftM < rightM ? 0 : 1;
-      if ((nearChild ? leftM : rightM) < nearestM) stack[stackSize++] = first + 1 - nearChild;
-      if ((nearChild ? rightM : leftM) < nearestM) stack[stackSize++] = first + nearChild;
     }
     return nearestId;
   }
@@ -110,11 +136,12 @@ export class BoundingVolumeHierarchy {
     if (primitives.length > LEAF_SIZE) {
       const firstChild = this.nodeCount;
       this.nodeCount += 2;
-      this.links[node * 2] = firstChild;
-      splitPrimitives(primitives).forEach((half, index) => this.buildNode(firstChild + index, half));
+      const { halves, splitAxis } = splitPrimitives(primitives);
+      this.links.set([firstChild, 0, splitAxis], node * 3);
+      halves.forEach((half, index) => this.buildNode(firstChild + index, half));
       return;
     }
-    this.links.set([this.ids.length, primitives.length], node * 2);
+    this.links.set([this.ids.length, primitives.length], node * 3);
     for (const { id } of primitives) {
       const { positions } = this.sets[Math.floor(id / SET_STRIDE)];
       const start = (id % SET_STRIDE) * 9;
@@ -124,23 +151,6 @@ export class BoundingVolumeHierarchy {
       }
       this.ids.push(id);
     }
-  }
-
-  /** The slab test, with comparisons because Math.min and Math.max are slower in this loop. */
-  private intersectBox(node: number, origin: Vector3): number {
-    const { bounds, inverseDirection: inverse } = this;
-    const offset = node * 6;
-    let entry = (bounds[offset + (inverse.x < 0 ? 3 : 0)] - origin.x) * inverse.x;
-    let exit = (bounds[offset + (inverse.x < 0 ? 0 : 3)] - origin.x) * inverse.x;
-    const entryY = (bounds[offset + (inverse.y < 0 ? 4 : 1)] - origin.y) * inverse.y;
-    const exitY = (bounds[offset + (inverse.y < 0 ? 1 : 4)] - origin.y) * inverse.y;
-    const entryZ = (bounds[offset + (inverse.z < 0 ? 5 : 2)] - origin.z) * inverse.z;
-    const exitZ = (bounds[offset + (inverse.z < 0 ? 2 : 5)] - origin.z) * inverse.z;
-    if (entryY > entry) entry = entryY;
-    if (entryZ > entry) entry = entryZ;
-    if (exitY < exit) exit = exitY;
-    if (exitZ < exit) exit = exitZ;
-    return entry <= exit && exit >= 0 ? entry : Infinity;
   }
 
   /** Möller–Trumbore; returns the distance or Infinity. */

@@ -12,10 +12,11 @@ const SUPERSAMPLING_FACTOR = 2;
 const STRATUM_COUNT = 8;
 /** The tints balance the exposure of the two sides, and make rooms look lamplit from the garden. */
 const GLASS_FROM_INDOORS = { tint: new Vector3(0.85, 0.88, 0.9), normalReflectance: 0.02 };
-const GLASS_FROM_OUTDOORS = { tint: new Vector3(0.82, 0.64, 0.44), normalReflectance: 0.1 };
+const GLASS_FROM_OUTDOORS = { tint: new Vector3(1, 0.82, 0.6), normalReflectance: 0.1 };
 
-/** RGB buffers. A pixel's final colour is `radiance + albedo × irradiance`, and only `irradiance` is noisy. */
+/** A pixel's final colour is `radiance + albedo × irradiance`, and only `irradiance` is noisy. */
 interface Frame {
+  ids: Int32Array;
   radiance: Float32Array;
   albedo: Float32Array;
   irradiance: Float32Array;
@@ -39,13 +40,18 @@ function traceReflection(lighting: Lighting, roughness: number): Vector3 {
   return lighting.traceRadiance(point, bounce, 'mirror', reflection);
 }
 
-function traceIrradiance(lighting: Lighting, frame: Frame, pixel: number, width: number): void {
-  const u = ((pixel % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
-  const v = (((Math.floor(pixel / width) * 3) % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
+function traceIrradiance(lighting: Lighting, column: number, row: number): Vector3 {
+  const u = (((column >> 1) % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
+  const v = (((row * 3) % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
   lighting.traceRadiance(point, sampleHemisphere(point.normal, u, v, bounce), 'diffuse', light);
-  if (point.kind === 'glossy') {
-    light.addScaledVector(traceReflection(lighting, 0.14).divide(point.color), 0.6 * getFresnel(0.04));
-  }
+  if (point.kind !== 'glossy') return light;
+  return light.addScaledVector(traceReflection(lighting, 0.14).divide(point.color), 0.6 * getFresnel(0.04));
+}
+
+/** Two adjacent samples on one triangle share a ray. */
+function storeIrradiance(lighting: Lighting, frame: Frame, pixel: number, width: number): void {
+  const isShared = pixel % 2 === 1 && frame.ids[pixel] === frame.ids[pixel - 1];
+  if (!isShared) traceIrradiance(lighting, pixel % width, Math.floor(pixel / width));
   light.toArray(frame.irradiance, pixel * 3);
   point.color.toArray(frame.albedo, pixel * 3);
   point.position.toArray(frame.guide, pixel * GUIDE_STRIDE);
@@ -55,12 +61,12 @@ function traceIrradiance(lighting: Lighting, frame: Frame, pixel: number, width:
 
 function shadeSurface(lighting: Lighting, frame: Frame, pixel: number, width: number): void {
   color.copy(SUN_COLOR).multiplyScalar(lighting.getSunFactor(point));
-  if (point.kind === 'matte' || point.kind === 'glossy') traceIrradiance(lighting, frame, pixel, width);
+  if (point.kind === 'matte' || point.kind === 'glossy') storeIrradiance(lighting, frame, pixel, width);
   else color.add(lighting.getFoliageIrradiance(point.normal, light));
   color.multiply(point.color);
   if (point.kind === 'water') {
     const { x, z } = point.position;
-    point.normal.set(sampleNoise(x * 3, z * 4) - 0.5, 24, sampleNoise(z * 5 + 9, x * 2.5) - 0.5).normalize();
+    point.normal.set(sampleNoise(x * 5, z * 7) - 0.5, 30, sampleNoise(z * 9 + 9, x * 4) - 0.5).normalize();
     color.lerp(traceReflection(lighting, 0), 0.85 * getFresnel(0.12));
   }
   const distanceM = Math.max(0, point.distanceM - 25);
@@ -74,7 +80,7 @@ function shadeOpaque(lighting: Lighting, camera: Camera): { colors: Float32Array
   const [radiance, albedo, irradiance, guide] = [3, 3, 3, GUIDE_STRIDE].map(
     (stride) => new Float32Array(ids.length * stride),
   );
-  const frame = { radiance, albedo, irradiance, guide };
+  const frame = { ids, radiance, albedo, irradiance, guide };
   for (let pixel = 0; pixel < ids.length; pixel++) {
     camera.getRayDirection(pixel, direction);
     if (ids[pixel] < 0) lighting.sky.getVisibleRadiance(direction, color);
