@@ -43,13 +43,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Article" getComponent={() => require('../screens/ArticleScreen').ArticleScreen} />
       <Stack.Screen name="Project" getComponent={() => require('../screens/ProjectScreen').ProjectScreen} />
       <Stack.Screen
-<<<<<<< HEAD
         name="ProjectMedia"
         getComponent={() => require('../screens/ProjectMediaScreen').ProjectMediaScreen}
-=======
+      />
+      <Stack.Screen
         name="RequestQuote"
         getComponent={() => require('../screens/RequestQuoteScreen').RequestQuoteScreen}
->>>>>>> 1ec2e91 (Register the quote screens, export projects and seed test logins)
       />
       <Stack.Screen name="SignIn" getComponent={() => require('../screens/SignInScreen').SignInScreen} />
       {/* A drag turns the camera, so it must not also swipe the screen away. */}
