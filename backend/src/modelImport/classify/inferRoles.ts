@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.ts';
+import { groupBy, sumBy } from '../collections.ts';
 import {
   extractPart,
   type Face,
@@ -14,27 +14,31 @@ import { filterByRole, isGlass, type Part, type Role } from '../sourceModel.ts';
 /** Taller than a door with its frame. */
 const MIN_WALL_HEIGHT_M = 2.25;
 const MIN_WALL_LENGTH_M = 0.35;
+const MIN_WALL_FILL_RATIO = 0.35;
 const MIN_ROOF_CLEARANCE_M = 1.9;
 const MAX_SLAB_THICKNESS_M = 0.6;
 const MIN_SLAB_THICKNESS_M = 0.08;
 const LEVEL_TOLERANCE_M = 0.06;
 /** A part with this share of its area in one role takes that role whole. */
-const DOMINANT_AREA_RATIO = 0.65;
+const DOMINANT_AREA_RATIO = 0.85;
 
 interface Levels {
   elevationsM: number[];
   groundFloorM: number;
 }
 
-function isWallSized({ bounds }: Part): boolean {
-  const size = getSize(bounds);
-  return size.y >= MIN_WALL_HEIGHT_M && Math.hypot(size.x, size.z) >= MIN_WALL_LENGTH_M;
+/** Tall, long, and filling its elevation, which a rafter or the edge of a roof does not. */
+function isWallShaped(part: Part): boolean {
+  const size = getSize(part.bounds);
+  const lengthM = Math.hypot(size.x, size.z);
+  if (size.y < MIN_WALL_HEIGHT_M || lengthM < MIN_WALL_LENGTH_M) return false;
+  return getVerticalArea([part]) >= MIN_WALL_FILL_RATIO * size.y * lengthM;
 }
 
 /** Whether names or IFC types identify most of the walls, so that geometry need not. */
 export function hasNamedWalls(parts: Part[]): boolean {
   const namedArea = getVerticalArea(filterByRole(parts, 'wall', 'cladding'));
-  return namedArea > getVerticalArea(filterByRole(parts, 'unknown').filter(isWallSized));
+  return namedArea > getVerticalArea(filterByRole(parts, 'unknown').filter(isWallShaped));
 }
 
 /** "Ground floor" also names a whole storey, whose walls must not inherit the role of a floor. */
@@ -71,9 +75,7 @@ function splitByFaceRole(part: Part, levels: Levels): Part[] {
   const totalArea = sumArea([part], () => 1);
   const groups = [...groupBy(faces, (face) => face.role)];
   for (const [role, roleFaces] of groups) {
-    const area = roleFaces.reduce((total, face) => total + face.area, 0);
-    const isWhole = role === 'wall' ? area > 0.8 * totalArea : area > DOMINANT_AREA_RATIO * totalArea;
-    if (isWhole) return [{ ...part, role }];
+    if (sumBy(roleFaces, ({ area }) => area) > DOMINANT_AREA_RATIO * totalArea) return [{ ...part, role }];
   }
   return groups.map(([role, roleFaces]) => {
     const indices = roleFaces.flatMap(({ index }) => [...part.indices.subarray(index * 3, index * 3 + 3)]);
@@ -86,13 +88,15 @@ function inferUnknownPart(part: Part, levels: Levels, shouldInferWalls: boolean)
   const size = getSize(part.bounds);
   if (isGlass(part)) return [{ ...part, role: 'window' }];
   if (max.y <= levels.groundFloorM + LEVEL_TOLERANCE_M) return [{ ...part, role: 'foundation' }];
-  if (!isWallSized(part) && min.y > Math.max(...levels.elevationsM) + MIN_WALL_HEIGHT_M) {
-    return [{ ...part, role: 'roof' }];
-  }
-  if (size.length() < MIN_WALL_HEIGHT_M) return [{ ...part, role: 'finish' }];
-  return splitByFaceRole(part, levels).map((piece) =>
-    piece.role === 'wall' && !(shouldInferWalls && isWallSized(part)) ? { ...piece, role: 'finish' } : piece,
-  );
+  const ceilingM = Math.max(...levels.elevationsM) + MIN_WALL_HEIGHT_M;
+  if (size.length() < MIN_WALL_HEIGHT_M) return [{ ...part, role: min.y > ceilingM ? 'roof' : 'finish' }];
+  return splitByFaceRole(part, levels).map((piece) => {
+    if (piece.role !== 'wall') return piece;
+    if (isWallShaped(piece)) return shouldInferWalls ? piece : { ...piece, role: 'finish' };
+    const isOverhead =
+      piece.bounds.min.y > levels.groundFloorM + MIN_ROOF_CLEARANCE_M && piece.bounds.max.y > ceilingM;
+    return { ...piece, role: isOverhead ? 'roof' : 'finish' };
+  });
 }
 
 function isGroundSlab({ role, bounds }: Part, { groundFloorM }: Levels): boolean {

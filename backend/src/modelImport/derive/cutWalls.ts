@@ -1,5 +1,6 @@
 import { type Matrix4, Vector3 } from 'three';
 import {
+  fitRectangle,
   getConvexHull,
   getPlanBounds,
   getRectangleCorners,
@@ -31,6 +32,7 @@ const HIGH_CUTS_M = [2.153, 2.353];
 /** Gap widths to try in turn until the walls form a closed ring. */
 const OUTLINE_GAPS_M = [0.1, 1.3, 3.2];
 const MIN_ROOM_WIDTH_M = 0.8;
+const MIN_FREE_WALL_LENGTH_M = 1.2;
 const MAX_SILL_DEPTH_M = 0.3;
 
 /** The walls of one floor, in plan. */
@@ -86,13 +88,15 @@ export function cutWalls(parts: Part[], elevationM: number, areWallsNamed: boole
   // Window frames and sills stand proud of a wall, so only glazing well beyond the walls adds to the extent.
   const glassWalls = subtractRegion(glazing, offsetRegion(wallHull, MAX_SILL_DEPTH_M));
   const wallPoints = cutSegments(walls, middleHeightM).flat();
+  // Walls inferred from geometry include porch posts, so a short one counts only as part of the outline.
+  const longWalls = middle.filter((ring) => fitRectangle(ring).lengthM >= MIN_FREE_WALL_LENGTH_M);
+  const extent = areWallsNamed ? [wallPoints, ...glassWalls] : [...outline, ...longWalls];
   return {
     solid: subtractRegion(solid, cutThrough),
     openings,
     glazing,
     outline,
-    // Walls inferred from geometry include porch posts, which the outline leaves out.
-    extentPoints: areWallsNamed ? getConvexHull([...wallPoints, ...glassWalls.flat()]) : outline.flat(),
+    extentPoints: getConvexHull(extent.flat()),
   };
 }
 

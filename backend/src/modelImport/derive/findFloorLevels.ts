@@ -10,8 +10,13 @@ const MIN_HEADROOM_M = 1.9;
 const MIN_FLOOR_SPACING_M = 1.8;
 const MIN_FLOOR_AREA_RATIO = 0.12;
 const FULL_STOREY_AREA_RATIO = 0.7;
-const MAX_RISER_HEIGHT_M = 0.3;
-const WALKABLE_ROLES: Role[] = ['floor', 'foundation', 'finish', 'wall', 'cladding', 'unknown'];
+/** Allows for one tread that is missed, such as one under the edge of the slab. */
+const MAX_STEP_HEIGHT_M = 0.42;
+const MAX_FLOOR_STEP_M = 0.3;
+const MIN_TREAD_AREA_M2 = 0.06;
+const MIN_STOREY_HEIGHT_M = 2.4;
+const FITTING_ROLES: Role[] = ['furniture', 'door', 'window', 'railing'];
+const WALKABLE_ROLES: Role[] = ['floor', 'stair', 'foundation', 'finish', 'wall', 'cladding', 'unknown'];
 
 export interface FloorLevel {
   elevationM: number;
@@ -52,7 +57,7 @@ function listCandidates(samples: Sample[], cellAreaM2: number): Candidate[] {
   );
   if (!peak) return [];
   const elevationM = peak[0].heightM;
-  const members = samples.filter(({ heightM }) => Math.abs(heightM - elevationM) < MAX_RISER_HEIGHT_M);
+  const members = samples.filter(({ heightM }) => Math.abs(heightM - elevationM) < MAX_FLOOR_STEP_M);
   const covered = members.filter(({ headroomM }) => headroomM < Infinity);
   const counted = covered.length >= members.length / 4 ? covered : members;
   const candidate = {
@@ -75,10 +80,10 @@ function isEnclosed(candidate: Candidate, parts: Part[]): boolean {
   return points.length > 0 && widthM * depthM >= 0.6 * candidate.areaM2;
 }
 
-/** Whether level surfaces lead from `fromM` to `toM` in steps no higher than a riser. */
+/** Whether level surfaces lead from `fromM` to `toM` in steps that a person can climb. */
 function hasStair(treadHeightsM: number[], fromM: number, toM: number): boolean {
   const heightsM = [fromM, ...treadHeightsM.filter((heightM) => heightM > fromM && heightM < toM), toM];
-  return heightsM.slice(1).every((heightM, index) => heightM - heightsM[index] <= MAX_RISER_HEIGHT_M);
+  return heightsM.slice(1).every((heightM, index) => heightM - heightsM[index] <= MAX_STEP_HEIGHT_M);
 }
 
 /** Whether panes stand at sill height across a good part of two façades; a loft has a gable light at most. */
@@ -96,21 +101,41 @@ function findWallBase(parts: Part[]): number {
   return mergeBounds(walls.length > 0 ? walls : parts).min.y;
 }
 
+/** The heights, lowest first, at which there is at least a tread's area to stand on. */
+function listTreadHeights(samples: Sample[], cellAreaM2: number): number[] {
+  return [...groupBy(samples, ({ heightM }) => Math.round(heightM * 50)).values()]
+    .filter((bin) => bin.length * cellAreaM2 >= MIN_TREAD_AREA_M2)
+    .map((bin) => bin[0].heightM)
+    .sort((a, b) => a - b);
+}
+
+/** Adds a level at the foot of the walls when a whole storey lies below the lowest slab, or there is none. */
+function addMissingLowestLevel(levels: FloorLevel[], parts: Part[], columns: SurfaceHit[][]): FloorLevel[] {
+  const elevationM = findWallBase(parts);
+  if (levels.length > 0 && levels[0].elevationM - elevationM < MIN_STOREY_HEIGHT_M) return levels;
+  const coverM = Math.min(
+    ...columns.map(
+      (hits) => hits.find(({ heightM }) => heightM > elevationM + MIN_HEADROOM_M)?.heightM ?? Infinity,
+    ),
+  );
+  return [{ elevationM, headroomM: coverM - elevationM }, ...levels];
+}
+
 /** Finds the levels that a person can stand on, lowest first. Declared storeys are unreliable and unused. */
 export function findFloorLevels(allParts: Part[]): FloorLevel[] {
-  const parts = allParts.filter(({ role }) => !['furniture', 'door', 'window', 'railing'].includes(role));
+  const parts = allParts.filter(({ role }) => !FITTING_ROLES.includes(role));
   const { columns, cellAreaM2 } = sampleSurfaces(parts, mergeBounds(allParts));
-  const candidates = listCandidates(listStandingSamples(columns), cellAreaM2).filter((candidate) =>
-    isEnclosed(candidate, parts),
-  );
+  const samples = listStandingSamples(columns);
+  const candidates = listCandidates(
+    samples.filter(({ role }) => role !== 'stair'),
+    cellAreaM2,
+  ).filter((candidate) => isEnclosed(candidate, parts));
   const largestAreaM2 = Math.max(...candidates.map(({ areaM2 }) => areaM2));
   const sizeable = candidates
     .filter(({ areaM2 }) => areaM2 >= MIN_FLOOR_AREA_RATIO * largestAreaM2)
     .sort((a, b) => a.elevationM - b.elevationM);
 
-  const treadHeightsM = [
-    ...new Set(columns.flat().flatMap((hit) => (hit.isLevel ? [Math.round(hit.heightM * 50) / 50] : []))),
-  ].sort((a, b) => a - b);
+  const treadHeightsM = listTreadHeights(samples, cellAreaM2);
   // The top of a ceiling under a steep roof also has headroom; an attic counts only with a sign of use.
   const levels = sizeable.filter(
     ({ elevationM, areaM2, isNamed }, index) =>
@@ -120,18 +145,5 @@ export function findFloorLevels(allParts: Part[]): FloorLevel[] {
       hasWindows(allParts, elevationM) ||
       hasStair(treadHeightsM, sizeable[index - 1].elevationM, elevationM),
   );
-
-  const baseM = findWallBase(allParts);
-  const lowestFloorM = levels.at(0)?.elevationM ?? Infinity;
-  const lowestCoverM = columns
-    .flat()
-    .reduce(
-      (lowest, { heightM }) => (heightM > baseM + MIN_HEADROOM_M ? Math.min(lowest, heightM) : lowest),
-      Infinity,
-    );
-  const lacksLowestFloor = lowestFloorM - baseM >= 2.4;
-  return [
-    ...(lacksLowestFloor ? [{ elevationM: baseM, headroomM: lowestCoverM - baseM }] : []),
-    ...levels,
-  ].map(({ elevationM, headroomM }) => ({ elevationM, headroomM }));
+  return addMissingLowestLevel(levels, allParts, columns);
 }

@@ -4,7 +4,7 @@ import { forEachFace } from './mesh.ts';
 import { getSignedArea, type Polygon } from './polygon.ts';
 import { closeGaps, offsetRegion, type Region, strokeLines } from './region.ts';
 
-const STROKE_HALF_WIDTH_M = 0.004;
+const STROKE_HALF_WIDTH_M = 0.003;
 /** Thicker than most walls and narrower than any door. */
 const MAX_FILLED_GAP_M = 0.52;
 /** A fully enclosed space narrower than this is the inside of a thick wall. */

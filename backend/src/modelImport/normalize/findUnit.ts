@@ -2,7 +2,7 @@ import type { Vector3 } from 'three';
 import { getFootprintErrorRatio } from '../../rules/modelImport.ts';
 import { groupBy, maxBy, roundTo } from '../collections.ts';
 import { findFloorLevels } from '../derive/findFloorLevels.ts';
-import { getSize, getVerticalArea, mergeBounds } from '../geometry/mesh.ts';
+import { computeBounds, getSize, getVerticalArea, mergeBounds } from '../geometry/mesh.ts';
 import { type ImportOptions, type LengthUnit, unitSchema } from '../manifestSchema.ts';
 import { ModelImportError } from '../ModelImportError.ts';
 import { filterByRole, type Part, type SourceModel } from '../sourceModel.ts';
@@ -64,23 +64,29 @@ function findUnitByFootprint(sizes: Vector3[], declared: DeclaredFootprint): Len
 /** Units differ by a factor of 2.54 or more, so at most one gives the median door a door's height. */
 function findUnitByDoors(parts: Part[]): LengthUnit | undefined {
   const heights = [...groupBy(filterByRole(parts, 'door'), (part) => part.elementId).values()]
-    .map((door) => getSize(mergeBounds(door)).y)
+    // One object may hold the doors of several floors, so its tallest component is measured.
+    .map((door) => door.reduce((height, { bounds }) => Math.max(height, getSize(bounds).y), 0))
     .sort((a, b) => a - b);
   const medianHeight = heights[Math.floor(heights.length / 2)];
   return unitSchema.options.find((unit) => isWithin(medianHeight * METRES_PER_UNIT[unit], DOOR_HEIGHT_M));
 }
 
-/** A cabin in feet has the overall size of a large house in metres, but rooms more than 6 units high. */
-function isInMetres(parts: Part[], size: Vector3): boolean {
-  if (!isHouseSized(size, 'm')) return false;
-  return !isHouseSized(size, 'ft') || findFloorLevels(parts)[0].headroomM <= MAX_HEADROOM_M;
+function hasRoomHeight(parts: Part[], unit: LengthUnit): boolean {
+  const scaledParts = parts.map((part) => {
+    const mesh = { ...part, positions: part.positions.map((value) => value * METRES_PER_UNIT[unit]) };
+    return { ...mesh, bounds: computeBounds(mesh) };
+  });
+  return findFloorLevels(scaledParts)[0].headroomM <= MAX_HEADROOM_M;
 }
 
 function findUnitByContent(model: SourceModel, size: Vector3): LengthUnit | undefined {
   if (model.hasExplicitFrame && isHouseSized(size, 'm')) return 'm';
   const doorUnit = findUnitByDoors(model.parts);
   if (doorUnit && isHouseSized(size, doorUnit)) return doorUnit;
-  return isInMetres(model.parts, size) ? 'm' : undefined;
+  // A cabin in feet has the overall size of a large house in metres, but rooms more than 6 units high.
+  if (isHouseSized(size, 'm') && (!isHouseSized(size, 'ft') || hasRoomHeight(model.parts, 'm'))) return 'm';
+  // Centimetres, inches and feet are too close to their neighbours to tell apart by size.
+  return isHouseSized(size, 'mm') && hasRoomHeight(model.parts, 'mm') ? 'mm' : undefined;
 }
 
 function assertPlausibleSize(size: Vector3, unit: LengthUnit): void {

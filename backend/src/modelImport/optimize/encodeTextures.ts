@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { Color, SRGBColorSpace, type Vector3Tuple } from 'three';
+import { Color, MathUtils, SRGBColorSpace, Vector2, type Vector3Tuple } from 'three';
 import type { StagedPart } from '../classify/assignStages.ts';
 import { groupBy, maxBy, sumBy } from '../collections.ts';
 import { sumArea } from '../geometry/mesh.ts';
@@ -8,6 +8,8 @@ import { isGlass, type SourceTexture } from '../sourceModel.ts';
 import { MAX_DRAW_CALL_COUNT, MAX_TEXTURE_MEMORY_BYTES } from './budgets.ts';
 
 const MAX_TEXTURE_SIZE_PX = 1024;
+/** About one texel per screen pixel for a surface 2.5 m from a phone. */
+const MAX_PIXELS_PER_METRE = 400;
 const JPEG_QUALITY = 80;
 /** Each stage may need one draw call for its plain colours and one for its glass. */
 const MAX_TEXTURED_DRAW_CALL_COUNT = MAX_DRAW_CALL_COUNT - 2 * STAGES.length;
@@ -35,7 +37,21 @@ interface TexturePlan {
 
 /** Power-of-two sides can repeat and have mipmaps on every GPU. */
 function fitSide(sidePx: number): number {
-  return Math.min(MAX_TEXTURE_SIZE_PX, 2 ** Math.round(Math.log2(sidePx)));
+  return MathUtils.clamp(2 ** Math.round(Math.log2(sidePx)), 1, MAX_TEXTURE_SIZE_PX);
+}
+
+/** The factor that brings a texture down to the useful density on the surfaces that it covers. */
+function getDensityScale({ widthPx, heightPx }: SourceTexture, parts: StagedPart[]): number {
+  const tileCount = sumBy(parts, ({ uvs = [], indices }) => {
+    let doubleArea = 0;
+    for (let offset = 0; offset < indices.length; offset += 3) {
+      const [a, b, c] = [0, 1, 2].map((corner) => new Vector2().fromArray(uvs, indices[offset + corner] * 2));
+      doubleArea += Math.abs(b.sub(a).cross(c.sub(a)));
+    }
+    return doubleArea / 2;
+  });
+  const pixelsPerMetre = Math.sqrt((tileCount * widthPx * heightPx) / sumArea(parts, () => 1));
+  return Math.min(1, MAX_PIXELS_PER_METRE / pixelsPerMetre) || 1;
 }
 
 function planTextures(parts: StagedPart[]): TexturePlan[] {
@@ -43,13 +59,14 @@ function planTextures(parts: StagedPart[]): TexturePlan[] {
     .flatMap(([texture, users]) => {
       if (!texture) return [];
       const mapped = users.filter((part) => part.uvs && !isGlass(part));
+      const scale = getDensityScale(texture, mapped);
       return {
         texture,
         areaM2: sumArea(mapped, () => 1),
         drawCallCount: new Set(mapped.map((part) => part.stage)).size,
         isMasked: mapped.some((part) => part.material.isMasked),
-        widthPx: fitSide(texture.widthPx),
-        heightPx: fitSide(texture.heightPx),
+        widthPx: fitSide(texture.widthPx * scale),
+        heightPx: fitSide(texture.heightPx * scale),
       };
     })
     .sort((a, b) => b.areaM2 - a.areaM2);

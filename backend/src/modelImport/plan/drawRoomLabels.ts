@@ -1,7 +1,7 @@
 import polylabel from 'polylabel';
 import { maxBy } from '../collections.ts';
-import { getPlanBounds, getPlanSize } from '../geometry/polygon.ts';
-import { intersectRegions } from '../geometry/region.ts';
+import { getSignedArea } from '../geometry/polygon.ts';
+import { containsPoint, getLargestRing, type Region, subtractRegion } from '../geometry/region.ts';
 import type { GroundPoint, Room } from '../manifestSchema.ts';
 import { drawText, measureText } from './drawText.ts';
 import { COLORS } from './svg.ts';
@@ -9,61 +9,76 @@ import { COLORS } from './svg.ts';
 const NAME_SIZE_PX = 36;
 const MIN_NAME_SIZE_PX = 16;
 const LINE_HEIGHT_RATIO = 1.25;
+const PADDING_RATIO = 1.15;
+/** A label shrinks this far to stay clear of furniture; beyond that it is drawn over it. */
+const MIN_CLEAR_SCALE = 0.85;
 
-/** The point furthest from the room's walls; in a rectangle that is its centre. */
-function findLabelPoint({ polygon }: Room): GroundPoint {
-  const [x, z] = polylabel([polygon.map((point) => [point.x, point.z])], 0.1);
-  return { x, z };
+interface Line {
+  text: string;
+  sizeRatio: number;
+  color: string;
 }
 
-/** The room's free width along the line through `point`, and that stretch's middle. */
-function measureSpan(room: Room, point: GroundPoint): { widthM: number; centerX: number } {
-  const { minX, maxX } = getPlanBounds(room.polygon);
-  const strip = [
-    { x: minX, z: point.z - 0.05 },
-    { x: maxX, z: point.z - 0.05 },
-    { x: maxX, z: point.z + 0.05 },
-    { x: minX, z: point.z + 0.05 },
-  ];
-  const spans = intersectRegions([room.polygon], [strip]).map(getPlanBounds);
-  const span =
-    spans.find((bounds) => bounds.minX <= point.x && point.x <= bounds.maxX) ?? getPlanBounds(strip);
-  return { widthM: getPlanSize(span).widthM, centerX: (span.minX + span.maxX) / 2 };
+interface Placement {
+  lines: Line[];
+  center: GroundPoint;
+  /** The ratio of the full text size that fits. */
+  scale: number;
 }
 
-/** Breaks the name into two lines of similar width when one line is too wide. */
-function wrapName(name: string, maxWidthM: number, sizeM: number): string[] {
-  if (measureText(name, sizeM) <= maxWidthM) return [name];
-  const words = name.split(/\s+/);
+/** The name on one line, and broken into two lines of similar length. */
+function listLayouts({ name, areaM2 }: Room): Line[][] {
+  const words = name?.split(/\s+/) ?? [];
   const breaks = words
     .slice(1)
     .map((_, index) => [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')]);
-  return maxBy(breaks, (lines) => -Math.max(...lines.map((line) => measureText(line, sizeM)))) ?? [name];
+  const balanced = maxBy(breaks, (texts) => -Math.max(...texts.map((text) => text.length)));
+  return [name ? [name] : [], ...(balanced ? [balanced] : [])].map((texts) => [
+    ...texts.map((text) => ({ text, sizeRatio: 1, color: COLORS.ink })),
+    { text: `${areaM2.toFixed(1)} m²`, sizeRatio: 0.8, color: COLORS.line },
+  ]);
 }
 
-function drawRoomLabel(room: Room, pixelM: number): string {
-  const point = findLabelPoint(room);
-  const { widthM, centerX } = measureSpan(room, point);
-  const maxWidthM = 0.88 * widthM;
+/** Scales the plan so that the label becomes a unit circle, and finds the largest circle inside `region`. */
+function placeLines(lines: Line[], region: Region, sizeM: number): Placement {
+  const ring = getLargestRing(region);
+  if (!ring) return { lines, center: { x: 0, z: 0 }, scale: 0 };
+  const holes = region.filter((hole) => getSignedArea(hole) < 0 && containsPoint([ring], hole[0]));
+  const widthM = Math.max(...lines.map(({ text, sizeRatio }) => measureText(text, sizeM * sizeRatio)));
+  const halfWidthM = (PADDING_RATIO * widthM) / 2;
+  const halfHeightM = (PADDING_RATIO * lines.length * sizeM * LINE_HEIGHT_RATIO) / 2;
+  const pole = polylabel(
+    [ring, ...holes].map((polygon) => polygon.map(({ x, z }) => [x / halfWidthM, z / halfHeightM])),
+    0.05,
+  );
+  return {
+    lines,
+    center: { x: pole[0] * halfWidthM, z: pole[1] * halfHeightM },
+    scale: Math.min(1, pole.distance),
+  };
+}
+
+function placeLabel(room: Room, region: Region, sizeM: number): Placement {
+  const placements = listLayouts(room).map((lines) => placeLines(lines, region, sizeM));
+  return maxBy(placements, ({ scale, lines }) => scale - 0.15 * lines.length) ?? placements[0];
+}
+
+function drawRoomLabel(room: Room, obstacles: Region, pixelM: number): string {
   const fullSizeM = NAME_SIZE_PX * pixelM;
-  const nameLines = room.name ? wrapName(room.name, maxWidthM, fullSizeM) : [];
-  const lines = [
-    ...nameLines.map((text) => ({ text, sizeRatio: 1, color: COLORS.ink })),
-    { text: `${room.areaM2.toFixed(1)} m²`, sizeRatio: 0.8, color: COLORS.line },
-  ];
-  const widestM = Math.max(...lines.map(({ text, sizeRatio }) => measureText(text, fullSizeM * sizeRatio)));
-  const heightM = lines.length * fullSizeM * LINE_HEIGHT_RATIO;
-  const maxHeightM = 0.8 * getPlanSize(getPlanBounds(room.polygon)).depthM;
-  const sizeM = fullSizeM * Math.min(1, maxWidthM / widestM, maxHeightM / heightM);
-  if (sizeM < MIN_NAME_SIZE_PX * pixelM) return '';
+  const clear = placeLabel(room, subtractRegion([room.polygon], obstacles), fullSizeM);
+  const { lines, center, scale } =
+    clear.scale >= MIN_CLEAR_SCALE ? clear : placeLabel(room, [room.polygon], fullSizeM);
+  if (scale * NAME_SIZE_PX < MIN_NAME_SIZE_PX) return '';
+  const sizeM = fullSizeM * scale;
   return lines
     .map(({ text, sizeRatio, color }, index) => {
-      const z = point.z + (index - (lines.length - 1) / 2) * sizeM * LINE_HEIGHT_RATIO;
-      return drawText(text, { x: centerX, z }, { sizeM: sizeM * sizeRatio, color, haloColor: COLORS.floor });
+      const z = center.z + (index - (lines.length - 1) / 2) * sizeM * LINE_HEIGHT_RATIO;
+      return drawText(text, { x: center.x, z }, { sizeM: sizeM * sizeRatio, color, haloColor: COLORS.floor });
     })
     .join('');
 }
 
-export function drawRoomLabels(rooms: Room[], pixelM: number): string {
-  return rooms.map((room) => drawRoomLabel(room, pixelM)).join('');
+/** Writes each room's name and area, clear of `obstacles` where the room has space. */
+export function drawRoomLabels(rooms: Room[], obstacles: Region, pixelM: number): string {
+  return rooms.map((room) => drawRoomLabel(room, obstacles, pixelM)).join('');
 }

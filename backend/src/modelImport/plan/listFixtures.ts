@@ -1,12 +1,13 @@
 import { groupBy } from '../collections.ts';
 import { forEachFace, getSize, isLevel } from '../geometry/mesh.ts';
-import { getConvexHull, projectVertices } from '../geometry/polygon.ts';
-import { projectFaces, type Region, simplifyRegion } from '../geometry/region.ts';
+import { fitRectangle, getConvexHull, getRectangleCorners, projectVertices } from '../geometry/polygon.ts';
+import { projectFaces, type Region, simplifyRegion, uniteRegions } from '../geometry/region.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 
 const MIN_FIXTURE_SIZE_M = 0.22;
 /** Anything that starts higher hangs from a wall or ceiling and is not drawn. */
 const MAX_FIXTURE_BASE_M = 1.1;
+const MAX_RAIL_WIDTH_M = 0.2;
 const MAX_TRACED_TRIANGLE_COUNT = 200;
 
 export interface Fixture {
@@ -32,6 +33,15 @@ function traceTreads(part: Part): Fixture[] {
     topM,
     region: projectFaces([part], (face) => isLevel(face) && Math.abs(face.triangle.a.y - topM) < 0.011),
   }));
+}
+
+/** The posts and straight rails that stand on a floor. */
+export function traceRailings(parts: Part[], elevationM: number): Region {
+  const members = filterByRole(parts, 'railing')
+    .filter(({ bounds }) => bounds.max.y > elevationM + 0.3 && bounds.max.y < elevationM + 1.4)
+    .map((part) => fitRectangle(projectVertices([part])))
+    .filter(({ thicknessM }) => thicknessM <= MAX_RAIL_WIDTH_M);
+  return uniteRegions(members.map((member) => getRectangleCorners(member)));
 }
 
 /** The furniture and stair treads to draw on a floor, lowest first so that higher ones cover them. */

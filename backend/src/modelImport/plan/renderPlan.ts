@@ -1,20 +1,28 @@
 import sharp from 'sharp';
+import { measureFootprint } from '../derive/cutWalls.ts';
 import { getSize } from '../geometry/mesh.ts';
-import { getPlanBounds, getPlanSize, type Polygon } from '../geometry/polygon.ts';
-import { intersectRegions, offsetRegion, strokeLines, uniteRegions } from '../geometry/region.ts';
+import { getPlanBounds, getPlanSize, getRectangleCorners, type Polygon } from '../geometry/polygon.ts';
+import {
+  intersectRegions,
+  offsetRegion,
+  type Region,
+  strokeLines,
+  uniteRegions,
+} from '../geometry/region.ts';
 import { cutSolid } from '../geometry/section.ts';
 import type { ModelManifest } from '../manifestSchema.ts';
-import type { House } from '../normalize/normalizeModel.ts';
+import type { House, Storey } from '../normalize/normalizeModel.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 import { drawDimensions } from './drawDimensions.ts';
 import { drawOpenings } from './drawOpenings.ts';
 import { drawRoomLabels } from './drawRoomLabels.ts';
-import { listFixtures } from './listFixtures.ts';
+import { type Fixture, listFixtures, traceRailings } from './listFixtures.ts';
 import { COLORS, drawRegion } from './svg.ts';
 
 const PLAN_SIZE_PX = 2048;
 const DECK_BOARD_WIDTH_M = 0.2;
 const MAX_POST_WIDTH_M = 0.8;
+const MAX_RUG_HEIGHT_M = 0.05;
 /** Walls modelled as single faces would otherwise be hairlines. */
 const WALL_STROKE_PX = 2;
 
@@ -39,26 +47,37 @@ function drawTerrace(polygon: Polygon, pixelM: number): string {
   ].join('');
 }
 
+/** What a room label should avoid: furniture and stairs, but not rugs, and the swing of the doors. */
+function listObstacles(fixtures: Fixture[], { openings, elevationM }: Storey): Region {
+  return uniteRegions(
+    ...fixtures
+      .filter(({ topM }) => Math.abs(topM - elevationM) > MAX_RUG_HEIGHT_M)
+      .map(({ region }) => region),
+    openings.filter(({ kind }) => kind === 'door').map((door) => getRectangleCorners(door, 0, 0.6)),
+  );
+}
+
 function drawFloor(house: House, manifest: ModelManifest, floorIndex: number, pixelM: number): string {
   const storey = house.storeys[floorIndex];
   const { rooms, planBounds } = manifest.floors[floorIndex];
   const terracePolygon = floorIndex === house.groundFloorIndex ? manifest.terracePolygon : null;
   const hairline = { stroke: COLORS.faintLine, strokeWidthM: 2 * pixelM };
   const drawnArea = offsetRegion(uniteRegions(storey.outline, terracePolygon ? [terracePolygon] : []), 0.2);
-  const railings = cutSolid(filterByRole(house.parts, 'railing'), storey.elevationM + 0.6);
+  const fixtures = listFixtures(house.parts, storey.elevationM);
+  const railings = traceRailings(house.parts, storey.elevationM);
   const posts = cutSolid(filterByRole(house.parts, 'framing').filter(isPost), storey.elevationM + 1.2);
   return [
     terracePolygon ? drawTerrace(terracePolygon, pixelM) : '',
     drawRegion(storey.outline, { ...hairline, fill: COLORS.floor }),
-    ...listFixtures(house.parts, storey.elevationM).map(({ region }) =>
+    ...fixtures.map(({ region }) =>
       drawRegion(intersectRegions(region, drawnArea), { ...hairline, fill: COLORS.paper }),
     ),
     drawRegion(intersectRegions(railings, drawnArea), { fill: COLORS.faintLine }),
     drawRegion(intersectRegions(posts, drawnArea), { fill: COLORS.ink }),
     drawOpenings(storey, rooms, pixelM),
     drawRegion(storey.solid, { fill: COLORS.ink, stroke: COLORS.ink, strokeWidthM: WALL_STROKE_PX * pixelM }),
-    drawRoomLabels(rooms, pixelM),
-    drawDimensions(house.footprint, planBounds, pixelM),
+    drawRoomLabels(rooms, listObstacles(fixtures, storey), pixelM),
+    drawDimensions(measureFootprint([storey]), planBounds, pixelM),
   ].join('');
 }
 
