@@ -59,13 +59,15 @@ function createFrontView(design: HouseDesign, setup: PictureSetup, house: Triang
 }
 
 /** Looks along the terrace from beyond its right-hand corner, or across the pool. */
-function createTerraceView({ terrace }: HouseDesign, { hasPool }: PictureSetup): View {
+function createTerraceView({ terrace, floors, roofs }: HouseDesign, { hasPool }: PictureSetup): View {
   const [minX, minZ, maxX, maxZ] = terrace.bounds;
   const position = hasPool
     ? new Vector3(maxX + 0.6, 1.55, maxZ + 6.4)
     : new Vector3(maxX + 1.6, 1.55, maxZ + 3.6);
   const target = new Vector3(MathUtils.lerp(minX, maxX, 0.42), 0, minZ + 0.6);
-  return { position, target, focalRatio: 0.82, horizonRatio: hasPool ? 0.46 : 0.53, exposure: 0.85 };
+  const isTall = floors.length > 1 || roofs[0].ridgeAxis === 'z';
+  const horizonRatio = (hasPool ? 0.48 : 0.54) + (isTall ? 0.09 : 0);
+  return { position, target, focalRatio: isTall ? 0.72 : 0.82, horizonRatio, exposure: 0.85 };
 }
 
 function createInteriorView({ interior: [x, z, targetX, targetZ], interiorExposure }: PictureSetup): View {

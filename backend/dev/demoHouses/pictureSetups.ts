@@ -29,7 +29,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     hasPool: false,
     cameraBearingDeg: 32,
     sunBearingDeg: -42,
-    interior: [5.2, 6.5, 12, 4.2],
+    interior: [5.15, 6.7, 12, 3.6],
     interiorExposure: 1.8,
   },
   araucaria: {
@@ -53,7 +53,7 @@ export const pictureSetups: Record<DemoHouseName, PictureSetup> = {
     hasPool: true,
     cameraBearingDeg: 20,
     sunBearingDeg: 62,
-    interior: [5.9, 6.1, 14, 4.6],
+    interior: [5.7, 5.9, 14, 3.9],
     interiorExposure: 1.7,
   },
   peumo: {
@@ -137,8 +137,8 @@ export const onboardingPictures: OnboardingPicture[] = [
   },
   {
     fileName: 'onboarding-3.jpg',
-    houseName: 'lenga',
+    houseName: 'araucaria',
     view: 'interior',
-    framing: { focalRatio: 0.9, horizonRatio: 0.44 },
+    framing: { focalRatio: 0.95, horizonRatio: 0.42 },
   },
 ];

@@ -109,7 +109,7 @@ function addForegroundDrift(
   const viewBearingRad = Math.atan2(centerX - viewpoint.x, centerZ - viewpoint.z);
   for (let index = 0; index < 22; index++) {
     const offsetRad = builder.random(0.17, 0.55);
-    const distanceM = builder.random(5.2, 5.2 + offsetRad * 7);
+    const distanceM = builder.random(6, 6 + offsetRad * 6);
     const root = new Vector3()
       .setFromCylindricalCoords(distanceM, viewBearingRad - offsetRad, -viewpoint.y)
       .add(viewpoint);

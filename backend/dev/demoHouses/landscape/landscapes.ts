@@ -18,7 +18,7 @@ export const LANDSCAPES = {
   southernChile: {
     lawnColors: ['#4f6c34', '#7b8c48'],
     meadowColor: '#8a9446',
-    gardenTrees: ['birch', 'beech', 'araucaria', 'beech'],
+    gardenTrees: ['birch', 'araucaria', 'beech', 'beech'],
     woodlandTrees: ['beech', 'beech', 'oak', 'araucaria'],
     woodlandTreeCount: 60,
     beddingPlants: ['sedge', 'hydrangea', 'featherGrass', 'boxwood', 'sedge'],

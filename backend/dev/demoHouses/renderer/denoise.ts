@@ -42,7 +42,7 @@ export function denoiseIrradiance(irradiance: Float32Array, guide: Float32Array,
       if (guide[pixel * GUIDE_STRIDE + 6] > 0) filterPixel(source, target, guide, pixel, step);
     }
   };
-  for (const stepPx of [2, 4, 8, 13, 1]) {
+  for (const stepPx of [2, 3, 6, 10, 15, 1]) {
     filterImage(irradiance, intermediate, stepPx);
     filterImage(intermediate, irradiance, stepPx * width);
   }

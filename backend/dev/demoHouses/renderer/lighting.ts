@@ -1,5 +1,6 @@
 import { type Box3, Vector3 } from 'three';
 import { BoundingVolumeHierarchy } from './boundingVolumeHierarchy.ts';
+import { sampleHemisphere } from './sampling.ts';
 import { ShadowMap } from './shadowMap.ts';
 import { type Sky, SUN_COLOR } from './sky.ts';
 import { SurfacePoint } from './surfacePoint.ts';
@@ -12,18 +13,7 @@ const WINDOW_LIGHT_GAIN = 2.4;
 const LAST_BOUNCE_COLOR = new Vector3(0.2, 0.2, 0.2);
 const RAY_OFFSET_M = 0.003;
 const CACHE_CELL_M = 0.4;
-const CACHE_RAY_COUNT = 24;
-
-/** Writes a cosine-distributed direction around `normal` for `u` and `v` in [0, 1). */
-export function sampleHemisphere(normal: Vector3, u: number, v: number, target: Vector3): Vector3 {
-  const y = 0.999 * (1 - 2 * u);
-  const radius = Math.sqrt(0.998001 - y * y);
-  const angleRad = 2 * Math.PI * v;
-  return target
-    .set(radius * Math.cos(angleRad), y, radius * Math.sin(angleRad))
-    .add(normal)
-    .normalize();
-}
+const CACHE_RAY_COUNT = 40;
 
 function getCell(coordinateM: number): number {
   return Math.floor(coordinateM / CACHE_CELL_M) & 255;
@@ -125,7 +115,7 @@ export class Lighting {
     const direction = new Vector3();
     const radiance = new Vector3();
     for (let ray = 0; ray < CACHE_RAY_COUNT; ray++) {
-      sampleHemisphere(normal, (ray + 0.5) / CACHE_RAY_COUNT, (ray * 0.618) % 1, direction);
+      sampleHemisphere(normal, ray, direction);
       irradiance.addScaledVector(
         this.traceRadiance(point, direction, 'diffuse', radiance),
         1 / CACHE_RAY_COUNT,

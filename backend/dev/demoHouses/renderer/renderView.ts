@@ -3,13 +3,14 @@ import { Vector3 } from 'three';
 import { sampleNoise } from '../generator/noise.ts';
 import { Camera, type View } from './camera.ts';
 import { denoiseIrradiance, GUIDE_STRIDE } from './denoise.ts';
-import { type Lighting, sampleHemisphere } from './lighting.ts';
+import type { Lighting } from './lighting.ts';
 import { rasterize } from './rasterize.ts';
+import { getHilbertIndex, sampleHemisphere } from './sampling.ts';
 import { HAZE_COLOR, SUN_COLOR } from './sky.ts';
 import { SurfacePoint } from './surfacePoint.ts';
 
 const SUPERSAMPLING_FACTOR = 2;
-const STRATUM_COUNT = 8;
+
 /** The tints balance the exposure of the two sides, and make rooms look lamplit from the garden. */
 const GLASS_FROM_INDOORS = { tint: new Vector3(0.85, 0.88, 0.9), normalReflectance: 0.02 };
 const GLASS_FROM_OUTDOORS = { tint: new Vector3(1, 0.82, 0.6), normalReflectance: 0.1 };
@@ -41,9 +42,8 @@ function traceReflection(lighting: Lighting, roughness: number): Vector3 {
 }
 
 function traceIrradiance(lighting: Lighting, column: number, row: number): Vector3 {
-  const u = (((column >> 1) % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
-  const v = (((row * 3) % STRATUM_COUNT) + Math.random()) / STRATUM_COUNT;
-  lighting.traceRadiance(point, sampleHemisphere(point.normal, u, v, bounce), 'diffuse', light);
+  sampleHemisphere(point.normal, getHilbertIndex(column >> 1, row), bounce);
+  lighting.traceRadiance(point, bounce, 'diffuse', light);
   if (point.kind !== 'glossy') return light;
   return light.addScaledVector(traceReflection(lighting, 0.14).divide(point.color), 0.6 * getFresnel(0.04));
 }
