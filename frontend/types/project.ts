@@ -3,6 +3,7 @@ import type { AnchorRecord } from '../geometry/anchorRecord';
 import type { PlotLocation } from '../geometry/sunPosition';
 import type { HousePlacement } from '../geometry/types';
 import type { StoragePath } from '../native/adapters/filesAdapter';
+import type { ApiSchemas } from './apiOperations';
 import type { ModelDetail } from './catalog';
 
 /** What the user types when saving. */
@@ -32,13 +33,18 @@ export interface ProjectMedia {
   createdAt: string;
 }
 
+/** `sending` is stored before an upload starts: from then on the server may hold the file. */
+export type FileSyncState = { status: 'sending' | 'stored' } | { status: 'rejected'; code: string };
+
 /** Written by the sync service and stored with the project, so that both change atomically. */
 export interface ProjectSyncState {
   accountId: string;
-  /** The server's revision that this copy is based on. */
-  revision: number;
-  /** The project has unsent changes while its `updatedAt` differs from this. */
-  syncedUpdatedAt: string;
+  /** Identifies this phone's copy to the server, which then never reports a conflict with its own edits. */
+  writerId: string;
+  /** What the server held when this copy last matched it. Null until the server has the project. */
+  base: { revision: number; fields: ApiSchemas['ProjectFields'] } | null;
+  /** By media or image id. A file without an entry was never sent. */
+  fileStates: Record<string, FileSyncState | undefined>;
 }
 
 export interface Project extends ProjectFields {
