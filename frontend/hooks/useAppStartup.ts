@@ -10,6 +10,7 @@ import '../services/i18n';
 import { loadProjects } from '../services/projects/projectTransaction';
 import { jobQueue, startJobQueue } from '../services/queue/appQueue';
 import '../services/quotes/quoteJobs';
+import { startProjectSync } from '../services/sync/startProjectSync';
 import { useFavoritesStore } from '../stores/favoritesStore';
 import { useSettingsStore } from '../stores/settingsStore';
 
@@ -29,7 +30,7 @@ function loadStoredState(adapters: DeviceAdapters): unknown[] {
 
 /** Starts the background services; each entry is the function that stops one. */
 function startServices(adapters: DeviceAdapters): (() => void)[] {
-  return [startConnectionMonitor(), startSessionMonitor(), startJobQueue()];
+  return [startConnectionMonitor(), startSessionMonitor(), startJobQueue(), startProjectSync(adapters.files)];
 }
 
 /** Returns true when the first screen can render. */

@@ -7,6 +7,7 @@ import { ProjectMediaGrid } from '../components/projects/ProjectMediaGrid';
 import { ProjectOpenButtons } from '../components/projects/ProjectOpenButtons';
 import { ProjectOptionsSheet } from '../components/projects/ProjectOptionsSheet';
 import { ProjectThumbnail } from '../components/projects/ProjectThumbnail';
+import { ProjectSyncStatus } from '../components/projects/sync/ProjectSyncStatus';
 import {
   AppText,
   Card,
@@ -71,6 +72,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
           onPress={() => navigation.navigate('RequestQuote', { modelId: model.id, projectId })}
         />
       </ListGroup>
+      <ProjectSyncStatus project={project} />
       <Section title={t('projects.media.title')}>
         <ProjectMediaGrid project={project} />
       </Section>

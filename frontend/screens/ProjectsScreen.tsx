@@ -1,13 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProjectCard } from '../components/projects/ProjectCard';
 import { ProjectOptionsSheet } from '../components/projects/ProjectOptionsSheet';
+import { ProjectsSyncNotice } from '../components/projects/sync/ProjectsSyncNotice';
 import { Button, EmptyState, ErrorState, LargeHeader, Notice, Screen, spacing } from '../components/ui';
 import { useDeviceAdapters } from '../contexts/DeviceAdaptersContext';
+import { useIncomingProjectCount } from '../hooks/projects/useSyncStatus';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { loadProjects } from '../services/projects/projectTransaction';
+import { refreshProjects } from '../services/sync/startProjectSync';
 import { useProjectStore } from '../stores/projectStore';
 import type { Project } from '../types/project';
 
@@ -19,10 +23,14 @@ export function ProjectsScreen(): ReactElement {
   const { status, projects, unreadableIds } = useProjectStore();
   // The project outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [options, setOptions] = useState<{ project: Project; isOpen: boolean } | null>(null);
+  const incomingCount = useIncomingProjectCount();
+  const refreshProps = usePullToRefresh(refreshProjects);
+  useFocusEffect(useCallback(() => void refreshProjects(), []));
+  const isEmpty = projects.length + incomingCount === 0;
 
   function renderContent(): ReactElement {
     if (status === 'failed') return <ErrorState error={null} onRetry={() => void loadProjects(files)} />;
-    if (projects.length === 0) {
+    if (isEmpty) {
       return (
         <EmptyState icon="cube-outline" title={t('projects.emptyTitle')} message={t('projects.emptyMessage')}>
           <Button
@@ -34,7 +42,9 @@ export function ProjectsScreen(): ReactElement {
     }
     return (
       <FlashList
+        {...refreshProps}
         data={projects}
+        ListHeaderComponent={ProjectsSyncNotice}
         keyExtractor={({ id }) => id}
         // A newly saved project goes to the top and must be visible there.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -49,7 +59,7 @@ export function ProjectsScreen(): ReactElement {
   }
 
   return (
-    <Screen isScrollable={projects.length === 0} header={<LargeHeader title={t('projects.title')} />}>
+    <Screen isScrollable={isEmpty} header={<LargeHeader title={t('projects.title')} />}>
       {unreadableIds.length > 0 && (
         <Notice
           tone="warning"

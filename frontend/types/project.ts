@@ -33,6 +33,12 @@ export interface ProjectMedia {
   createdAt: string;
 }
 
+/** The part of a project whose change makes a new revision. Photos and videos merge without one. */
+export type SyncedFields = Omit<
+  ApiSchemas['ProjectInput'],
+  'model' | 'baseRevision' | 'writerId' | 'createdAt' | 'updatedAt'
+>;
+
 /** `sending` is stored before an upload starts: from then on the server may hold the file. */
 export type FileSyncState = { status: 'sending' | 'stored' } | { status: 'rejected'; code: string };
 
@@ -42,7 +48,7 @@ export interface ProjectSyncState {
   /** Identifies this phone's copy to the server, which then never reports a conflict with its own edits. */
   writerId: string;
   /** What the server held when this copy last matched it. Null until the server has the project. */
-  base: { revision: number; fields: ApiSchemas['ProjectFields'] } | null;
+  base: { revision: number; fields: SyncedFields } | null;
   /** By media or image id. A file without an entry was never sent. */
   fileStates: Record<string, FileSyncState | undefined>;
 }

@@ -18,7 +18,7 @@ const MAX_RESULT_COUNT = 1000;
 
 type SearchFilters = Record<string, string | number | boolean | undefined>;
 
-/** What a SearchEvent keeps: a point is reduced to its region, and lists of favourites are left out. */
+/** What a SearchEvent keeps: a point is reduced to its region. */
 function getSearchFilters(query: ModelQuery, point: PointInRegion | undefined): SearchFilters {
   const { lat, lng, ids, companyId, sort, cursor, limit, q, ...filters } = query;
   return {
@@ -54,7 +54,8 @@ export async function listModels(
     : items.length;
   const resultCount = Math.min(matchCount, MAX_RESULT_COUNT);
   const filters = getSearchFilters(query, point);
-  if (Object.keys(filters).length > 0)
+  // A query by ids looks up known models, and is not a search.
+  if (!query.ids && Object.keys(filters).length > 0)
     await insertSearchEvent(database, { userId: caller?.id, filters, resultCount });
   return { ...page, resultCount, isResultCountCapped: matchCount > MAX_RESULT_COUNT };
 }

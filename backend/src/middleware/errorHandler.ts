@@ -4,11 +4,14 @@ import { ApiError, createNotFoundError, createValidationError } from '../http/ap
 /** PostgreSQL stores no NUL character in `text` (22021) or `jsonb` (22P05). */
 const NUL_CHARACTER_CODES = ['22021', '22P05'];
 
-function toApiError(error: Error & { code?: string; status?: number }): ApiError {
+function toApiError(error: Error & { code?: string; status?: number; routine?: string }): ApiError {
   if (error instanceof ApiError) return error;
   if (NUL_CHARACTER_CODES.includes(error.code ?? '')) {
     return createValidationError('Text must not contain the NUL character');
   }
+  // `jsonb` also refuses half of a surrogate pair.
+  if (error.code === '22P02' && error.routine?.startsWith('json'))
+    return createValidationError('Text must be valid Unicode');
   if (error.code === 'ENOSPC')
     return new ApiError(507, 'storageFull', 'The server has no storage space left');
   // Express and its body parser set `status` on errors that the request caused.

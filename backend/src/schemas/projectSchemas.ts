@@ -47,25 +47,23 @@ const modelSnapshotSchema = modelDetailSchema
   .refine((model) => JSON.stringify(model).length <= MAX_SNAPSHOT_JSON_LENGTH, 'tooBig');
 
 /** What the owner edits. A change to any of these makes a new revision. */
-export const projectFieldsSchema = coordinatesSchema
-  .extend({
-    name: z.string().trim().min(1).max(PROJECT_NAME_MAX_LENGTH),
-    plotLabel: z.string().max(PLOT_LABEL_MAX_LENGTH),
-    timeZone: z.string().max(64).refine(isTimeZone, 'invalid'),
-    plotWidthM: createRangeSchema(PLOT_SIDE_LIMITS_M),
-    plotDepthM: createRangeSchema(PLOT_SIDE_LIMITS_M),
-    plotHeadingDeg: angleSchema,
-    headingDeg: angleSchema,
-    offsetX: offsetSchema,
-    offsetZ: offsetSchema,
-    elevationM: offsetSchema,
-    pool: poolSchema.nullable(),
-    anchor: anchorSchema.nullable(),
-    modelVersionId: idSchema,
-    thumbnailId: idSchema.nullable().describe('A media id, which may be uploaded afterwards'),
-    referencePhotoId: idSchema.nullable().describe('A media id, which may be uploaded afterwards'),
-  })
-  .meta({ id: 'ProjectFields' });
+const projectFieldsSchema = coordinatesSchema.extend({
+  name: z.string().trim().min(1).max(PROJECT_NAME_MAX_LENGTH),
+  plotLabel: z.string().max(PLOT_LABEL_MAX_LENGTH),
+  timeZone: z.string().max(64).refine(isTimeZone, 'invalid'),
+  plotWidthM: createRangeSchema(PLOT_SIDE_LIMITS_M),
+  plotDepthM: createRangeSchema(PLOT_SIDE_LIMITS_M),
+  plotHeadingDeg: angleSchema,
+  headingDeg: angleSchema,
+  offsetX: offsetSchema,
+  offsetZ: offsetSchema,
+  elevationM: offsetSchema,
+  pool: poolSchema.nullable(),
+  anchor: anchorSchema.nullable(),
+  modelVersionId: idSchema,
+  thumbnailId: idSchema.nullable().describe('A media id, which may be uploaded afterwards'),
+  referencePhotoId: idSchema.nullable().describe('A media id, which may be uploaded afterwards'),
+});
 
 export const projectInputSchema = projectFieldsSchema
   .extend({

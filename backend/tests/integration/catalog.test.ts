@@ -212,8 +212,8 @@ describe('search events', () => {
     expect(await listEvents()).toEqual([{ userId: user.id, filters, resultCount: 0 }]);
   });
 
-  test('records nothing for browsing without filters', async () => {
-    await getPage({ sort: 'areaAsc' });
+  test.each([{ sort: 'areaAsc' }, { ids: '', ...TEMUCO }])('records nothing for %o', async (query) => {
+    await getPage(query);
 
     expect(await listEvents()).toEqual([]);
   });

@@ -62,6 +62,8 @@ describe('saving', () => {
     [{ pool: { ...POOL, offsetX: 7 } }, { pool: 'poolOverlapsHouse' }],
     [{ pool: POOL, offsetX: 8 }, { pool: 'poolOverlapsHouse' }],
     [{ timeZone: 'Mars/Olympus' }, { timeZone: 'invalid' }],
+    [{ name: 'a\0' }, undefined],
+    [{ anchor: { note: '\ud83c' } }, undefined],
     [{ name: '  ' }, { name: 'tooSmall' }],
     [{ createdAt: '0000-01-01T00:00:00Z' }, { createdAt: 'invalid' }],
   ])('refuses %o', async (overrides, expectedFields) => {

@@ -8,6 +8,7 @@ import { PressableScale } from '../interactive/PressableScale';
 import { AppText, Badge, Card, Icon, IconButton, Row, spacing } from '../ui';
 import { ProjectOpenButtons } from './ProjectOpenButtons';
 import { ProjectThumbnail } from './ProjectThumbnail';
+import { ProjectSyncBadge } from './sync/ProjectSyncBadge';
 
 export function ProjectCard({
   project,
@@ -35,6 +36,7 @@ export function ProjectCard({
           <Row style={styles.badges}>
             {media.length > 0 && <Badge tone="overlay" icon="images" label={String(media.length)} />}
             {project.pool && <Badge tone="overlay" icon="water" label={t('projects.facts.pool')} />}
+            <ProjectSyncBadge project={project} />
           </Row>
         </View>
         <View style={styles.texts}>

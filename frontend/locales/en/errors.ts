@@ -1,6 +1,13 @@
 /** Keyed by the `code` of an `ApiError`. */
 export const errors = {
   pairingCodeInvalid: 'That code doesn’t match a TV. Check the code that it shows now.',
+  tooManyProjects: 'Your account has reached its limit of projects. Delete one to make room.',
+  mediaQuotaExceeded: 'Your account’s storage is full. Delete some videos to make room.',
+  unsupportedVideo: 'A video is damaged or in a format that we can’t store.',
+  videoTooLong: 'A video is longer than 60 seconds.',
+  unsupportedImage: 'We can’t read that picture. It must be a JPEG, PNG or WebP.',
+  fileTooLarge: 'That file is too large.',
+  rateLimited: 'Too many requests at once. Try again in a minute.',
   timeout: 'The server is taking too long to answer. Try again in a moment.',
   unreachable: 'We can’t reach Sunplot. Check your connection and try again.',
   unknown: 'Something went wrong. Please try again.',

@@ -19,6 +19,7 @@ import { profile } from './profile';
 import { projects } from './projects';
 import { quotes } from './quotes';
 import { sun } from './sun';
+import { sync } from './sync';
 import { tour } from './tour';
 
 export const en = {
@@ -42,6 +43,7 @@ export const en = {
   profile,
   projects,
   sun,
+  sync,
   tour,
   quotes,
 };

@@ -1,5 +1,12 @@
 export const errors = {
   pairingCodeInvalid: 'Ese código no es de ningún televisor. Revisa el que muestra ahora.',
+  tooManyProjects: 'Tu cuenta llegó al límite de proyectos. Elimina uno para hacer espacio.',
+  mediaQuotaExceeded: 'El almacenamiento de tu cuenta está lleno. Elimina algunos videos para hacer espacio.',
+  unsupportedVideo: 'Un video está dañado o tiene un formato que no podemos guardar.',
+  videoTooLong: 'Un video dura más de 60 segundos.',
+  unsupportedImage: 'No podemos leer esa imagen. Debe ser JPEG, PNG o WebP.',
+  fileTooLarge: 'Ese archivo es demasiado grande.',
+  rateLimited: 'Demasiadas solicitudes a la vez. Vuelve a intentarlo en un minuto.',
   timeout: 'El servidor tarda demasiado en responder. Inténtalo de nuevo en un momento.',
   unreachable: 'No podemos conectar con Sunplot. Revisa tu conexión e inténtalo de nuevo.',
   unknown: 'Algo salió mal. Inténtalo de nuevo.',

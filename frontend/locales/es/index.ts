@@ -20,6 +20,7 @@ import { profile } from './profile';
 import { projects } from './projects';
 import { quotes } from './quotes';
 import { sun } from './sun';
+import { sync } from './sync';
 import { tour } from './tour';
 
 export const es: typeof en = {
@@ -43,6 +44,7 @@ export const es: typeof en = {
   profile,
   projects,
   sun,
+  sync,
   tour,
   quotes,
 };

@@ -6,6 +6,7 @@ import {
   createSyncState,
   getSyncedFields,
   IMAGE_NAMES,
+  withBase,
   withSyncState,
   type AccountProject,
 } from './syncState';
@@ -43,6 +44,8 @@ export async function createConflictCopy(context: SyncContext, project: AccountP
   });
 
   const base = { revision: project.sync.base?.revision ?? 0, fields: getSyncedFields(project) };
-  await updateLocalProject(context, (current) => withSyncState(current, { base, writerId: randomUUID() }));
+  await updateLocalProject(context, (current) =>
+    withSyncState(withBase(current, base), { writerId: randomUUID() }),
+  );
   return copyId;
 }

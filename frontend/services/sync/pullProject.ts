@@ -1,6 +1,7 @@
 import type { AnchorRecord } from '../../geometry/anchorRecord';
 import type { StoragePath } from '../../native/adapters/filesAdapter';
 import type { ApiSchemas } from '../../types/apiOperations';
+import type { ProjectImageName } from '../../types/project';
 import { downloadFile } from '../fileTransfer';
 import { loadModelFiles } from '../modelCache';
 import { getProjectFileId } from '../projects/projectFiles';
@@ -9,9 +10,8 @@ import {
   createSyncState,
   getSyncedFields,
   hasChangedFields,
-  IMAGE_NAMES,
   withFileState,
-  withSyncState,
+  withBase,
   type AccountProject,
 } from './syncState';
 
@@ -39,25 +39,24 @@ function mergeFields(
     anchor,
     ...fields
   } = remote;
-  let project: AccountProject = {
+  const getKeptImagePath = (name: ProjectImageName): StoragePath | null => {
+    const path = current?.imagePaths[name];
+    return path && getProjectFileId(path) === remote[`${name}Id`] ? path : null;
+  };
+  const project: AccountProject = {
     ...fields,
     // The server stores the record without reading it.
     anchor: anchor as AnchorRecord | null,
-    imagePaths: { thumbnail: null, referencePhoto: null, ...current?.imagePaths },
+    imagePaths: {
+      thumbnail: getKeptImagePath('thumbnail'),
+      referencePhoto: getKeptImagePath('referencePhoto'),
+    },
     media: current?.media ?? [],
     sync: current?.sync ?? createSyncState(accountId),
   };
-  for (const name of IMAGE_NAMES) {
-    const path = project.imagePaths[name];
-    if (!path || getProjectFileId(path) === remote[`${name}Id`]) continue;
-    project = withFileState(
-      { ...project, imagePaths: { ...project.imagePaths, [name]: null } },
-      getProjectFileId(path),
-      undefined,
-    );
-  }
-  return withSyncState(project, {
-    base: { revision, fields: { ...getSyncedFields(project), thumbnailId, referencePhotoId } },
+  return withBase(project, {
+    revision,
+    fields: { ...getSyncedFields(project), thumbnailId, referencePhotoId },
   });
 }
 

@@ -8,7 +8,7 @@ import {
   listDeletedFileIds,
   listFilesToUpload,
   withFileState,
-  withSyncState,
+  withBase,
   type AccountProject,
   type ProjectFile,
 } from './syncState';
@@ -30,7 +30,7 @@ export async function pushFields(context: SyncContext, project: AccountProject):
       baseRevision: sync.base?.revision ?? 0,
     },
   });
-  await updateLocalProject(context, (current) => withSyncState(current, { base: { revision, fields } }));
+  await updateLocalProject(context, (current) => withBase(current, { revision, fields }));
 }
 
 function setFileState(context: SyncContext, fileId: string, state: FileSyncState | undefined): Promise<void> {

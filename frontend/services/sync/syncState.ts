@@ -1,7 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import type { StoragePath } from '../../native/adapters/filesAdapter';
 import type { ApiSchemas } from '../../types/apiOperations';
-import type { FileSyncState, Project, ProjectImageName, ProjectSyncState } from '../../types/project';
+import type {
+  FileSyncState,
+  Project,
+  ProjectImageName,
+  ProjectSyncState,
+  SyncedFields,
+} from '../../types/project';
 import { getProjectFileId } from '../projects/projectFiles';
 
 /** A project that belongs to an account. */
@@ -39,6 +45,17 @@ export function withFileState(
   return withSyncState(project, { fileStates: state ? { ...otherStates, [fileId]: state } : otherStates });
 }
 
+function listImageIds(base: ProjectSyncState['base']): string[] {
+  return IMAGE_NAMES.flatMap((name) => base?.fields[`${name}Id`] ?? []);
+}
+
+/** The server deletes an image when a revision stops naming it, so its state is dropped here. */
+export function withBase(project: AccountProject, base: ProjectSyncState['base']): AccountProject {
+  const replacedIds = listImageIds(project.sync.base).filter((id) => !listImageIds(base).includes(id));
+  const keptStates = Object.entries(project.sync.fileStates).filter(([id]) => !replacedIds.includes(id));
+  return withSyncState(project, { base, fileStates: Object.fromEntries(keptStates) });
+}
+
 function getImageId({ imagePaths, sync }: AccountProject, name: ProjectImageName): string | null {
   const path = imagePaths[name];
   if (path) return getProjectFileId(path);
@@ -47,8 +64,7 @@ function getImageId({ imagePaths, sync }: AccountProject, name: ProjectImageName
   return baseId !== null && sync.fileStates[baseId] ? null : baseId;
 }
 
-/** The part of a project whose change makes a new revision. Photos and videos merge without one. */
-export function getSyncedFields(project: AccountProject): ApiSchemas['ProjectFields'] {
+export function getSyncedFields(project: AccountProject): SyncedFields {
   const { name, plotLabel, lat, lng, timeZone, plotWidthM, plotDepthM, plotHeadingDeg } = project;
   const { headingDeg, offsetX, offsetZ, elevationM, pool, anchor, model } = project;
   return {
@@ -74,16 +90,18 @@ export function listProjectFiles({ imagePaths, media, createdAt }: Project): Pro
   return [...images, ...media];
 }
 
+/** The server accepts an image only after a revision names it. */
 export function listFilesToUpload(project: AccountProject): ProjectFile[] {
-  return listProjectFiles(project).filter(
-    ({ id }) => (project.sync.fileStates[id]?.status ?? 'sending') === 'sending',
-  );
+  const { base, fileStates } = project.sync;
+  return listProjectFiles(project)
+    .filter(({ id, type }) => type === 'photo' || type === 'video' || listImageIds(base).includes(id))
+    .filter(({ id }) => (fileStates[id]?.status ?? 'sending') === 'sending');
 }
 
-/** Files that the server may hold and that the project no longer has. */
-export function listDeletedFileIds(project: AccountProject): string[] {
-  const currentIds = listProjectFiles(project).map(({ id }) => id);
-  return Object.keys(project.sync.fileStates).filter((id) => !currentIds.includes(id));
+/** Photos and videos that the server may hold and that the project no longer has. */
+export function listDeletedFileIds({ media, sync }: AccountProject): string[] {
+  const keptIds = [...media.map(({ id }) => id), ...listImageIds(sync.base)];
+  return Object.keys(sync.fileStates).filter((id) => !keptIds.includes(id));
 }
 
 export function listFileRejectionCodes(project: AccountProject): string[] {

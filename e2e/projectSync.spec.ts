@@ -1,0 +1,164 @@
+import { readdir } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import type { Project } from '../frontend/types/project';
+import { API_ORIGIN } from './support/environment';
+import { listProjectFiles, seedProject } from './support/seedProject';
+import { createUniqueEmail, signIn } from './support/signIn';
+import { expect, skipOnboarding, test as baseTest } from './support/test';
+
+const EMPTY_STATE = 'Place a house to start your first project';
+const SYNCED_STATE = 'Saved to your account';
+
+const test = baseTest.extend<{ secondPhone: Page }>({
+  secondPhone: async ({ browser }, providePage) => {
+    const context = await browser.newContext();
+    await skipOnboarding(context);
+    await providePage(await context.newPage());
+    await context.close();
+  },
+});
+
+/** The dev server keeps its files under backend/storage, in a directory for each database. */
+async function countServerFiles(projectId: string) {
+  const paths = await readdir('backend/storage', { recursive: true });
+  return paths.filter((path) => path.includes(projectId) && path.endsWith('/content')).length;
+}
+
+function readStoredProject(page: Page, projectId: string): Promise<Project> {
+  return page.evaluate(
+    (id) => JSON.parse(localStorage.getItem(`sunplot.project:${id}`) ?? '{}').project,
+    projectId,
+  );
+}
+
+async function openSyncedProject(page: Page, email: string, projectId: string) {
+  await signIn(page, email);
+  await page.goto(`/projects/${projectId}`);
+  await expect(page.getByText(SYNCED_STATE)).toBeVisible();
+}
+
+/** Takes the API away and leaves the app's own origin reachable, so that the page can still reload. */
+function disconnectApi(page: Page) {
+  return page.route(`${API_ORIGIN}/**`, (route) => route.abort());
+}
+
+async function renameProject(page: Page, name: string) {
+  await page.getByRole('button', { name: /^Options for / }).click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Project name' }).fill(name);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Changes saved')).toBeVisible();
+}
+
+async function deleteProject(page: Page) {
+  await page.getByRole('button', { name: /^Options for / }).click();
+  await page.getByRole('button', { name: 'Delete project' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete “/ })
+    .getByRole('button', { name: 'Delete project' })
+    .click();
+}
+
+test('acceptance check 12: deleting a project removes it and both photos from the server', async ({
+  page,
+}) => {
+  const project = await seedProject(page, { photoCount: 2 });
+  await openSyncedProject(page, createUniqueEmail(), project.id);
+  expect(await countServerFiles(project.id)).toBe(2);
+  await page.goto('/projects');
+
+  await deleteProject(page);
+
+  await expect(page.getByText(EMPTY_STATE)).toBeVisible();
+  expect(await listProjectFiles(page, project.id)).toEqual([]);
+  await expect.poll(() => countServerFiles(project.id)).toBe(0);
+});
+
+test('a second phone receives a project with its pool, anchor record and photos', async ({
+  page,
+  secondPhone,
+}) => {
+  const email = createUniqueEmail();
+  const pool = { lengthM: 8, widthM: 4, depthM: 1.5, offsetX: 16, offsetZ: 0, rotationDeg: 30 };
+  const anchor = {
+    formatVersion: 1,
+    cameraToPlot: { x: 1.25, y: 1.5, z: -14, yawDeg: 171.5 },
+    photoLocation: { lat: -38.7001, lng: -72.6002 },
+    imageTarget: null,
+    referencePoints: null,
+  } as const;
+  const project = await seedProject(page, { photoCount: 2, pool, anchor, headingDeg: 42 });
+  await openSyncedProject(page, email, project.id);
+
+  await openSyncedProject(secondPhone, email, project.id);
+
+  await expect(secondPhone.getByRole('button', { name: /^Photo \d$/ })).toHaveCount(2);
+  expect(await readStoredProject(secondPhone, project.id)).toMatchObject({
+    pool,
+    anchor,
+    headingDeg: 42,
+    model: project.model,
+  });
+});
+
+test('edits on two phones both survive, one as a named copy', async ({ page, secondPhone }) => {
+  const email = createUniqueEmail();
+  const project = await seedProject(page);
+  await openSyncedProject(page, email, project.id);
+  await openSyncedProject(secondPhone, email, project.id);
+
+  await disconnectApi(secondPhone);
+  await renameProject(secondPhone, 'Offline name');
+  await expect(secondPhone.getByText('Waiting to sync')).toBeVisible();
+  await renameProject(page, 'Online name');
+  await expect(page.getByText(SYNCED_STATE)).toBeVisible();
+  await secondPhone.unrouteAll();
+
+  for (const phone of [secondPhone, page]) {
+    await phone.goto('/projects');
+    await expect(phone.getByRole('button', { name: /^Online name, / })).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Offline name \(copy\), / })).toBeVisible();
+    await expect(phone.getByText('Syncing…')).toHaveCount(0);
+  }
+});
+
+test('a project deleted offline stays deleted, also on a phone that edited it', async ({
+  page,
+  secondPhone,
+}) => {
+  const email = createUniqueEmail();
+  const project = await seedProject(page, { photoCount: 1 });
+  await openSyncedProject(page, email, project.id);
+  await openSyncedProject(secondPhone, email, project.id);
+  await disconnectApi(secondPhone);
+  await renameProject(secondPhone, 'Offline name');
+
+  await disconnectApi(page);
+  await deleteProject(page);
+  await expect(page.getByText('Project deleted')).toBeVisible();
+  await page.unrouteAll();
+  await page.goto('/projects');
+  await expect.poll(() => countServerFiles(project.id)).toBe(0);
+  await secondPhone.unrouteAll();
+  await secondPhone.goto('/projects');
+
+  await expect(secondPhone.getByText(EMPTY_STATE)).toBeVisible();
+  await expect.poll(() => listProjectFiles(secondPhone, project.id)).toEqual([]);
+});
+
+test('signing out warns about an unsent edit, and then removes the project from the phone only', async ({
+  page,
+}) => {
+  const project = await seedProject(page, { photoCount: 1 });
+  await openSyncedProject(page, createUniqueEmail(), project.id);
+  await disconnectApi(page);
+  await renameProject(page, 'Unsent name');
+  await page.goto('/profile');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Some of your work hasn’t been sent');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out and discard' }).click();
+
+  await expect.poll(() => listProjectFiles(page, project.id)).toEqual([]);
+  expect(await countServerFiles(project.id)).toBe(1);
+});
