@@ -53,9 +53,10 @@ describe('pool measurements', () => {
 });
 
 describe('createDefaultPool', () => {
-  it.each([0, 37, 180, 300])('starts 2 m from a house with heading %d°', (headingDeg) => {
+  it.each([0, 37, 180, 300])('starts 4 m from a house with heading %d°', (headingDeg) => {
     const house = { offsetX: 4, offsetZ: -9, headingDeg };
-    expect(getPoolDistanceToHouseM(createDefaultPool(L_FOOTPRINT, house), L_FOOTPRINT, house)).toBeCloseTo(2);
+    const pool = createDefaultPool(L_FOOTPRINT, house, { widthM: 4, lengthM: 8 });
+    expect(getPoolDistanceToHouseM(pool, L_FOOTPRINT, house)).toBeCloseTo(4);
   });
 });
 

@@ -1,34 +1,25 @@
 import { getPolygonBounds, type GroundPolygon } from '../../backend/src/rules/groundPolygon';
-import {
-  type GroundPose,
-  type Pool,
-  POOL_PRESETS,
-  transformPolygonToPlot,
-} from '../../backend/src/rules/pool';
+import { type GroundPose, type Pool, transformPolygonToPlot } from '../../backend/src/rules/pool';
 import { normalizeDegrees } from './angles';
 
-const DEFAULT_SIZE = POOL_PRESETS[1];
 const DEFAULT_DEPTH_M = 1.5;
-const GAP_TO_HOUSE_M = 2;
+/** Leaves room for a front terrace. */
+const GAP_TO_HOUSE_M = 4;
 
-/** A pool beside the house, level with the front façade, where a user facing the house can see it. */
+/** A pool along the front façade, where a user facing the house can see it. */
 export function createDefaultPool(
   footprintPolygon: GroundPolygon,
   house: GroundPose,
-  size: Pick<Pool, 'widthM' | 'lengthM'> = DEFAULT_SIZE,
+  size: Pick<Pool, 'widthM' | 'lengthM'>,
 ): Pool {
-  const { maxX, maxZ } = getPolygonBounds(footprintPolygon);
-  const modelCenter = {
-    x: maxX + GAP_TO_HOUSE_M + size.widthM / 2,
-    z: maxZ - size.lengthM / 2,
-  };
-  const [center] = transformPolygonToPlot([modelCenter], house);
+  const { maxZ } = getPolygonBounds(footprintPolygon);
+  const [center] = transformPolygonToPlot([{ x: 0, z: maxZ + GAP_TO_HOUSE_M + size.widthM / 2 }], house);
   return {
     ...size,
     depthM: DEFAULT_DEPTH_M,
     offsetX: center.x,
     offsetZ: center.z,
-    rotationDeg: house.headingDeg,
+    rotationDeg: normalizeDegrees(house.headingDeg + 90),
   };
 }
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
-import { getAngleDifference, getBearing, normalizeDegrees } from '../../geometry/angles';
+import { getBearing, normalizeDegrees } from '../../geometry/angles';
 import { getCompassPoint } from '../../utils/compassPoint';
 import { AppText, IconButton, Row, spacing, typography, useTheme } from '../ui';
 
@@ -14,8 +15,7 @@ const CARDINAL_POINTS = ['n', 'e', 's', 'w'] as const;
 interface NorthDialProps {
   /** The bearing that the front façade faces. */
   headingDeg: number;
-  /** Receives the change of north, clockwise. */
-  onRotate: (clockwiseDeg: number) => void;
+  onChange: (headingDeg: number) => void;
 }
 
 function getTouchBearing(x: number, y: number): number {
@@ -23,15 +23,16 @@ function getTouchBearing(x: number, y: number): number {
 }
 
 /** A compass ring that turns around a plan of the house, whose front faces down, towards the user. */
-export function NorthDial({ headingDeg, onRotate }: NorthDialProps): ReactElement {
+export function NorthDial({ headingDeg, onChange }: NorthDialProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // Keeps the same point of the ring under the finger throughout a drag.
+  const grabbedBearingDeg = useSharedValue(0);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onChange(({ x, y, changeX, changeY }) =>
-      onRotate(getAngleDifference(getTouchBearing(x - changeX, y - changeY), getTouchBearing(x, y))),
-    );
+    .onBegin(({ x, y }) => grabbedBearingDeg.set(headingDeg + getTouchBearing(x, y)))
+    .onUpdate(({ x, y }) => onChange(grabbedBearingDeg.get() - getTouchBearing(x, y)));
 
   return (
     <Row gap="lg">
@@ -94,13 +95,13 @@ export function NorthDial({ headingDeg, onRotate }: NorthDialProps): ReactElemen
             icon="remove"
             variant="neutral"
             label={t('north.decreaseHeading')}
-            onPress={() => onRotate(1)}
+            onPress={() => onChange(Math.round(headingDeg) - 1)}
           />
           <IconButton
             icon="add"
             variant="neutral"
             label={t('north.increaseHeading')}
-            onPress={() => onRotate(-1)}
+            onPress={() => onChange(Math.round(headingDeg) + 1)}
           />
         </Row>
       </View>

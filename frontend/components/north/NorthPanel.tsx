@@ -46,6 +46,11 @@ export function NorthPanel({
     showToast(t('north.corrected'));
   }
 
+  /** The house keeps its session bearing, which is north plus heading. */
+  function setHeading(newHeadingDeg: number): void {
+    onNorthChange(normalizeDegrees(northBearingDeg + headingDeg - newHeadingDeg));
+  }
+
   return (
     <View style={styles.panel}>
       <SegmentedControl
@@ -57,12 +62,7 @@ export function NorthPanel({
           { value: 'dial', label: t('north.dialMethod'), icon: 'compass-outline' },
         ]}
       />
-      {method === 'dial' && (
-        <NorthDial
-          headingDeg={headingDeg}
-          onRotate={(clockwiseDeg) => onNorthChange(normalizeDegrees(northBearingDeg + clockwiseDeg))}
-        />
-      )}
+      {method === 'dial' && <NorthDial headingDeg={headingDeg} onChange={setHeading} />}
       {method === 'shadow' && !hasShadows && <Notice tone="warning" message={t('north.noShadows')} />}
       {method === 'shadow' && hasShadows && (
         <>

@@ -35,7 +35,6 @@ export function PoolPositionControls({ pool, house, onPoolChange }: PoolPosition
         />
       ))}
       <View style={styles.mirrored}>
-        {' '}
         <IconButton
           icon="refresh"
           variant="tinted"

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NorthConfidence } from '../../geometry/heading';
 import { convertInstantToSunTime, formatMinuteOfDay, type SunTime } from '../../geometry/plotTime';
 import {
@@ -22,6 +22,8 @@ import { DaylightTimes } from './DaylightTimes';
 import { SunDatePicker } from './SunDatePicker';
 
 const BUTTON_STEP_MINUTES = 15;
+/** On a shorter screen the panel would cover the house. */
+const MIN_WINDOW_HEIGHT_FOR_ARC = 660;
 
 interface SunPanelProps {
   location: PlotLocation;
@@ -36,6 +38,7 @@ export function SunPanel({ location, time, onTimeChange, north }: SunPanelProps)
   const { formatDate } = useFormatters();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const [openedAt] = useState(() => new Date());
+  const hasRoomForArc = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ARC;
   const { lat, lng, timeZone } = location;
   const daylight = useMemo(
     () => getDaylight({ lat, lng, timeZone }, time.date),
@@ -96,7 +99,7 @@ export function SunPanel({ location, time, onTimeChange, north }: SunPanelProps)
         <SunDatePicker date={time.date} onChange={setDate} />
       ) : (
         <View>
-          <DayArc location={location} time={time} altitudeDeg={altitudeDeg} />
+          {hasRoomForArc && <DayArc location={location} time={time} altitudeDeg={altitudeDeg} />}
           <StepSlider
             label={t('sun.time')}
             value={time.minuteOfDay}

@@ -28,7 +28,7 @@ export const north = {
   shadowMethod: 'Shadow',
   dialMethod: 'Dial',
   shadowInstruction:
-    'Stand with the sun behind you. Lay the yellow line along your shadow, or along the shadow of a post.',
+    'Stand with the sun behind you. Lay the orange line along your shadow, or along the shadow of a post.',
   shadowConfirm: 'The line follows the shadow',
   noShadows: 'The sun is too low or too high for a clear shadow right now. Use the dial.',
   notTracking: 'Point the camera at the ground and try again.',

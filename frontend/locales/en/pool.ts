@@ -1,5 +1,5 @@
 export const pool = {
-  addHint: 'Pick a size to add a pool beside the house. You can resize it and move it afterwards.',
+  addHint: 'Pick a size to add a pool in front of the house. You can resize it and move it afterwards.',
   presets: 'Pool sizes',
   customSize: 'Custom size',
   dimensions: {

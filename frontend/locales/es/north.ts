@@ -27,7 +27,7 @@ export const north = {
   method: 'Cómo ajustar el norte',
   shadowMethod: 'Sombra',
   dialMethod: 'Dial',
-  shadowInstruction: 'Ponte de espaldas al sol. Alinea la línea amarilla con tu sombra o con la de un poste.',
+  shadowInstruction: 'Ponte de espaldas al sol. Alinea la línea naranja con tu sombra o con la de un poste.',
   shadowConfirm: 'La línea sigue la sombra',
   noShadows: 'Ahora el sol está demasiado bajo o alto para dar una sombra clara. Usa el dial.',
   notTracking: 'Apunta la cámara al suelo e inténtalo de nuevo.',
