@@ -12,7 +12,7 @@ import { useIncomingProjectCount } from '../hooks/projects/useSyncStatus';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { loadProjects } from '../services/projects/projectTransaction';
 import { refreshProjects } from '../services/sync/startProjectSync';
-import { useProjectStore } from '../stores/projectStore';
+import { useProjects, useProjectStore } from '../stores/projectStore';
 import type { Project } from '../types/project';
 
 // Projects are read before the first screen renders, so this screen has no loading state.
@@ -20,7 +20,8 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { files } = useDeviceAdapters();
-  const { status, projects, unreadableIds } = useProjectStore();
+  const { status, unreadableIds } = useProjectStore();
+  const projects = useProjects();
   // The project outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [options, setOptions] = useState<{ project: Project; isOpen: boolean } | null>(null);
   const incomingCount = useIncomingProjectCount();

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Project } from '../types/project';
+import { useUser } from './sessionStore';
 
 interface ProjectState {
   status: 'loading' | 'ready' | 'failed';
@@ -16,14 +18,19 @@ export const useProjectStore = create<ProjectState>(() => ({
   unreadableIds: [],
 }));
 
+/** Omits another account's projects, which stay stored while they have unsent changes. */
 export function useProjects(): Project[] {
-  return useProjectStore((state) => state.projects);
+  const userId = useUser()?.id;
+  return useProjectStore(
+    useShallow((state) => state.projects.filter(({ sync }) => sync === null || sync.accountId === userId)),
+  );
 }
 
 export function useProject(projectId: string | undefined): Project | undefined {
-  return useProjectStore((state) => state.projects.find(({ id }) => id === projectId));
+  return useProjects().find(({ id }) => id === projectId);
 }
 
+/** Finds a stored project of any account. */
 export function getProject(projectId: string): Project | undefined {
   return useProjectStore.getState().projects.find(({ id }) => id === projectId);
 }

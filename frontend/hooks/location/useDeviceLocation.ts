@@ -51,7 +51,11 @@ export function useDeviceLocation(): DeviceLocation {
   }, [location]);
 
   useEffect(() => {
-    if (permission === 'granted') void readFix(location).then(setFix);
+    if (permission !== 'granted') return;
+    // A concurrent `request` may have succeeded before this attempt times out.
+    void readFix(location).then((newFix) =>
+      setFix((current) => (current.status === 'ready' && !newFix.coordinates ? current : newFix)),
+    );
   }, [location, permission]);
 
   const request = useCallback(async () => {
