@@ -152,17 +152,18 @@ export class Tour {
     return isCameraMoving || isSceneChanging;
   }
 
-  dispose(): void {
-    this.frameLoop.pause();
-    this.viewRenderer.plotScene.dispose();
-  }
-
-  private drawFrame(elapsedS: number): boolean {
+  /** Returns true while another frame is needed. */
+  drawFrame(elapsedS: number): boolean {
     if (!this.surface) return false;
     const isAnimating = this.advance(elapsedS);
     this.viewRenderer.render(this.surface.renderer);
     this.surface.presentFrame();
     return isAnimating;
+  }
+
+  dispose(): void {
+    this.frameLoop.pause();
+    this.viewRenderer.plotScene.dispose();
   }
 
   private getBuiltFloorIndex(floorIndex: number): number {

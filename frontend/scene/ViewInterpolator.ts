@@ -9,7 +9,7 @@ export const IDLE_VIEW: ViewState = {
   placement: null,
   pool: null,
   plot: null,
-  sunDirection: { x: 0.52, y: 0.2, z: -0.83 },
+  sunDirection: getViewAxes(32, 11).forward,
   stageIndex: LAST_STAGE_INDEX,
   cutHeightM: null,
   isIndoors: false,

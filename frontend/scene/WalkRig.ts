@@ -9,7 +9,7 @@ import { EYE_HEIGHT_M, moveWalker } from '../geometry/walking';
 import { getViewAxes, type CameraView } from './cameraView';
 import { dampValue } from './damping';
 
-const FOV_DEG = 54;
+const FOV_DEG = 58;
 const INITIAL_PITCH_DEG = -4;
 const MAX_PITCH_DEG = 70;
 const INDOOR_SPEED_M_PER_S = 1.5;

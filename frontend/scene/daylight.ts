@@ -13,11 +13,11 @@ const KEYFRAMES = [
   { altitudeDeg: -12, zenith: '#0b1430', horizon: '#27345a', sun: '#000000', ambient: '#515c86' },
   { altitudeDeg: -4, zenith: '#27396e', horizon: '#a9849a', sun: '#b8502c', ambient: '#7f80a3' },
   { altitudeDeg: 2, zenith: '#4d6cab', horizon: '#f5c39b', sun: '#ff9a4d', ambient: '#aaa5b4' },
-  { altitudeDeg: 12, zenith: '#4f8ad3', horizon: '#ece3d6', sun: '#ffd7a3', ambient: '#c2c6d1' },
+  { altitudeDeg: 12, zenith: '#4f8ad3', horizon: '#ece3d6', sun: '#ffd7a3', ambient: '#b9becc' },
   { altitudeDeg: 30, zenith: '#3f86dc', horizon: '#d8e8f4', sun: '#fff1dc', ambient: '#c9d0db' },
 ];
 
-const FULL_SUN_INTENSITY = 2.2;
+const FULL_SUN_INTENSITY = 2.4;
 const FULL_SUN_ALTITUDE_DEG = 5;
 
 export function getDaylightColors(altitudeDeg: number): Daylight {

@@ -1,4 +1,4 @@
-import { Color, InstancedMesh, MathUtils, MeshLambertMaterial, Object3D, SphereGeometry } from 'three';
+import { Color, IcosahedronGeometry, InstancedMesh, MathUtils, MeshLambertMaterial, Object3D } from 'three';
 
 const CROWN_COUNT = 220;
 const MIN_DISTANCE_M = 130;
@@ -6,7 +6,7 @@ const MAX_DISTANCE_M = 170;
 
 /** Distant woods in one draw call. They give the horizon depth and cast no shadow on the plot. */
 export function createTreeLine(): InstancedMesh {
-  const crowns = new InstancedMesh(new SphereGeometry(1, 8, 5), new MeshLambertMaterial(), CROWN_COUNT);
+  const crowns = new InstancedMesh(new IcosahedronGeometry(1, 1), new MeshLambertMaterial(), CROWN_COUNT);
   const transform = new Object3D();
   const darkGreen = new Color('#3f6343');
   const lightGreen = new Color('#6d8c52');

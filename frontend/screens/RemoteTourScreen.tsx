@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
 import { SunPanel } from '../components/sun/SunPanel';
 import { FullScreenTour } from '../components/tour/FullScreenTour';
-import { Button, EmptyState, Header, Screen } from '../components/ui';
 import { getInitialSunTime, getSunDirection, getSunPositionAtTime } from '../geometry/sunPosition';
 import { useTour } from '../hooks/tour/useTour';
 import { useFormatters } from '../hooks/useFormatters';
@@ -51,22 +51,7 @@ function ProjectTour({ latestProject }: { latestProject: Project }): ReactElemen
   );
 }
 
-export function RemoteTourScreen({ route, navigation }: ScreenProps<'RemoteTour'>): ReactElement {
-  const { t } = useTranslation();
+export function RemoteTourScreen({ route }: ScreenProps<'RemoteTour'>): ReactElement {
   const project = useProject(route.params.projectId);
-  if (project) return <ProjectTour key={project.id} latestProject={project} />;
-  return (
-    <Screen header={<Header title={t('tour.title')} />}>
-      <EmptyState
-        icon="home-outline"
-        title={t('tour.projectMissing.title')}
-        message={t('tour.projectMissing.message')}
-      >
-        <Button
-          label={t('tour.projectMissing.action')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Projects' })}
-        />
-      </EmptyState>
-    </Screen>
-  );
+  return project ? <ProjectTour key={project.id} latestProject={project} /> : <MissingProjectScreen />;
 }

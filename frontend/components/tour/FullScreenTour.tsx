@@ -1,3 +1,5 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,7 +8,7 @@ import { useCastPublisher } from '../../hooks/cast/useCastPublisher';
 import { useStageNames } from '../../hooks/tour/useStageNames';
 import type { TourResult } from '../../hooks/tour/useTour';
 import type { ModelDetail } from '../../types/catalog';
-import { createThemedStyles, ErrorState, Header, Screen, spacing } from '../ui';
+import { createThemedStyles, ErrorState, Header, Screen, spacing, useTheme } from '../ui';
 import { CameraPanel } from './CameraPanel';
 import { ConstructionPanel } from './ConstructionPanel';
 import { HouseProgress } from './HouseProgress';
@@ -33,6 +35,7 @@ export function FullScreenTour({
 }: FullScreenTourProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const stageNames = useStageNames(model);
@@ -64,6 +67,11 @@ export function FullScreenTour({
   return (
     <View style={styles.screen}>
       <TourView tour={tour} />
+      <StatusBar style="light" />
+      <LinearGradient
+        colors={[colors.backdrop, colors.transparent]}
+        style={[styles.statusBarShade, { height: insets.top * 1.5 }]}
+      />
       <View
         style={[
           styles.controls,
@@ -85,6 +93,7 @@ export function FullScreenTour({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarShade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   controls: { flex: 1, pointerEvents: 'box-none' },
   freeArea: { flexGrow: 1, minHeight: spacing.sm, pointerEvents: 'none' },
 }));

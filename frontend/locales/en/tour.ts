@@ -1,5 +1,4 @@
 export const tour = {
-  title: 'Remote tour',
   previewTitle: '3D preview',
   view: '3D view of the house',
   loading: 'Loading the house',
@@ -50,10 +49,5 @@ export const tour = {
       stepForward: 'Step forward',
       stepBack: 'Step back',
     },
-  },
-  projectMissing: {
-    title: 'This project isn’t on this phone',
-    message: 'It may have been deleted. Your other projects are in My projects.',
-    action: 'Go to My projects',
   },
 };

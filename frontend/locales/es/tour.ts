@@ -1,5 +1,4 @@
 export const tour = {
-  title: 'Recorrido remoto',
   previewTitle: 'Vista 3D',
   view: 'Vista 3D de la casa',
   loading: 'Cargando la casa',
@@ -51,10 +50,5 @@ export const tour = {
       stepForward: 'Avanzar un paso',
       stepBack: 'Retroceder un paso',
     },
-  },
-  projectMissing: {
-    title: 'Este proyecto no está en este teléfono',
-    message: 'Puede que se haya eliminado. Los demás están en Mis proyectos.',
-    action: 'Ir a Mis proyectos',
   },
 };
