@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModelDetail } from '../../types/catalog';
 import { createThemedStyles, IconButton, SegmentedControl, spacing } from '../ui';
 import { FloorPlanViewer } from './FloorPlanViewer';
 import { PhotoGallery } from './PhotoGallery';
+
+// Evaluating three.js would delay every opening of the screen.
+const HouseViewer = lazy(async () => ({ default: (await import('../tour/HouseViewer')).HouseViewer }));
 
 export const MEDIA_ASPECT_RATIO = 4 / 3;
 
@@ -21,21 +24,29 @@ export function ModelMedia({ model }: { model: ModelDetail }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('photos');
+  const params = { modelId: model.id };
   return (
     <View style={styles.container}>
       <View style={styles.media}>
         {view === 'photos' && <PhotoGallery model={model} />}
         {view === 'plan' && <FloorPlanViewer model={model} />}
-        {view !== 'photos' && (
+        {view === 'plan' && (
           <IconButton
-            icon="expand-outline"
+            icon="expand"
             variant="overlay"
             label={t('modelDetail.fullScreen')}
-            onPress={() =>
-              navigation.navigate(view === 'plan' ? 'FloorPlan' : 'ModelPreview', { modelId: model.id })
-            }
+            onPress={() => navigation.navigate('FloorPlan', params)}
             style={styles.expand}
           />
+        )}
+        {view === 'preview' && (
+          <Suspense>
+            <HouseViewer
+              version={model.version}
+              onExpand={() => navigation.navigate('ModelPreview', params)}
+              style={styles.viewer}
+            />
+          </Suspense>
         )}
       </View>
       <SegmentedControl
@@ -56,5 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
+  viewer: { flex: 1 },
   expand: { position: 'absolute', top: spacing.md, right: spacing.lg },
 }));
