@@ -11,4 +11,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// FlashList renders only the items that fit its measured size, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureAs = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureAs(844),
+    measureFirstChildLayout: measureAs(844),
+    measureItemLayout: measureAs(430),
+  };
+});
+
 beforeEach(() => AsyncStorage.clear());

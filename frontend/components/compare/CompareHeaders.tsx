@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ModelSummary } from '../../types/catalog';
 import { PressableScale } from '../interactive/PressableScale';
-import { AppText, radii, RemoteImage, spacing } from '../ui';
+import { AppText, createThemedStyles, radii, RemoteImage, spacing } from '../ui';
 
 export function CompareHeaders({ models }: { models: ModelSummary[] }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.headers}>
@@ -28,15 +29,15 @@ export function CompareHeaders({ models }: { models: ModelSummary[] }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   // The padding and gap line each header up with its column in `CompareRow`.
   headers: {
     flexDirection: 'row',
     gap: spacing.xs,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border,
   },
   header: { flex: 1, gap: 6, paddingHorizontal: 2 },
   picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.md },
   name: { marginLeft: 6 },
-});
+}));

@@ -6,7 +6,7 @@ import { getPolygonBounds } from '../../../backend/src/rules/groundPolygon';
 import type { GroundPoint } from '../../geometry/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ModelDetail, ModelManifest } from '../../types/catalog';
-import { AppText, useTheme } from '../ui';
+import { AppText, spacing, useTheme } from '../ui';
 import { CompareRow } from './CompareRow';
 
 const MARGIN_M = 0.3;
@@ -31,7 +31,7 @@ export function FootprintRow({ models }: { models: ModelDetail[] }): ReactElemen
   const widthM = Math.max(...allBounds.map(({ minX, maxX }) => maxX - minX)) + 2 * MARGIN_M;
   const depthM = Math.max(...allBounds.map(({ minZ, maxZ }) => maxZ - minZ)) + 2 * MARGIN_M;
   const cells = models.map(({ id, version: { manifest }, footprintWidthM, footprintDepthM }, index) => (
-    <View key={id}>
+    <View key={id} style={{ gap: spacing.xs }}>
       <View aria-hidden style={{ aspectRatio: widthM / depthM }}>
         <Svg
           width="100%"

@@ -14,7 +14,8 @@ export function PriceRows({ models }: { models: ModelSummary[] }): ReactElement 
   const mismatch = getPriceMismatch(models);
 
   function renderAmountRow(label: string, amounts: number[]): ReactElement {
-    const cells = amounts.map((amount, index) => formatPrice(amount, models[index].currency));
+    // In a narrow column the line must break after the currency, not inside the number.
+    const cells = amounts.map((amount, index) => formatPrice(amount, models[index].currency).replace(/\s/g, ' '));
     return (
       <CompareRow
         label={label}
