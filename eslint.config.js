@@ -90,7 +90,7 @@ module.exports = defineConfig(
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-'@typescript-eslint/no-require-imports': ['error', { allow: ['/HouseViewer$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['/HouseViewer$'] }],
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

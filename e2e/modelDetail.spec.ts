@@ -3,13 +3,20 @@ import { expect, test } from './support/test';
 
 test('Acceptance check 2: dated price', async ({ page }) => {
   const { priceDate } = await fetchModelByName(page, 'Refugio Coigüe');
-  const expectedDate = new Date(priceDate).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
+  const expectedDate = new Date(priceDate).toLocaleDateString('en-US', {
+    dateStyle: 'medium',
+    timeZone: 'UTC',
+  });
   await page.goto('/');
   await searchCatalog(page, 'Refugio');
   await getModelCard(page, 'Refugio Coigüe').click();
   await expect(page.getByRole('button', { name: 'Place on my plot' })).toBeVisible();
 
-  for (const text of [`Reference price as of ${expectedDate}`, 'May be outdated', 'Prices are only a reference']) {
+  for (const text of [
+    `Reference price as of ${expectedDate}`,
+    'May be outdated',
+    'Prices are only a reference',
+  ]) {
     await expect(page.getByText(text).filter({ visible: true })).toHaveCount(1);
   }
 });
@@ -18,7 +25,10 @@ test('each floor has its own plan', async ({ page }) => {
   await page.goto(`/models/${(await fetchModelByName(page, 'Mirador Peumo')).id}`);
   await page.getByRole('radio', { name: 'Plan' }).click();
   await page.getByRole('radio', { name: 'Floor 2' }).click();
-  await expect(page.getByRole('img', { name: 'Floor plan of Mirador Peumo' })).toHaveAttribute('src', /plan-1/);
+  await expect(page.getByRole('img', { name: 'Floor plan of Mirador Peumo' })).toHaveAttribute(
+    'src',
+    /plan-1/,
+  );
 });
 
 test('a pinch zooms the plan', async ({ page, context }) => {
@@ -30,7 +40,10 @@ test('a pinch zooms the plan', async ({ page, context }) => {
 
   for (let halfSpan = 30; halfSpan <= 120; halfSpan += 10) {
     const touchPoints = [-1, 1].map((side, id) => ({ id, x: 195 + side * halfSpan, y: 200 }));
-    await session.send('Input.dispatchTouchEvent', { type: halfSpan === 30 ? 'touchStart' : 'touchMove', touchPoints });
+    await session.send('Input.dispatchTouchEvent', {
+      type: halfSpan === 30 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 

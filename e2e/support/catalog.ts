@@ -3,7 +3,14 @@ import { API_ORIGIN } from './environment';
 
 export async function fetchModels(page: Page, query = '') {
   const response = await page.request.get(`${API_ORIGIN}/api/v1/models?limit=100&${query}`);
-  return (await response.json()).items as { id: string; name: string; bedrooms: number; price: number; areaM2: number; priceDate: string }[];
+  return (await response.json()).items as {
+    id: string;
+    name: string;
+    bedrooms: number;
+    price: number;
+    areaM2: number;
+    priceDate: string;
+  }[];
 }
 
 export async function fetchModelByName(page: Page, name: string) {

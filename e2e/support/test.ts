@@ -3,7 +3,8 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 /** Makes a browser context behave as a phone on which onboarding is complete. */
 export async function skipOnboarding(context: BrowserContext) {
   await context.addInitScript(() => {
-    if (localStorage.getItem('sunplot.settings')) return;
+    // The script also runs on about:blank, which has no storage.
+    if (location.protocol !== 'http:' || localStorage.getItem('sunplot.settings')) return;
     localStorage.setItem(
       'sunplot.settings',
       JSON.stringify({ state: { hasSeenOnboarding: true }, version: 1 }),

@@ -12,7 +12,11 @@ export interface FakeRequest {
 
 export interface FakeApi {
   /** `respond` may throw an `ApiError`, whose status and body become the response. */
-  addRoute<Method extends ApiMethod, Path extends ApiPath<Method>>(method: Method, path: Path, respond: (request: FakeRequest) => ApiResponse<Method, Path>): void;
+  addRoute<Method extends ApiMethod, Path extends ApiPath<Method>>(
+    method: Method,
+    path: Path,
+    respond: (request: FakeRequest) => ApiResponse<Method, Path>,
+  ): void;
 }
 
 /** Answers the app's API calls from fixtures, for screen tests. A call without a route fails as unreachable. */
@@ -26,16 +30,27 @@ export function installFakeApi(): FakeApi {
     try {
       const body: unknown = config.data && JSON.parse(config.data);
       const authorization = config.headers.Authorization?.toString();
-      return { ...response, status: 200, data: route.respond({ query: config.params ?? {}, body, authorization }) };
+      return {
+        ...response,
+        status: 200,
+        data: route.respond({ query: config.params ?? {}, body, authorization }),
+      };
     } catch (error) {
       if (!(error instanceof ApiError) || error.status === null) throw error;
-      throw new AxiosError(error.message, undefined, config, null, { ...response, status: error.status, data: error.body });
+      throw new AxiosError(error.message, undefined, config, null, {
+        ...response,
+        status: error.status,
+        data: error.body,
+      });
     }
   };
 
   return {
     addRoute(method, path, respond) {
-      routes.unshift({ pattern: new RegExp(`^${method} ${API_PREFIX}${path.replace(/\{\w+\}/g, '[^/]+')}$`), respond });
+      routes.unshift({
+        pattern: new RegExp(`^${method} ${API_PREFIX}${path.replace(/\{\w+\}/g, '[^/]+')}$`),
+        respond,
+      });
     },
   };
 }

@@ -4,7 +4,9 @@ import { es } from './es';
 /** The interpolation names of every text, by its key. */
 function listPlaceholders(texts: object, prefix = ''): [string, string[]][] {
   return Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, [...new Set(value.match(/\{\{\w+/g))].sort()]] : listPlaceholders(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, [...new Set(value.match(/\{\{\w+/g))].sort()]]
+      : listPlaceholders(value, `${prefix}${key}.`),
   );
 }
 

@@ -45,7 +45,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.micro,
+        tabBarLabelStyle: styles.label,
         tabBarIconStyle: styles.iconTile,
         tabBarItemStyle: styles.item,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -81,8 +81,9 @@ export function TabNavigator(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  item: { paddingTop: 2 },
   // The negative margin returns the tab button's padding to the label, which "Solicitudes" needs on a small phone.
-  item: { paddingTop: 2, marginHorizontal: -2 },
+  label: { ...typography.micro, marginHorizontal: -4, maxWidth: 80 },
   iconTile: {
     width: 48,
     height: 30,

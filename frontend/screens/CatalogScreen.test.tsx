@@ -7,7 +7,9 @@ import { CatalogScreen } from './CatalogScreen';
 
 describe('CatalogScreen', () => {
   it('shows a price with its date', async () => {
-    installFakeApi().addRoute('get', '/models', () => createModelPage([createModelSummary({ priceDate: '2026-06-01' })]));
+    installFakeApi().addRoute('get', '/models', () =>
+      createModelPage([createModelSummary({ priceDate: '2026-06-01' })]),
+    );
     renderAsScreen(CatalogScreen);
     expect(await screen.findByText('Reference price as of Jun 1, 2026')).toBeOnTheScreen();
   });

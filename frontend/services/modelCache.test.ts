@@ -1,6 +1,12 @@
 import { createMemoryFiles, type MemoryFiles } from '../testing/createMemoryFiles';
 import { createDownloadableModel } from '../testing/projectBuilders';
-import { clearModelCache, loadModelFiles, MAX_CACHE_BYTES, pinModelVersion, replaceModelFiles } from './modelCache';
+import {
+  clearModelCache,
+  loadModelFiles,
+  MAX_CACHE_BYTES,
+  pinModelVersion,
+  replaceModelFiles,
+} from './modelCache';
 
 let files: MemoryFiles;
 
@@ -55,7 +61,9 @@ describe('pinModelVersion', () => {
     await pinModelVersion(files, pinnedVersion);
     for (const versionId of ['b', 'c', 'd']) await loadModelFiles(files, createLargeVersion(versionId));
     files.sources.clear();
-    expect(await loadModelFiles(files, pinnedVersion)).toMatchObject({ modelUri: 'document/models/a/model.glb' });
+    expect(await loadModelFiles(files, pinnedVersion)).toMatchObject({
+      modelUri: 'document/models/a/model.glb',
+    });
   });
 
   it('keeps a version when the user clears the cache', async () => {

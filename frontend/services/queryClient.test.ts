@@ -6,7 +6,10 @@ describe('serializeNewestQueries', () => {
     const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
     for (const updatedAt of [1, 3, 2]) client.setQueryData([updatedAt], 'x'.repeat(10_000), { updatedAt });
 
-    const serialized = serializeNewestQueries({ timestamp: 0, buster: '', clientState: dehydrate(client) }, 25_000);
+    const serialized = serializeNewestQueries(
+      { timestamp: 0, buster: '', clientState: dehydrate(client) },
+      25_000,
+    );
 
     expect(JSON.parse(serialized).clientState.queries).toMatchObject([{ queryKey: [3] }, { queryKey: [2] }]);
   });

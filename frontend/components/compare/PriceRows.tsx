@@ -15,7 +15,9 @@ export function PriceRows({ models }: { models: ModelSummary[] }): ReactElement 
 
   function renderAmountRow(label: string, amounts: number[]): ReactElement {
     // In a narrow column the line must break after the currency, not inside the number.
-    const cells = amounts.map((amount, index) => formatPrice(amount, models[index].currency).replace(/\s/g, ' '));
+    const cells = amounts.map((amount, index) =>
+      formatPrice(amount, models[index].currency).replace(/\s/g, ' '),
+    );
     return (
       <CompareRow
         label={label}

@@ -8,7 +8,9 @@ import { FloorPlanViewer } from './FloorPlanViewer';
 import { PhotoGallery } from './PhotoGallery';
 
 // Evaluating three.js would delay every opening of the screen.
-const HouseViewer = lazy(async () => ({ default: (require('../tour/HouseViewer') as typeof import('../tour/HouseViewer')).HouseViewer }));
+const HouseViewer = lazy(async () => ({
+  default: (require('../tour/HouseViewer') as typeof import('../tour/HouseViewer')).HouseViewer,
+}));
 
 export const MEDIA_ASPECT_RATIO = 4 / 3;
 
