@@ -43,7 +43,7 @@ export async function openModelInAr(
   await page.goto(`/place?modelId=${modelId}`);
 }
 
-export async function projectGroundPoint(page: Page, point: GroundPoint) {
+async function projectGroundPoint(page: Page, point: GroundPoint) {
   const screenPoint = await page.evaluate(
     ({ x, z }) => window.sceneProbe!.projectPoint({ x, y: 0, z }),
     point,
@@ -55,6 +55,15 @@ export async function projectGroundPoint(page: Page, point: GroundPoint) {
 export async function tapGround(page: Page, point: GroundPoint) {
   const { x, y } = await projectGroundPoint(page, point);
   await page.mouse.click(x, y);
+}
+
+export async function dragOnGround(page: Page, from: GroundPoint, to: GroundPoint) {
+  const start = await projectGroundPoint(page, from);
+  const end = await projectGroundPoint(page, to);
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 4 });
+  await page.mouse.up();
 }
 
 /** Waits until the house is drawn. */

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Capture } from '../../hooks/ar/useCapture';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -21,6 +21,7 @@ export function CaptureReview({ capture, onAttach, onClose }: CaptureReviewProps
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const [isExported, setIsExported] = useState(false);
   const attach = useMutation({ mutationFn: () => onAttach(capture), onSuccess: () => onClose() });
   const title = t(capture.type === 'photo' ? 'capture.yourPhoto' : 'capture.yourVideo');
@@ -52,7 +53,7 @@ export function CaptureReview({ capture, onAttach, onClose }: CaptureReviewProps
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={closeReview} />
       </Row>
-      <View style={styles.media}>
+      <View style={[styles.media, { aspectRatio: width / height }]}>
         {capture.type === 'photo' ? (
           <Image
             source={{ uri: capture.uri }}
@@ -84,5 +85,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   fill: { flex: 1 },
-  media: { flex: 1, borderRadius: radii.lg, overflow: 'hidden', backgroundColor: colors.mediaBackground },
+  media: {
+    flex: 1,
+    alignSelf: 'center',
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.mediaBackground,
+  },
 }));

@@ -20,7 +20,8 @@ export function useArGesture(): ComposedGesture {
       .withTestId('drag')
       .runOnJS(true)
       .maxPointers(1)
-      .onStart(({ x, y }) => controller.beginDrag({ x, y }))
+      .onBegin(({ x, y }) => controller.setTouchPoint({ x, y }))
+      .onStart(() => controller.beginDrag())
       .onUpdate(({ x, y }) => void controller.updateDrag({ x, y }))
       .onEnd(({ x, y }, isCompleted) => void controller.endDrag(isCompleted ? { x, y } : null));
     const twist = Gesture.Rotation()

@@ -24,7 +24,8 @@ test('a drag moves the house by the ground distance under the finger, whatever n
   const { store, controller } = createController();
   reportCompass(store, createCompass(70));
 
-  controller.beginDrag({ x: 0, y: -5 });
+  controller.setTouchPoint({ x: 0, y: -5 });
+  controller.beginDrag();
   await controller.endDrag({ x: 3, y: -25 });
 
   expect(getHouseInSession(store)).toEqual(closeTo({ x: 3, z: -34 }));
@@ -34,7 +35,8 @@ test('a drag that starts on the pool moves only the pool', async () => {
   const { store, controller } = createController();
   store.setState({ pool: POOL });
 
-  controller.beginDrag({ x: 9, y: -8 });
+  controller.setTouchPoint({ x: 9, y: -8 });
+  controller.beginDrag();
   await controller.endDrag({ x: 11, y: -7 });
 
   expect(getPoolInSession(store)).toEqual(closeTo({ x: 11, z: -7 }));
@@ -44,7 +46,8 @@ test('a drag that starts on the pool moves only the pool', async () => {
 test('a whole drag is one undo step', async () => {
   const { store, controller } = createController();
 
-  controller.beginDrag({ x: 0, y: -5 });
+  controller.setTouchPoint({ x: 0, y: -5 });
+  controller.beginDrag();
   await controller.updateDrag({ x: 1, y: -5 });
   await controller.updateDrag({ x: 2, y: -5 });
   await controller.endDrag({ x: 3, y: -5 });
@@ -58,7 +61,8 @@ test('a ray that arrives late does not move the house back', async () => {
     if (point.x === 1) await new Promise<void>((resolve) => (resolveLateRay = resolve));
     return getRayToGround(point);
   });
-  controller.beginDrag({ x: 0, y: -5 });
+  controller.setTouchPoint({ x: 0, y: -5 });
+  controller.beginDrag();
   const lateUpdate = controller.updateDrag({ x: 1, y: -5 });
   await controller.updateDrag({ x: 4, y: -5 });
 
@@ -72,7 +76,8 @@ test('a drag does nothing while tracking is lost', async () => {
   const { store, controller } = createController();
   store.setState({ tracking: 'limited' });
 
-  controller.beginDrag({ x: 0, y: -5 });
+  controller.setTouchPoint({ x: 0, y: -5 });
+  controller.beginDrag();
   await controller.endDrag({ x: 3, y: -5 });
 
   expect(getHouseInSession(store).x).toBeCloseTo(0);

@@ -22,6 +22,7 @@ interface Drag {
 
 /** Turns drags and twists into layout changes in the store, without going through React. */
 export class GestureController {
+  private touchPoint: ScreenPoint = { x: 0, y: 0 };
   private drag: Drag | null = null;
   private twist: { start: Layout; snappedDeg: number | null } | null = null;
 
@@ -31,10 +32,15 @@ export class GestureController {
     private readonly onSnap: () => void,
   ) {}
 
-  beginDrag(point: ScreenPoint): void {
+  /** A drag is recognized only after some movement, which near the horizon spans metres of ground. */
+  setTouchPoint(point: ScreenPoint): void {
+    this.touchPoint = point;
+  }
+
+  beginDrag(): void {
     if (!this.canEdit() || this.twist) return;
     const start = beginGesture(this.store);
-    const applyRay = this.getRay(point).then((ray) => ray && this.createDragHandler(start, ray));
+    const applyRay = this.getRay(this.touchPoint).then((ray) => ray && this.createDragHandler(start, ray));
     this.drag = { applyRay, requestCount: 0, lastAppliedIndex: -1 };
   }
 

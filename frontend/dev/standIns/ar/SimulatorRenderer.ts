@@ -38,6 +38,7 @@ function createMarker(): Mesh {
 /** Draws the simulated plot and the AR scene on it, in the world frame, and only after a change. */
 export class SimulatorRenderer {
   house: House | null = null;
+  onRender: (() => void) | null = null;
   private readonly renderer: WebGLRenderer;
   private readonly plotScene = new PlotScene();
   private readonly camera = new PerspectiveCamera(VERTICAL_FIELD_OF_VIEW_DEG);
@@ -121,6 +122,7 @@ export class SimulatorRenderer {
   render(): void {
     this.cancelRender();
     this.plotScene.render(this.renderer, this.camera);
+    this.onRender?.();
   }
 
   dispose(): void {

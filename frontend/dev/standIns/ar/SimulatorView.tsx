@@ -12,12 +12,11 @@ import { SimulatedSession } from './SimulatedSession';
 const canvasStyle: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 const legendStyle: CSSProperties = {
   position: 'absolute',
-  top: 1,
+  top: 0,
   width: '100%',
   textAlign: 'center',
-  font: '10px Inter_500Medium, sans-serif',
+  font: '9px/12px Inter_500Medium, sans-serif',
   color: 'white',
-  textShadow: '0 0 3px black',
 };
 
 export function SimulatorView({ ref, ...props }: ArViewProps): ReactElement {
@@ -39,7 +38,7 @@ export function SimulatorView({ ref, ...props }: ArViewProps): ReactElement {
     <>
       <canvas ref={attachCanvas} style={canvasStyle} aria-hidden />
       <div style={legendStyle} aria-hidden>
-        Simulator: W A S D to walk, arrow keys to look, Shift for speed
+        Simulator · WASD to walk · arrows to look
       </div>
     </>
   );

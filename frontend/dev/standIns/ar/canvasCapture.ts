@@ -1,4 +1,5 @@
 import type { ArViewHandle } from '../../../native/adapters/ar';
+import { createDrawingContext } from './createDrawingContext';
 import type { SimulatorRenderer } from './SimulatorRenderer';
 
 const VIDEO_TYPE = 'video/mp4';
@@ -18,10 +19,17 @@ export function createCanvasCapture(renderer: SimulatorRenderer): Omit<ArViewHan
     },
 
     startRecording(onError) {
-      recorder = new MediaRecorder(renderer.canvas.captureStream(), { mimeType: VIDEO_TYPE });
-      // A canvas stream has frames only when the canvas is drawn.
-      const timer = setInterval(() => renderer.render(), VIDEO_FRAME_INTERVAL_MS);
-      recorder.addEventListener('stop', () => clearInterval(timer));
+      // A stream has frames only when its canvas is drawn, so a cheap copy is redrawn instead of the scene.
+      const copy = createDrawingContext(renderer.canvas.clientWidth, renderer.canvas.clientHeight);
+      renderer.onRender = () => copy.drawImage(renderer.canvas, 0, 0, copy.canvas.width, copy.canvas.height);
+      renderer.render();
+      const timer = setInterval(() => copy.drawImage(copy.canvas, 0, 0), VIDEO_FRAME_INTERVAL_MS);
+
+      recorder = new MediaRecorder(copy.canvas.captureStream(), { mimeType: VIDEO_TYPE });
+      recorder.addEventListener('stop', () => {
+        clearInterval(timer);
+        renderer.onRender = null;
+      });
       recorder.addEventListener('error', () => onError(new Error('MediaRecorder failed')));
       recorder.start();
     },

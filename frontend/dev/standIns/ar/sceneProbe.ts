@@ -2,6 +2,7 @@ import { Line3, Mesh, Plane, Vector3 } from 'three';
 import { getBearing } from '../../../geometry/angles';
 import type { GroundPoint, Vector3 as Point } from '../../../geometry/types';
 import type { ScreenPoint } from '../../../native/adapters/ar';
+import { createDrawingContext } from './createDrawingContext';
 import type { SimulatorRenderer } from './SimulatorRenderer';
 
 export type Rgb = [number, number, number];
@@ -19,8 +20,7 @@ export interface SceneProbe {
 
 function readPixels(renderer: SimulatorRenderer): ImageData {
   const { clientWidth, clientHeight } = renderer.canvas;
-  const context = new OffscreenCanvas(clientWidth, clientHeight).getContext('2d');
-  if (!context) throw new Error('The browser provides no 2D canvas context');
+  const context = createDrawingContext(clientWidth, clientHeight);
   renderer.render();
   context.drawImage(renderer.canvas, 0, 0, clientWidth, clientHeight);
   return context.getImageData(0, 0, clientWidth, clientHeight);

@@ -15,6 +15,7 @@ import {
 } from 'three';
 import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import { createGroundDecal } from '../../../scene/groundDecal';
+import { createDrawingContext } from './createDrawingContext';
 
 const FENCE = { minX: -21, maxX: 21, minZ: -9, maxZ: 45, postSpacingM: 3 };
 /** Survey stakes, for use as reference points. */
@@ -88,9 +89,8 @@ function createTrees(): Group {
 /** Flagstones under the starting point: a flat, detailed surface for the image target. */
 function createPaving(): Mesh {
   const stoneSizePx = 64;
-  const canvas = Object.assign(document.createElement('canvas'), { width: 512, height: 512 });
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('The browser provides no 2D canvas context');
+  const context = createDrawingContext(8 * stoneSizePx, 8 * stoneSizePx);
+  const { canvas } = context;
   context.fillStyle = '#6f6a60';
   context.fillRect(0, 0, canvas.width, canvas.height);
   for (let row = 0; row < 8; row += 1) {

@@ -37,7 +37,7 @@ declare global {
 export const simulatedDevice = createStore<SimulatedDevice>(() => ({
   position: { x: 0, z: 0 },
   bearingDeg: 180,
-  pitchDeg: -5,
+  pitchDeg: -4.3,
   sessionBearingDeg: 20 + Math.random() * 320,
   drift: { x: 0, z: 0 },
   compassErrorDeg: 0,
