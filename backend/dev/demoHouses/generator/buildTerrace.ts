@@ -72,7 +72,7 @@ export function buildTerrace(builder: MeshBuilder, design: HouseDesign): void {
   const { bounds, surface, pergolaBounds, posts = [] } = design.terrace;
   const [minX, , maxX, maxZ] = bounds;
   const entrance = getEntranceBounds(design);
-  const steps = builder.selectNode('Plinth trim');
+  const steps = builder.selectNode('Outdoor trim');
   addPlatform(builder.selectNode('Terrace'), surface, bounds, TERRACE_ELEVATION_M);
   addPlatform(steps, surface, [minX, maxZ - 0.1, maxX, maxZ + 0.36], TERRACE_ELEVATION_M / 2);
   if (!containsPoint(bounds, ...getCenter(entrance))) addPlatform(steps, surface, entrance, 0.16);
