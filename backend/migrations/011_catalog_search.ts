@@ -47,6 +47,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       include (paid_until, company_id, bedrooms, published_at, currency, price);
     create index on catalog_entries (currency, price, id)
       include (paid_until, company_id, bedrooms, published_at, area_m2);
+    create index on catalog_entries (bedrooms, area_m2, id)
+      include (paid_until, company_id, published_at, currency, price);
     create index on catalog_entries (bedrooms, currency, area_m2)
       include (paid_until, company_id, id, published_at, price);
     create index on catalog_entries (company_id)

@@ -1369,8 +1369,8 @@ export interface components {
         ModelPage: {
             items: components["schemas"]["ModelSummary"][];
             nextCursor: string | null;
-            /** @description Only on the first page. Counting stops at 1,000. */
-            resultCount: number | null;
+            /** @description Counting stops at 1,000 */
+            resultCount: number;
             /** @description True when more models match than resultCount says */
             isResultCountCapped: boolean;
         };

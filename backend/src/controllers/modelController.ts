@@ -1,11 +1,7 @@
 import type { Dependencies } from '../dependencies.ts';
 import { findRegionAt } from '../geo/regionIndex.ts';
 import { createNotFoundError } from '../http/apiError.ts';
-import {
-  countCatalogEntries,
-  listCatalogCurrencies,
-  listCatalogEntries,
-} from '../repositories/catalogRepository.ts';
+import { listCatalogCurrencies, searchCatalog } from '../repositories/catalogRepository.ts';
 import { findListedCompany } from '../repositories/companyDirectoryRepository.ts';
 import { findListedModel } from '../repositories/modelDetailRepository.ts';
 import { insertSearchEvent } from '../repositories/searchEventRepository.ts';
@@ -13,8 +9,6 @@ import { findCompanyIdsServing, type PointInRegion } from '../repositories/servi
 import type { IdParams } from '../schemas/commonSchemas.ts';
 import type { CatalogCurrency, ModelDetail, ModelPage, ModelQuery } from '../schemas/modelSchemas.ts';
 import { toModelDetail, toModelSummary } from '../services/catalogViews.ts';
-
-const MAX_RESULT_COUNT = 1000;
 
 type SearchFilters = Record<string, string | number | boolean | undefined>;
 
@@ -45,19 +39,14 @@ export async function listModels(
     nearbyCompanyIds: point && (await findCompanyIdsServing(database, point)),
   };
 
-  const { items, nextCursor } = await listCatalogEntries(database, filter, query);
-  const page = { items: items.map(toModelSummary), nextCursor };
-  if (cursor) return { ...page, resultCount: null, isResultCountCapped: false };
+  const page = await searchCatalog(database, filter, query);
 
-  const matchCount = nextCursor
-    ? await countCatalogEntries(database, filter, MAX_RESULT_COUNT + 1)
-    : items.length;
-  const resultCount = Math.min(matchCount, MAX_RESULT_COUNT);
   const filters = getSearchFilters(query, point);
-  // A query by ids looks up known models, and is not a search.
-  if (!query.ids && Object.keys(filters).length > 0)
-    await insertSearchEvent(database, { userId: caller?.id, filters, resultCount });
-  return { ...page, resultCount, isResultCountCapped: matchCount > MAX_RESULT_COUNT };
+  // A later page continues a search, and a query by ids looks up known models.
+  if (!cursor && !query.ids && Object.keys(filters).length > 0) {
+    await insertSearchEvent(database, { userId: caller?.id, filters, resultCount: page.resultCount });
+  }
+  return { ...page, items: page.items.map(toModelSummary) };
 }
 
 export async function listCurrencies(

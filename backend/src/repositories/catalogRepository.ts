@@ -4,8 +4,10 @@ import type { Database } from '../db/database.ts';
 import type { CatalogEntries, DB } from '../db/schema.generated.ts';
 import { createPage, decodeCursor, type Page } from '../http/paging.ts';
 import { currencySchema } from '../schemas/commonSchemas.ts';
-import type { CatalogCurrency, ModelQuery, ModelSort } from '../schemas/modelSchemas.ts';
+import type { CatalogCurrency, ModelPage, ModelQuery, ModelSort } from '../schemas/modelSchemas.ts';
 import { toIsoDate } from './listedCompany.ts';
+
+const MAX_RESULT_COUNT = 1000;
 
 export type CatalogFilter = Omit<ModelQuery, 'lat' | 'lng' | 'sort' | 'cursor' | 'limit'> & {
   now: Date;
@@ -87,18 +89,41 @@ export function selectEntries(
   return query;
 }
 
-export async function listCatalogEntries(
+/** Stops one past MAX_RESULT_COUNT. */
+async function countEntries(database: Database, filter: CatalogFilter): Promise<number> {
+  const { entryCount } = await database
+    .selectFrom(
+      selectEntries(database, filter)
+        .select('paidUntil')
+        .limit(MAX_RESULT_COUNT + 1)
+        .as('matches'),
+    )
+    .select(sql<number>`count(*)::integer`.as('entryCount'))
+    .executeTakeFirstOrThrow();
+  return entryCount;
+}
+
+export async function searchCatalog(
   database: Database,
   filter: CatalogFilter,
   { sort, cursor, limit }: Pick<ModelQuery, 'sort' | 'cursor' | 'limit'>,
-): Promise<Page<CatalogEntry>> {
+): Promise<Page<CatalogEntry> & Pick<ModelPage, 'resultCount' | 'isResultCountCapped'>> {
   const { columns, keySchema, direction } = SORT_ORDERS[sort];
   const sortKey = decodeCursor(cursor, keySchema);
   const columnList = sql.join(columns.map((column) => sql.ref(column)));
   const ordering = sql.join(columns.map((column) => sql`${sql.ref(column)} ${sql.raw(direction)}`));
 
+  const matchCount = await countEntries(database, filter);
+  const isResultCountCapped = matchCount > MAX_RESULT_COUNT;
+  // A few matches are collected first and then sorted, which the LIMIT forces. Otherwise the planner, which
+  // overestimates rare combinations such as five bedrooms under 60 m², would walk the whole sort index.
+  const matches = selectEntries(database, filter)
+    .select(columns)
+    .$if(!isResultCountCapped, (query) => query.limit(MAX_RESULT_COUNT));
+
   // The page's ids come from an index alone; only those rows are then read from the table.
-  let pageIds = selectEntries(database, filter)
+  let pageIds = database
+    .selectFrom(matches.as('matches'))
     .select('id')
     .orderBy(ordering)
     .limit(limit + 1);
@@ -115,19 +140,8 @@ export async function listCatalogEntries(
     .where(sql<boolean>`id = any(array${pageIds})`)
     .orderBy(ordering)
     .execute();
-  return createPage(entries, limit, (entry) => columns.map((column) => entry[column]));
-}
-
-export async function countCatalogEntries(
-  database: Database,
-  filter: CatalogFilter,
-  limit: number,
-): Promise<number> {
-  const { entryCount } = await database
-    .selectFrom(selectEntries(database, filter).select('paidUntil').limit(limit).as('matches'))
-    .select(sql<number>`count(*)::integer`.as('entryCount'))
-    .executeTakeFirstOrThrow();
-  return entryCount;
+  const page = createPage(entries, limit, (entry) => columns.map((column) => entry[column]));
+  return { ...page, resultCount: Math.min(matchCount, MAX_RESULT_COUNT), isResultCountCapped };
 }
 
 /** Steps through the price index from one currency to the next, which a GROUP BY would scan in full. */

@@ -62,7 +62,7 @@ export const modelDetailSchema = modelSummarySchema
 
 export const modelPageSchema = createPageSchema(modelSummarySchema)
   .extend({
-    resultCount: z.int().nullable().describe('Only on the first page. Counting stops at 1,000.'),
+    resultCount: z.int().describe('Counting stops at 1,000'),
     isResultCountCapped: z.boolean().describe('True when more models match than resultCount says'),
   })
   .meta({ id: 'ModelPage' });

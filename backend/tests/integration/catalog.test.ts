@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { sql } from 'kysely';
+import { seedLargeCatalog } from '../../benchmarks/catalog/seedLargeCatalog.ts';
 import { replaceServiceRegions } from '../../src/repositories/serviceRegionRepository.ts';
 import { createUser } from '../support/accountBuilders.ts';
 import { createCompany, createModel } from '../support/builders.ts';
@@ -181,10 +182,22 @@ describe('paging', () => {
     expect(order).toBe(expectedOrder);
   });
 
-  test('counts all results on the first page', async () => {
+  test('counts the results beyond the page', async () => {
     for (let index = 0; index < 3; index++) await createModel(server);
 
     expect(await getPage({ limit: 1 })).toMatchObject({ resultCount: 3, isResultCountCapped: false });
+  });
+
+  test('stops counting at 1,000 and still pages in order', async () => {
+    await seedLargeCatalog(server.database, 1200);
+
+    const firstPage = await getPage({ sort: 'priceAsc', limit: 5 });
+    const secondPage = await getPage({ sort: 'priceAsc', limit: 5, cursor: firstPage.nextCursor });
+
+    expect(firstPage).toMatchObject({ resultCount: 1000, isResultCountCapped: true });
+    expect([...firstPage.items, ...secondPage.items]).toEqual(
+      (await getPage({ sort: 'priceAsc', limit: 10 })).items,
+    );
   });
 
   test('answers 304 while the page is unchanged', async () => {
