@@ -7,6 +7,7 @@ const LOCATION_PERMISSION =
   'Sunplot uses your location to work out the sun’s path over your plot and to find companies that build there.';
 const LOCAL_NETWORK_PERMISSION = 'Sunplot looks for TVs on your Wi‑Fi so that it can show your house on one.';
 const MICROPHONE_PERMISSION = 'Sunplot uses the microphone while you record a video of the house.';
+const PICK_PHOTOS_PERMISSION = 'Sunplot uploads the pictures that you choose for your company and its homes.';
 const SAVE_PHOTOS_PERMISSION = 'Sunplot saves the photos and videos that you choose to your gallery.';
 
 /** Google returns to an iOS app through a URL scheme that is its client id in reverse. */
@@ -48,6 +49,7 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    ['expo-image-picker', { photosPermission: PICK_PHOTOS_PERMISSION }],
     ['expo-media-library', { savePhotosPermission: SAVE_PHOTOS_PERMISSION, granularPermissions: [] }],
     [
       'expo-location',

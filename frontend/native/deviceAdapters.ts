@@ -5,6 +5,7 @@ import type { FilesAdapter } from './adapters/filesAdapter';
 import type { LocationAdapter } from './adapters/location';
 import type { MapAdapter } from './adapters/map';
 import type { MediaLibraryAdapter } from './adapters/mediaLibrary';
+import type { PickersAdapter } from './adapters/pickers';
 import type { SharingAdapter } from './adapters/sharing';
 import type { AppleSignInAdapter, GoogleSignInAdapter, TokenStorageAdapter } from './adapters/signIn';
 import type { TexturesAdapter } from './adapters/textures';
@@ -18,6 +19,7 @@ export interface DeviceAdapters {
   location: LocationAdapter;
   map: MapAdapter;
   mediaLibrary: MediaLibraryAdapter;
+  pickers: PickersAdapter;
   sharing: SharingAdapter;
   tokenStorage: TokenStorageAdapter;
   appleSignIn: AppleSignInAdapter;

@@ -9,6 +9,7 @@ import { phoneMediaLibrary } from './phone/mediaLibrary';
 import { phoneCast } from './phone/phoneCast';
 import { phoneFiles } from './phone/phoneFiles';
 import { phoneTextures } from './phone/phoneTextures';
+import { phonePickers } from './phone/phonePickers';
 import { phoneSharing } from './phone/sharing';
 import { phoneTokenStorage } from './phone/tokenStorage';
 
@@ -20,6 +21,7 @@ export const phoneAdapters: DeviceAdapters = {
   location: phoneLocation,
   map: phoneMap,
   mediaLibrary: phoneMediaLibrary,
+  pickers: phonePickers,
   sharing: phoneSharing,
   tokenStorage: phoneTokenStorage,
   appleSignIn: phoneAppleSignIn,

@@ -68,6 +68,46 @@ export function RootNavigator(): ReactElement {
         options={{ gestureEnabled: false }}
         getComponent={() => require('../screens/ArPlacementScreen').ArPlacementScreen}
       />
+      <Stack.Screen
+        name="CompanyConsole"
+        getComponent={() => require('../screens/CompanyConsoleScreen').CompanyConsoleScreen}
+      />
+      <Stack.Screen
+        name="ConsoleProfile"
+        getComponent={() => require('../screens/ConsoleProfileScreen').ConsoleProfileScreen}
+      />
+      <Stack.Screen
+        name="ConsoleTeam"
+        getComponent={() => require('../screens/ConsoleTeamScreen').ConsoleTeamScreen}
+      />
+      <Stack.Screen
+        name="ConsoleRegions"
+        getComponent={() => require('../screens/ConsoleRegionsScreen').ConsoleRegionsScreen}
+      />
+      <Stack.Screen
+        name="RegionDrawing"
+        getComponent={() => require('../screens/RegionDrawingScreen').RegionDrawingScreen}
+      />
+      <Stack.Screen
+        name="ConsoleModels"
+        getComponent={() => require('../screens/ConsoleModelsScreen').ConsoleModelsScreen}
+      />
+      <Stack.Screen
+        name="ModelEditor"
+        getComponent={() => require('../screens/ModelEditorScreen').ModelEditorScreen}
+      />
+      <Stack.Screen
+        name="TerraceEditor"
+        getComponent={() => require('../screens/TerraceEditorScreen').TerraceEditorScreen}
+      />
+      <Stack.Screen
+        name="ConsoleInbox"
+        getComponent={() => require('../screens/ConsoleInboxScreen').ConsoleInboxScreen}
+      />
+      <Stack.Screen
+        name="ConsoleRequest"
+        getComponent={() => require('../screens/ConsoleRequestScreen').ConsoleRequestScreen}
+      />
     </Stack.Navigator>
   );
 }

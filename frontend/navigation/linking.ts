@@ -26,6 +26,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       SignIn: 'sign-in',
       RequestQuote: 'models/:modelId/quote',
       CompanyConsole: 'console',
+      ConsoleModels: 'console/models',
+      ModelEditor: 'console/models/:modelId',
+      ConsoleInbox: 'console/inbox',
+      ConsoleRequest: 'console/inbox/:quoteId',
     },
   },
 };

@@ -31,6 +31,15 @@ export type RootStackParamList = {
   RequestQuote: { modelId: string; projectId?: string };
 
   CompanyConsole: undefined;
+  ConsoleProfile: undefined;
+  ConsoleTeam: undefined;
+  ConsoleRegions: undefined;
+  RegionDrawing: { regionId: string } | undefined;
+  ConsoleModels: undefined;
+  ModelEditor: { modelId: string };
+  TerraceEditor: { modelId: string };
+  ConsoleInbox: { modelId: string; modelName: string } | undefined;
+  ConsoleRequest: { quoteId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

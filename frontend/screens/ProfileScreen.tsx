@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../components/account/AccountCard';
 import { AccountRows } from '../components/account/AccountRows';
+import { ConsoleRow } from '../components/console/ConsoleRow';
 import { PreferenceRows } from '../components/profile/PreferenceRows';
 import { AppText, LargeHeader, ListGroup, ListRow, Screen } from '../components/ui';
 import { useFavoritesStore } from '../stores/favoritesStore';
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactElement {
           value={favoriteCount > 0 ? String(favoriteCount) : undefined}
           onPress={() => navigation.navigate('SavedHomes')}
         />
+        <ConsoleRow />
       </ListGroup>
       <PreferenceRows />
       <ListGroup title={t('profile.about')}>

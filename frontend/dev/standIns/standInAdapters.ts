@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../native/deviceAdapters';
+import { browserPickers } from './browserPickers';
 import { arStandIn, cameraStandIn, mediaLibraryStandIn, sharingStandIn } from './ar/standIns';
 import { browserFiles } from './browserFiles';
 import { browserTextures } from './browserTextures';
@@ -15,6 +16,7 @@ export const standInAdapters: DeviceAdapters = {
   location: locationStandIn,
   map: { MapView: OutlineMapView },
   mediaLibrary: mediaLibraryStandIn,
+  pickers: browserPickers,
   sharing: sharingStandIn,
   tokenStorage: tokenStorageStandIn,
   appleSignIn: appleSignInStandIn,

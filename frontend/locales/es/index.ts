@@ -7,6 +7,11 @@ import { capture } from './capture';
 import { catalog } from './catalog';
 import { common } from './common';
 import { compare } from './compare';
+import { companyConsole } from './companyConsole';
+import { inbox } from './inbox';
+import { editor } from './editor';
+import { importMessages } from './importMessages';
+import { currencyNames } from './currencyNames';
 import { errors } from './errors';
 import { map } from './map';
 import { modelDetail } from './modelDetail';
@@ -32,6 +37,11 @@ export const es: typeof en = {
   catalog,
   common,
   compare,
+  console: companyConsole,
+  inbox,
+  editor,
+  importMessages,
+  currencyNames,
   errors,
   map,
   modelDetail,

@@ -1,0 +1,11 @@
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { getAuthHeaders } from '../../services/apiClient';
+import { useSessionStore } from '../../stores/sessionStore';
+import { RemoteImage } from '../ui';
+
+/** A draft's images and plans are served only with a member's session. */
+export function PrivateImage(props: ComponentProps<typeof RemoteImage>): ReactElement {
+  const token = useSessionStore((session) => session.token);
+  const headers = useMemo(() => getAuthHeaders(token), [token]);
+  return <RemoteImage {...props} headers={headers} />;
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { showErrorToast } from '../../hooks/console/useConsoleQuery';
+import { AppText, Button, Icon, Row } from '../ui';
+import type { StepProps } from './stepProps';
+
+const STATUS_ICONS = {
+  saved: 'cloud-done-outline',
+  saving: 'cloud-upload-outline',
+  failed: 'cloud-offline-outline',
+  invalid: 'alert-circle-outline',
+} as const;
+
+export function SaveStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'>): ReactElement {
+  const { t } = useTranslation();
+  const { status } = draft;
+  const color = status === 'failed' || status === 'invalid' ? 'danger' : 'textSecondary';
+  const publishedKey = model.hasUnpublishedChanges ? 'savedUnpublished' : 'unchanged';
+  return (
+    <Row gap="xs" style={styles.status}>
+      <Icon name={STATUS_ICONS[status]} size={16} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        role={color === 'danger' ? 'alert' : undefined}
+        style={styles.text}
+      >
+        {t(`editor.saveStatus.${status === 'saved' && model.status !== 'draft' ? publishedKey : status}`)}
+      </AppText>
+      {status === 'failed' && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('common.retry')}
+          onPress={() => draft.saveSpecs().catch(showErrorToast)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ status: { justifyContent: 'center' }, text: { flexShrink: 1 } });
