@@ -1,0 +1,36 @@
+import type { APIRequestContext, Page } from '@playwright/test';
+import type { ApiSchemas } from '../../frontend/types/apiOperations';
+import { API_ORIGIN } from './environment';
+import { createApiSession } from './signIn';
+
+/** Casa Lenga, by Bosque Lento, which builds in La Araucanía. */
+export const QUOTED_MODEL_ID = 'd0000000-0000-4000-8000-000000000001';
+const MEMBER_EMAIL = 'member@bosque-lento.example';
+
+export const getSendButton = (page: Page) => page.getByRole('button', { name: 'Send request' });
+export const getConsentBox = (page: Page) =>
+  page.getByRole('checkbox', { name: /^I agree to share my details/ });
+
+/** Fills the required fields of Request quote, which must be open. It does not tick the consent. */
+export async function fillQuoteForm(page: Page, regionLabel = 'Pucón, La Araucanía') {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ana Rojas');
+  await page.getByRole('textbox', { name: 'Plot region' }).fill(regionLabel);
+}
+
+/** The inbox of QUOTED_MODEL_ID's company, through the API. */
+export async function openCompanyInbox(request: APIRequestContext) {
+  const headers = await createApiSession(request, MEMBER_EMAIL);
+  return {
+    async listQuotes(buyerEmail: string) {
+      const response = await request.get(`${API_ORIGIN}/api/v1/company/quotes?limit=100`, { headers });
+      const { items }: ApiSchemas['CompanyQuotePage'] = await response.json();
+      return items.filter(({ email }) => email === buyerEmail);
+    },
+    markContacted: (id: string) =>
+      request.patch(`${API_ORIGIN}/api/v1/quotes/${id}`, {
+        headers,
+        data: { status: 'contacted' },
+        failOnStatusCode: true,
+      }),
+  };
+}
