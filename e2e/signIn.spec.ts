@@ -36,7 +36,7 @@ test('Acceptance check 10: e-mail code', async ({ page, request }) => {
   const response = await request.post(`${API_ORIGIN}/api/v1/auth/email/verify`, { data: { email, code } });
   expect(await response.json()).toMatchObject({ code: 'codeExpired' });
 
-  // The button is enabled once the 60 s resend gap has passed.
+  // The button appears once the 60 s resend gap has passed.
   await getButton(page, 'Send a new code').click({ timeout: 90_000 });
   await expect(codeInput).toBeEditable();
   await codeInput.fill(await getEmailCode(request, email));

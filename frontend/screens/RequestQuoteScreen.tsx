@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SignInSteps } from '../components/account/SignInSteps';
+import { INTRO_PICTURE_STYLE } from '../components/account/StepIntro';
 import { QuoteConfirmation } from '../components/quotes/QuoteConfirmation';
 import { QuoteForm } from '../components/quotes/QuoteForm';
 import {
@@ -29,12 +30,13 @@ export function RequestQuoteScreen({ navigation, route }: ScreenProps<'RequestQu
   const project = useProjects().find(({ id, model }) =>
     projectId ? id === projectId : model.id === modelId,
   );
-  const [quoteId, setQuoteId] = useState<string | null>(null);
+  const [queuedQuote, setQueuedQuote] = useState<{ accountId: string; quoteId: string } | null>(null);
   // Offline, a saved project's snapshot stands in for the model.
   const model = modelQuery.data ?? (modelQuery.isError ? project?.model : undefined);
 
-  if (user && model && quoteId)
-    return <QuoteConfirmation accountId={user.id} quoteId={quoteId} model={model} />;
+  if (model && queuedQuote && queuedQuote.accountId === user?.id) {
+    return <QuoteConfirmation {...queuedQuote} model={model} />;
+  }
 
   if (!model || isNotFoundError(modelQuery.error)) {
     return (
@@ -59,14 +61,23 @@ export function RequestQuoteScreen({ navigation, route }: ScreenProps<'RequestQu
     );
   }
 
-  if (user)
-    return <QuoteForm key={user.id} user={user} model={model} project={project} onQueued={setQuoteId} />;
+  if (user) {
+    return (
+      <QuoteForm
+        key={user.id}
+        user={user}
+        model={model}
+        project={project}
+        onQueued={(quoteId) => setQueuedQuote({ accountId: user.id, quoteId })}
+      />
+    );
+  }
 
   const { thumbnailUrl, blurhash } = model.coverImage;
   return (
     <SignInSteps
       intro={{
-        picture: <RemoteImage url={thumbnailUrl} blurhash={blurhash} style={styles.picture} />,
+        picture: <RemoteImage url={thumbnailUrl} blurhash={blurhash} style={INTRO_PICTURE_STYLE} />,
         title: t('quotes.signIn.title'),
         message: t('quotes.signIn.message', { company: model.company.name, model: model.name }),
       }}
@@ -88,6 +99,5 @@ function FormSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 180, height: 120, borderRadius: radii.lg },
   skeleton: { gap: spacing.xl },
 });

@@ -28,7 +28,7 @@ function UserRows({ user }: { user: User }): ReactElement {
   return (
     <ListGroup title={t('account.rows.title')}>
       <ListRow
-        icon="download-outline"
+        icon="share-outline"
         title={t('account.rows.export')}
         subtitle={t('account.rows.exportHint')}
         trailing={renderProgress(exportData)}

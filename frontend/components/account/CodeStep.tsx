@@ -7,7 +7,7 @@ import type { SignInFlow } from '../../hooks/account/useSignInFlow';
 import { useBackButton } from '../../hooks/useBackButton';
 import { getErrorDetails, type CodeChallenge } from '../../services/account/signInRequests';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { AppText, Button, Header, IconTile, Notice, Screen, spacing } from '../ui';
+import { AppText, Button, Header, Notice, Screen, spacing } from '../ui';
 import { CodeInput } from './CodeInput';
 import { StepIntro } from './StepIntro';
 
@@ -42,18 +42,20 @@ export function CodeStep({ flow, challenge }: { flow: SignInFlow; challenge: Cod
   }
 
   const problem = getProblem();
-  const resendButton = (
-    <Button
-      label={
-        resendAfterS > 0 ? t('account.code.resendIn', { seconds: resendAfterS }) : t('account.code.resend')
-      }
-      variant={isCodeUnusable ? 'primary' : 'plain'}
-      size={isCodeUnusable ? 'regular' : 'small'}
-      isDisabled={resendAfterS > 0}
-      isLoading={codeRequest.isPending}
-      onPress={() => codeRequest.mutate(challenge)}
-    />
-  );
+  const resendControl =
+    resendAfterS > 0 ? (
+      <AppText variant="label" color="textSecondary" align="center" isTabular style={styles.countdown}>
+        {t('account.code.resendIn', { seconds: resendAfterS })}
+      </AppText>
+    ) : (
+      <Button
+        label={t('account.code.resend')}
+        variant={isCodeUnusable ? 'primary' : 'plain'}
+        size={isCodeUnusable ? 'regular' : 'small'}
+        isLoading={codeRequest.isPending}
+        onPress={() => codeRequest.mutate(challenge)}
+      />
+    );
   const verifyButton = (
     <Button
       label={t('account.code.verify')}
@@ -66,10 +68,10 @@ export function CodeStep({ flow, challenge }: { flow: SignInFlow; challenge: Cod
   return (
     <Screen
       header={<Header title={t('account.signIn.title')} />}
-      footer={isCodeUnusable ? resendButton : verifyButton}
+      footer={isCodeUnusable ? resendControl : verifyButton}
     >
+      {/* No picture, so that the boxes stay above the keyboard on a small phone. */}
       <StepIntro
-        picture={<IconTile icon="mail-unread" size={56} />}
         title={t(challenge.googleIdToken ? 'account.code.confirmTitle' : 'account.code.title')}
         message={
           <>
@@ -95,11 +97,14 @@ export function CodeStep({ flow, challenge }: { flow: SignInFlow; challenge: Cod
         </AppText>
       )}
       <View style={styles.actions}>
-        {!isCodeUnusable && resendButton}
+        {!isCodeUnusable && resendControl}
         <Button label={t('account.code.changeEmail')} variant="plain" size="small" onPress={showMethodStep} />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xs },
+  countdown: { paddingVertical: spacing.md },
+});

@@ -49,9 +49,12 @@ export function ControlledField<Values extends FieldValues>({
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
       error={getFieldError(fieldState.error)}
       {...textFieldProps}
+      onBlur={(event) => {
+        onBlur();
+        textFieldProps.onBlur?.(event);
+      }}
     />
   );
 }

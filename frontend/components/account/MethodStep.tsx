@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,7 @@ const formSchema = z.object({ email: emailField });
 export function MethodStep({ flow, intro }: { flow: SignInFlow; intro: StepIntroProps }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const providers = useSignInProviders();
   const expiredUser = useUser();
   const { providerSignIn, codeRequest, challenge } = flow;
@@ -88,6 +90,12 @@ export function MethodStep({ flow, intro }: { flow: SignInFlow; intro: StepIntro
         enterKeyHint="send"
         onSubmitEditing={() => requestCode()}
         {...EMAIL_INPUT_PROPS}
+      />
+      <Button
+        label={t('account.signIn.legal')}
+        variant="plain"
+        size="small"
+        onPress={() => navigation.navigate('Article', { topic: 'legal' })}
       />
     </Screen>
   );

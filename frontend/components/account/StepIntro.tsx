@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Entrance } from '../interactive/Entrance';
-import { AppText, spacing } from '../ui';
+import { AppText, radii, spacing } from '../ui';
+
+export const INTRO_PICTURE_STYLE = { width: 216, height: 144, borderRadius: radii.lg };
 
 export interface StepIntroProps {
-  picture: ReactNode;
+  picture?: ReactNode;
   title: string;
   message: ReactNode;
 }

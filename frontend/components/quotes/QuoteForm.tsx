@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CURRENT_CONSENT_TEXT_VERSION, MAX_QUOTE_REGION_LENGTH } from '../../../backend/src/rules/quote';
-import { getPlaceLabel } from '../../hooks/quotes/usePlotRegion';
 import { useProjectSummaryText } from '../../hooks/quotes/useProjectSummaryText';
 import { useQuoteForm, type QuoteFormInput } from '../../hooks/quotes/useQuoteForm';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getConsentText } from '../../services/quotes/consentText';
 import { toProjectSummary } from '../../services/quotes/quoteForm';
 import { getErrorMessage } from '../../utils/getErrorMessage';
@@ -21,8 +21,6 @@ import {
   Card,
   Checkbox,
   Header,
-  ListGroup,
-  ListRow,
   Notice,
   OfflineBanner,
   Screen,
@@ -31,6 +29,7 @@ import {
 } from '../ui';
 import { MessageField } from './MessageField';
 import { QuotedModelCard } from './QuotedModelCard';
+import { RegionSuggestions } from './RegionSuggestions';
 import { StartMonthField } from './StartMonthField';
 
 export function QuoteForm(input: QuoteFormInput): ReactElement {
@@ -39,6 +38,9 @@ export function QuoteForm(input: QuoteFormInput): ReactElement {
   const getProjectSummaryText = useProjectSummaryText();
   const state = useQuoteForm(input);
   const { control, setValue, setFocus } = state.form;
+  const [isRegionFocused, setIsRegionFocused] = useState(false);
+  // The delay lets a press on a suggestion finish when that press takes the focus from the field.
+  const isEditingRegion = useDebouncedValue(isRegionFocused);
   const names = { company: model.company.name, model: model.name };
   const consentText = getConsentText(t, {
     consentTextVersion: CURRENT_CONSENT_TEXT_VERSION,
@@ -51,7 +53,7 @@ export function QuoteForm(input: QuoteFormInput): ReactElement {
     Keyboard.dismiss();
   }
 
-  const footer = (
+  const sendControls = (
     <>
       {state.error && <Notice tone="danger" message={getErrorMessage(state.error)} />}
       <Button
@@ -68,6 +70,14 @@ export function QuoteForm(input: QuoteFormInput): ReactElement {
       )}
     </>
   );
+
+  // In the footer, the suggestions sit above the keyboard; under the field, the keyboard would cover them.
+  const footer =
+    isEditingRegion && state.regionSuggestions.length > 0 ? (
+      <RegionSuggestions places={state.regionSuggestions} onSelect={selectRegion} />
+    ) : (
+      sendControls
+    );
 
   return (
     <Screen header={<Header title={t('quotes.form.title')} />} footer={footer}>
@@ -113,20 +123,9 @@ export function QuoteForm(input: QuoteFormInput): ReactElement {
             autoCapitalize="words"
             autoCorrect={false}
             maxLength={MAX_QUOTE_REGION_LENGTH}
+            onFocus={() => setIsRegionFocused(true)}
+            onBlur={() => setIsRegionFocused(false)}
           />
-          {state.regionSuggestions.length > 0 && (
-            <ListGroup>
-              {state.regionSuggestions.map((place) => (
-                <ListRow
-                  key={place.id}
-                  icon="location-outline"
-                  title={getPlaceLabel(place)}
-                  value={place.countryCode}
-                  onPress={() => selectRegion(getPlaceLabel(place))}
-                />
-              ))}
-            </ListGroup>
-          )}
           {state.isOutOfArea && (
             <Notice tone="warning" icon="map" message={t('quotes.outOfArea.message', names)} />
           )}

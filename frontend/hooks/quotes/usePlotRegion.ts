@@ -4,8 +4,6 @@ import { requestApi } from '../../services/apiClient';
 import type { Project } from '../../types/project';
 import { usePlaceSearch, type Place } from '../location/usePlaceSearch';
 
-const MAX_SUGGESTION_COUNT = 3;
-
 export function getPlaceLabel({ type, name, adminName }: Place): string {
   return type === 'town' && adminName ? `${name}, ${adminName}` : name;
 }
@@ -28,5 +26,5 @@ export function useRegionCandidates(regionLabel: string): { suggestions: Place[]
   const places = usePlaceSearch(regionLabel.split(',')[0]).data ?? [];
   const exactPlaces = places.filter((place) => getPlaceLabel(place) === regionLabel.trim());
   if (exactPlaces.length > 0) return { suggestions: [], locations: exactPlaces };
-  return { suggestions: places.slice(0, MAX_SUGGESTION_COUNT), locations: places };
+  return { suggestions: places, locations: places };
 }

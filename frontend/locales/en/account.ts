@@ -21,7 +21,8 @@ export const account = {
     providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
     or: 'or',
     emailPlaceholder: 'name@example.com',
-    emailHint: 'No password needed. New here? This creates your free account.',
+    emailHint: 'No password. New accounts are free.',
+    legal: 'Terms and privacy',
     sendCode: 'Send me a code',
     offline: 'You need a connection to sign in.',
   },
@@ -37,7 +38,7 @@ export const account = {
     noAttemptsLeft: 'Too many wrong attempts. This code no longer works, so ask for a new one.',
     verify: 'Verify code',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
     changeEmail: 'Use another e-mail',
   },
   card: {
@@ -54,7 +55,7 @@ export const account = {
   rows: {
     title: 'Account',
     export: 'Export my data',
-    exportHint: 'Your profile, requests and projects in one file',
+    exportHint: 'Profile, requests and projects',
     signOut: 'Sign out',
     delete: 'Delete my account',
   },

@@ -80,7 +80,7 @@ export const quotes = {
     closed: 'Closed',
     withdrawn: 'Withdrawn',
   },
-  timeline: { sent: 'Request', contacted: 'Contact', closed: 'Close', withdrawn: 'Withdrawal' },
+  timeline: { sent: 'Requested', contacted: 'First contact', closed: 'Finished', withdrawn: 'Withdrawal' },
   details: {
     dataTitle: 'Your details',
     phone: 'Phone',

@@ -21,7 +21,8 @@ export const account = {
     providers: { apple: 'Continuar con Apple', google: 'Continuar con Google' },
     or: 'o',
     emailPlaceholder: 'nombre@ejemplo.com',
-    emailHint: 'Sin contraseña. Si es tu primera vez, crearemos tu cuenta gratis.',
+    emailHint: 'Sin contraseña. Crear una cuenta es gratis.',
+    legal: 'Términos y privacidad',
     sendCode: 'Enviarme un código',
     offline: 'Necesitas conexión para iniciar sesión.',
   },
@@ -37,7 +38,7 @@ export const account = {
     noAttemptsLeft: 'Demasiados intentos fallidos. Este código ya no sirve: pide uno nuevo.',
     verify: 'Verificar código',
     resend: 'Enviar otro código',
-    resendIn: 'Enviar otro código en {{seconds}} s',
+    resendIn: 'Podrás pedir otro código en {{seconds}} s',
     changeEmail: 'Usar otro correo',
   },
   card: {
@@ -54,7 +55,7 @@ export const account = {
   rows: {
     title: 'Cuenta',
     export: 'Exportar mis datos',
-    exportHint: 'Tu perfil, solicitudes y proyectos en un archivo',
+    exportHint: 'Perfil, solicitudes y proyectos',
     signOut: 'Cerrar sesión',
     delete: 'Eliminar mi cuenta',
   },
