@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import type { SignInFlow } from '../../hooks/account/useSignInFlow';
 import { useSignInProviders } from '../../hooks/account/useSignInProviders';
@@ -27,12 +27,16 @@ import { ControlledField, EMAIL_INPUT_PROPS } from './ControlledField';
 import { PROVIDER_BUTTON_HEIGHT, ProviderButton } from './ProviderButton';
 import { StepIntro, type StepIntroProps } from './StepIntro';
 
+/** On a shorter screen, the picture would push the e-mail field out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 760;
+
 const formSchema = z.object({ email: emailField });
 
 export function MethodStep({ flow, intro }: { flow: SignInFlow; intro: StepIntroProps }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const providers = useSignInProviders();
   const expiredUser = useUser();
   const { providerSignIn, codeRequest, challenge } = flow;
@@ -58,7 +62,7 @@ export function MethodStep({ flow, intro }: { flow: SignInFlow; intro: StepIntro
         </>
       }
     >
-      <StepIntro {...intro} />
+      <StepIntro {...intro} picture={height >= MIN_HEIGHT_FOR_PICTURE && intro.picture} />
       <OfflineBanner message={t('account.signIn.offline')} />
       {providerSignIn.isError && <Notice tone="danger" message={getErrorMessage(providerSignIn.error)} />}
       {providers?.length !== 0 && (

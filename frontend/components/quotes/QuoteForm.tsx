@@ -126,7 +126,7 @@ export function QuoteForm(input: QuoteFormInput): ReactElement {
             onFocus={() => setIsRegionFocused(true)}
             onBlur={() => setIsRegionFocused(false)}
           />
-          {state.isOutOfArea && (
+          {state.isOutOfArea && !isEditingRegion && (
             <Notice tone="warning" icon="map" message={t('quotes.outOfArea.message', names)} />
           )}
           <StartMonthField control={control} />
