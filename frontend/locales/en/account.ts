@@ -72,7 +72,7 @@ export const account = {
   delete: {
     title: 'Delete your account?',
     message:
-      'Your projects, photos and videos will be deleted from every phone, and your details erased from your quote requests. This can’t be undone.',
+      'Your projects, photos and videos will be deleted from Sunplot and from this phone, and your details erased from your quote requests. This can’t be undone.',
     memberMessage: 'If you are your company’s only member, its homes will leave the catalog.',
     confirm: 'Delete account',
     done: 'Your account was deleted',

@@ -72,7 +72,7 @@ export const account = {
   delete: {
     title: '¿Eliminar tu cuenta?',
     message:
-      'Tus proyectos, fotos y videos se eliminarán de todos tus teléfonos, y tus datos se borrarán de tus solicitudes. No se puede deshacer.',
+      'Tus proyectos, fotos y videos se eliminarán de Sunplot y de este teléfono, y tus datos se borrarán de tus solicitudes. No se puede deshacer.',
     memberMessage: 'Si eres el único miembro de tu empresa, sus casas saldrán del catálogo.',
     confirm: 'Eliminar cuenta',
     done: 'Tu cuenta fue eliminada',
