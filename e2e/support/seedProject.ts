@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { SAMPLE_PROJECT_FIELDS } from '../../frontend/testing/sampleProjectFields';
 import type { ModelDetail } from '../../frontend/types/catalog';
 import type { Project, ProjectFields } from '../../frontend/types/project';
+import { CASA_LENGA_ID } from './ar';
 import { API_ORIGIN } from './environment';
 
 /** The cache in which the files stand-in keeps the simulated phone's files. */
 const FILES_CACHE_NAME = 'sunplot-files';
-const DEFAULT_MODEL_ID = 'd0000000-0000-4000-8000-000000000001';
 
 interface SeedOptions extends Partial<Omit<ProjectFields, 'model'>> {
   modelId?: string;
@@ -16,27 +17,14 @@ interface SeedOptions extends Partial<Omit<ProjectFields, 'model'>> {
 /** Stores a project near Temuco on the simulated phone. The app shows it after the next `page.goto`. */
 export async function seedProject(
   page: Page,
-  { modelId = DEFAULT_MODEL_ID, photoCount = 0, ...fields }: SeedOptions = {},
+  { modelId = CASA_LENGA_ID, photoCount = 0, ...fields }: SeedOptions = {},
 ) {
   const model: ModelDetail = await (await page.request.get(`${API_ORIGIN}/api/v1/models/${modelId}`)).json();
   const id = randomUUID();
   const createdAt = new Date().toISOString();
   const project: Project = {
     id,
-    name: 'Lake house',
-    plotLabel: 'Lot 12',
-    plotWidthM: 30,
-    plotDepthM: 40,
-    plotHeadingDeg: 0,
-    lat: -38.7,
-    lng: -72.6,
-    timeZone: 'America/Santiago',
-    offsetX: 0,
-    offsetZ: 0,
-    elevationM: 0,
-    headingDeg: 0,
-    pool: null,
-    anchor: null,
+    ...SAMPLE_PROJECT_FIELDS,
     model,
     imagePaths: { thumbnail: null, referencePhoto: null },
     media: Array.from({ length: photoCount }, (_, index) => ({

@@ -1,7 +1,10 @@
+import { getRectangleCorners } from '../../backend/src/rules/pool';
 import { useProjectStore } from '../stores/projectStore';
 import type { ModelDetail } from '../types/catalog';
 import type { ProjectFields } from '../types/project';
+import { createModelSummary } from './catalogBuilders';
 import type { MemoryFiles } from './createMemoryFiles';
+import { SAMPLE_PROJECT_FIELDS } from './sampleProjectFields';
 
 /** Empties the in-memory store, as a restart of the app does. */
 export function resetProjectStore() {
@@ -13,22 +16,12 @@ export function createDownloadableModel(files: MemoryFiles, versionId = 'version
   const content = 'glb';
   const modelFileUrl = `/files/${versionId}.glb`;
   files.sources.set(modelFileUrl, content);
-  const image = { url: '/files/cover.webp', thumbnailUrl: '/files/cover-small.webp', blurhash: '' };
+  const summary = createModelSummary();
   return {
-    id: 'model-1',
-    name: 'Casa Lenga',
+    ...summary,
     description: '',
-    company: { id: 'company-1', name: 'Bosque Lento', logoUrl: null, description: '', serviceRegions: [] },
-    areaM2: 120,
-    bedrooms: 3,
-    bathrooms: 2,
-    floors: 1,
-    price: 90_000_000,
-    currency: 'CLP',
-    priceScope: 'turnkey',
-    priceDate: '2026-06-01',
-    coverImage: image,
-    images: [image],
+    company: { ...summary.company, logoUrl: null, description: '', serviceRegions: [] },
+    images: [summary.coverImage],
     roofType: 'gable',
     eaveDepthM: 0.6,
     footprintWidthM: 12,
@@ -48,12 +41,7 @@ export function createDownloadableModel(files: MemoryFiles, versionId = 'version
         heightM: 5,
         eaveDepthM: 0.6,
         floorCount: 1,
-        footprintPolygon: [
-          { x: -6, z: -5 },
-          { x: 6, z: -5 },
-          { x: 6, z: 5 },
-          { x: -6, z: 5 },
-        ],
+        footprintPolygon: getRectangleCorners(12, 10),
         terracePolygon: null,
         terraceElevationM: 0,
         floors: [],
@@ -74,20 +62,7 @@ export function createProjectFields(
   overrides: Partial<ProjectFields> = {},
 ): ProjectFields {
   return {
-    name: 'Lake house',
-    plotLabel: 'Lot 12',
-    plotWidthM: 30,
-    plotDepthM: 40,
-    plotHeadingDeg: 0,
-    lat: -38.7,
-    lng: -72.6,
-    timeZone: 'America/Santiago',
-    offsetX: 0,
-    offsetZ: 0,
-    elevationM: 0,
-    headingDeg: 0,
-    pool: null,
-    anchor: null,
+    ...SAMPLE_PROJECT_FIELDS,
     model: createDownloadableModel(files),
     ...overrides,
   };

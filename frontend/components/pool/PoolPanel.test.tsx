@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import type { Pool } from '../../../backend/src/rules/pool';
+import { getRectangleCorners, type Pool } from '../../../backend/src/rules/pool';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { PoolPanel } from './PoolPanel';
 
-const FOOTPRINT = [
-  { x: -6, z: -5 },
-  { x: 6, z: -5 },
-  { x: 6, z: 5 },
-  { x: -6, z: 5 },
-];
+const FOOTPRINT = getRectangleCorners(12, 10);
 const HOUSE = { offsetX: 0, offsetZ: 0, headingDeg: 40 };
 
 function StatefulPanel() {
