@@ -43,7 +43,7 @@ test.describe('with the phone set to Madrid and location denied', () => {
       Object.assign(window, { simulatedLocationOverrides: { permission: 'denied' } }),
     );
     await openSunPanel(page);
-    await page.getByRole('button', { name: /on the map/ }).click();
+    await getButton(page, 'Choose on the map').click();
     await page.getByRole('searchbox').fill(`38°42'S 72°36'W`);
     await page.getByRole('button', { name: 'Use these coordinates' }).click();
     await getButton(page, 'Use this location').click();

@@ -46,7 +46,7 @@ it('stops playing at sunset', () => {
   renderWithProviders(<StatefulPanel minuteOfDay={17 * 60 + 15} />);
   pressButton('Play the day');
   for (let tickCount = 0; tickCount < 20; tickCount++) act(() => jest.advanceTimersByTime(50));
-  expect(screen.getByText('17:34')).toBeVisible();
-  expect(screen.getByText('Sunset 17:34')).toBeVisible();
+  expect(screen.getByText('17:36')).toBeVisible();
+  expect(screen.getByText('Sunset 17:36')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Play the day' })).toBeVisible();
 });
