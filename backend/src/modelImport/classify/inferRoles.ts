@@ -10,10 +10,14 @@ import {
   sumArea,
 } from '../geometry/mesh.ts';
 import { filterByRole, isGlass, type Part, type Role } from '../sourceModel.ts';
+import { findWallInfill } from './findWallInfill.ts';
 
 /** Taller than a door with its frame. */
 const MIN_WALL_HEIGHT_M = 2.25;
 const MIN_WALL_LENGTH_M = 0.35;
+const MAX_DOOR_WIDTH_M = 3;
+const MAX_FENCE_HEIGHT_M = 2.05;
+const MIN_EAVE_HEIGHT_M = 1.2;
 const MIN_WALL_FILL_RATIO = 0.35;
 const MIN_ROOF_CLEARANCE_M = 1.9;
 const MAX_SLAB_THICKNESS_M = 0.6;
@@ -31,7 +35,8 @@ interface Levels {
 function isWallShaped(part: Part): boolean {
   const size = getSize(part.bounds);
   const lengthM = Math.hypot(size.x, size.z);
-  if (size.y < MIN_WALL_HEIGHT_M || lengthM < MIN_WALL_LENGTH_M) return false;
+  const minHeightM = lengthM > MAX_DOOR_WIDTH_M ? MAX_FENCE_HEIGHT_M : MIN_WALL_HEIGHT_M;
+  if (size.y < minHeightM || lengthM < MIN_WALL_LENGTH_M) return false;
   return getVerticalArea([part]) >= MIN_WALL_FILL_RATIO * size.y * lengthM;
 }
 
@@ -94,7 +99,7 @@ function inferUnknownPart(part: Part, levels: Levels, shouldInferWalls: boolean)
     if (piece.role !== 'wall') return piece;
     if (isWallShaped(piece)) return shouldInferWalls ? piece : { ...piece, role: 'finish' };
     const isOverhead =
-      piece.bounds.min.y > levels.groundFloorM + MIN_ROOF_CLEARANCE_M && piece.bounds.max.y > ceilingM;
+      piece.bounds.min.y > levels.groundFloorM + MIN_EAVE_HEIGHT_M && piece.bounds.max.y > ceilingM;
     return { ...piece, role: isOverhead ? 'roof' : 'finish' };
   });
 }
@@ -107,7 +112,14 @@ function isGroundSlab({ role, bounds }: Part, { groundFloorM }: Levels): boolean
 /** Gives a role, from shape and height, to each part that its name or type left unknown. */
 export function inferRoles(parts: Part[], levels: Levels): Part[] {
   const shouldInferWalls = !hasNamedWalls(parts);
+  const candidates = shouldInferWalls
+    ? filterByRole(parts, 'unknown').filter(
+        ({ bounds }) => bounds.max.y > levels.groundFloorM + LEVEL_TOLERANCE_M,
+      )
+    : [];
+  const infill = findWallInfill(candidates, candidates.filter(isWallShaped));
   return parts.flatMap((part) => {
+    if (infill.has(part)) return [{ ...part, role: 'wall' }];
     if (part.role === 'unknown') return inferUnknownPart(part, levels, shouldInferWalls);
     return isGroundSlab(part, levels) ? [{ ...part, role: 'foundation' }] : [part];
   });

@@ -1,5 +1,5 @@
 import { groupBy, maxBy, sumBy } from '../collections.ts';
-import { type Face, forEachFace, isLevel } from '../geometry/mesh.ts';
+import { type Face, forEachFace, getSize, isLevel } from '../geometry/mesh.ts';
 import { getSignedArea, type Polygon } from '../geometry/polygon.ts';
 import {
   closeGaps,
@@ -15,6 +15,7 @@ import { filterByRole, type Part } from '../sourceModel.ts';
 
 const MIN_TERRACE_AREA_M2 = 3;
 const MIN_TERRACE_WIDTH_M = 1;
+const MIN_PAVER_DIAGONAL_M = 0.5;
 const MAX_BOARD_GAP_M = 0.12;
 
 export interface Terrace {
@@ -57,10 +58,14 @@ function findDeck(parts: Part[], groundFloor: Storey): Terrace | null {
   return { polygon, elevationM: measureElevation(parts, polygon, isDeckFace) };
 }
 
+function isDeckSized({ bounds }: Part): boolean {
+  return getSize(bounds).setY(0).length() >= MIN_PAVER_DIAGONAL_M;
+}
+
 /** The largest level surface outside the walls at about ground floor height; named terraces come first. */
 export function findTerrace(parts: Part[], groundFloor: Storey): Terrace | null {
   return (
     findDeck(filterByRole(parts, 'terrace'), groundFloor) ??
-    findDeck(filterByRole(parts, 'floor', 'foundation', 'finish'), groundFloor)
+    findDeck(filterByRole(parts, 'floor', 'foundation', 'finish').filter(isDeckSized), groundFloor)
   );
 }

@@ -5,6 +5,7 @@ import { removeStrayParts } from './removeStrayParts.ts';
 
 // The unit is not known yet, so every threshold is a ratio of the house's size.
 const MAX_SHEET_VERTICAL_AREA_RATIO = 0.25;
+const MAX_BLOCK_HEIGHT_RATIO = 0.15;
 const MAX_GROUND_HEIGHT_RATIO = 0.35;
 const MIN_SURROUNDING_AREA_RATIO = 1.8;
 const MAX_DECK_REACH_RATIO = 0.75;
@@ -12,6 +13,12 @@ const HOUSE_MARGIN_RATIO = 0.12;
 
 function isSheet(part: Part): boolean {
   return getVerticalArea([part]) < MAX_SHEET_VERTICAL_AREA_RATIO * getProjectedArea([part]);
+}
+
+/** A block of ground has too much side area to be a sheet. */
+function isFlatBlock({ bounds }: Part): boolean {
+  const size = getSize(bounds);
+  return size.y < MAX_BLOCK_HEIGHT_RATIO * Math.min(size.x, size.z);
 }
 
 /** How far `bounds` reaches past each of the four sides of `house`, as a ratio of its longer side. */
@@ -30,8 +37,10 @@ function getGroundCeiling(house: Box3): number {
 }
 
 /** A low sheet is terrain when it surrounds the house or runs far from it. A deck does neither. */
-function isTerrainShaped({ bounds }: Part, house: Box3): boolean {
-  if (bounds.min.y > getGroundCeiling(house)) return false;
+function isTerrainShaped(part: Part, house: Box3): boolean {
+  const { bounds } = part;
+  // A hillside may rise above the floor, but a block that does so is a low building.
+  if ((isSheet(part) ? bounds.min.y : bounds.max.y) > getGroundCeiling(house)) return false;
   const reachRatios = listReachRatios(bounds, house);
   const [size, houseSize] = [getSize(bounds), getSize(house)];
   const isSurrounding =
@@ -47,7 +56,11 @@ function isAroundHouse({ bounds }: Part, house: Box3): boolean {
 
 /** Returns the parts that are ground or landscaping. The model must be upright and square to the axes. */
 export function findTerrain(parts: Part[]): Set<Part> {
-  const sheets = new Set(filterByRole(parts, 'unknown', 'floor', 'foundation', 'terrain').filter(isSheet));
+  const sheets = new Set(
+    filterByRole(parts, 'unknown', 'floor', 'foundation', 'terrain').filter(
+      (part) => isFlatBlock(part) || isSheet(part),
+    ),
+  );
   const uprightParts = parts.filter((part) => !sheets.has(part));
   const builtParts = uprightParts.filter((part) => part.role !== 'terrain');
   const namesAreUsable = builtParts.length > 0;

@@ -17,10 +17,11 @@ export const METRES_PER_UNIT: Record<LengthUnit, number> = {
 
 const MAX_UNIT_ERROR_RATIO = 0.3;
 const HOUSE_HEIGHT_M = { min: 2.1, max: 20 };
-const HOUSE_SIDE_M = { min: 1.8, max: 80 };
+const HOUSE_SIDE_M = { min: 2, max: 80 };
 /** Even a caller's explicit unit must give a size in this range. */
 const MODEL_SIDE_M = { min: 0.5, max: 150 };
 const DOOR_HEIGHT_M = { min: 1.8, max: 2.9 };
+const MIN_WALL_EXTENT_RATIO = 0.25;
 const MAX_HEADROOM_M = 6;
 
 type DeclaredFootprint = NonNullable<ImportOptions['declaredFootprint']>;
@@ -34,7 +35,7 @@ function isHouseSized(size: Vector3, unit: LengthUnit): boolean {
   return isWithin(y, HOUSE_HEIGHT_M) && isWithin(x, HOUSE_SIDE_M) && isWithin(z, HOUSE_SIDE_M);
 }
 
-/** The extent of the walls, or of all tall upright parts when no wall is named. */
+/** The plan extent of the walls, or of all tall upright parts when no wall is named, and the overall height. */
 function measureWalls(parts: Part[], overallSize: Vector3): Vector3 {
   const namedWalls = filterByRole(parts, 'wall', 'cladding');
   const walls =
@@ -46,7 +47,11 @@ function measureWalls(parts: Part[], overallSize: Vector3): Vector3 {
             size.y > 0.2 * overallSize.y && getVerticalArea([part]) > 0.5 * size.y * Math.max(size.x, size.z)
           );
         });
-  return walls.length > 0 ? getSize(mergeBounds(walls)) : overallSize;
+  const size = getSize(mergeBounds(walls)).setY(overallSize.y);
+  // A few stray matches do not outline the house.
+  return Math.min(size.x / overallSize.x, size.z / overallSize.z) >= MIN_WALL_EXTENT_RATIO
+    ? size
+    : overallSize;
 }
 
 /** Builders declare either the walls or the overall size, so both are tried. */
@@ -129,8 +134,8 @@ export function findUnit(
     givenUnit ??
     (declaredFootprint
       ? findUnitByFootprint([wallSize, size], declaredFootprint)
-      : findUnitByContent(model, size));
-  if (!unit) throw createUnitError(wallSize.clone().setY(size.y), declaredFootprint);
+      : findUnitByContent(model, wallSize));
+  if (!unit) throw createUnitError(wallSize, declaredFootprint);
   assertPlausibleSize(size, unit);
   return unit;
 }

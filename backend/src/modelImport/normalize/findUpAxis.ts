@@ -5,6 +5,7 @@ import { filterByRole, isGlass, type Part } from '../sourceModel.ts';
 
 /** Y is what glTF prescribes, so Z must win by this much. */
 const Y_AXIS_BIAS = 0.1;
+const MIN_PART_SIZE_RATIO = 0.01;
 const END_SLICE_RATIO = 0.12;
 
 function getAreaRatio(parts: Part[], getWeight: (face: Face) => number): number {
@@ -52,6 +53,11 @@ function scoreUpAxis(parts: Part[], axis: UpAxis): number {
   );
 }
 
-export function findUpAxis(parts: Part[]): UpAxis {
+export function findUpAxis(allParts: Part[]): UpAxis {
+  // Fittings have most of the triangles and say little about the axis.
+  const minDiagonal =
+    MIN_PART_SIZE_RATIO *
+    allParts.reduce((largest, { bounds }) => Math.max(largest, getSize(bounds).length()), 0);
+  const parts = allParts.filter(({ bounds }) => getSize(bounds).length() >= minDiagonal);
   return scoreUpAxis(parts, 'z') > scoreUpAxis(parts, 'y') + Y_AXIS_BIAS ? 'z' : 'y';
 }

@@ -2,10 +2,13 @@ import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 import { forEachFace } from '../geometry/mesh.ts';
 import { createPositionRemap } from '../geometry/weld.ts';
 import type { Mesh } from '../sourceModel.ts';
+import { POSITION_STEPS_PER_METRE } from './simplifyPart.ts';
 
 const CREASE_COSINE = Math.cos(MathUtils.degToRad(35));
 const NORMAL_STEPS = 64;
 const COLOR_STEPS = 1024;
+/** Charcoal. Pure black shows no shading, so a black roof would look like a hole. */
+const MIN_ALBEDO = 0.02;
 
 export interface ColoredMesh extends Mesh {
   /** Multiplied into the vertex colours. */
@@ -41,17 +44,24 @@ function indexFaces(mesh: Mesh): { faces: FaceNormal[]; getFacesAt: (vertexIndex
 }
 
 /** Averages the faces within the crease angle. Rounding leaves few distinct normals, which compress well. */
-function computeCornerNormal(face: FaceNormal, neighbors: FaceNormal[]): number[] {
+function computeCornerNormal(face: FaceNormal, neighbors: FaceNormal[]): Vector3 {
   const sum = new Vector3();
   for (const { normal, area } of neighbors) {
     if (normal.dot(face.normal) >= CREASE_COSINE) sum.addScaledVector(normal, area);
   }
-  return sum.setLength(NORMAL_STEPS).round().normalize().addScalar(0).toArray();
+  return sum.setLength(NORMAL_STEPS).round().addScalar(0);
+}
+
+/** Grid steps are integers, which format much faster than fractions. */
+function createPositionKey({ positions }: Mesh, vertexIndex: number): string {
+  return [0, 1, 2]
+    .map((axis) => Math.round(positions[vertexIndex * 3 + axis] * POSITION_STEPS_PER_METRE))
+    .join();
 }
 
 function getVertexColor({ color, colors }: ColoredMesh, vertexIndex: number): number[] {
   return color.map((factor, channel) => {
-    const value = MathUtils.clamp(factor * (colors?.[vertexIndex * 3 + channel] ?? 1), 0, 1) || 0;
+    const value = MathUtils.clamp(factor * (colors?.[vertexIndex * 3 + channel] ?? 1) || 0, MIN_ALBEDO, 1);
     return Math.round(value * COLOR_STEPS) / COLOR_STEPS;
   });
 }
@@ -66,7 +76,7 @@ export function buildPrimitive(meshes: ColoredMesh[]): PrimitiveData {
   for (const mesh of meshes) {
     const { faces, getFacesAt } = indexFaces(mesh);
     const positionKeys = Array.from({ length: mesh.positions.length / 3 }, (_, index) =>
-      mesh.positions.subarray(index * 3, index * 3 + 3).join(),
+      createPositionKey(mesh, index),
     );
     const indexByKey = new Map<string, number>();
     for (const face of faces) {
@@ -81,13 +91,13 @@ export function buildPrimitive(meshes: ColoredMesh[]): PrimitiveData {
 
       for (const vertexIndex of corners) {
         const normal = computeCornerNormal(face, getFacesAt(vertexIndex));
-        const key = `${vertexIndex} ${normal.join()}`;
+        const key = `${vertexIndex} ${normal.x} ${normal.y} ${normal.z}`;
         const index = indexByKey.get(key) ?? data.positions.length / 3;
         data.indices.push(index);
         if (indexByKey.has(key)) continue;
         indexByKey.set(key, index);
         data.positions.push(...mesh.positions.subarray(vertexIndex * 3, vertexIndex * 3 + 3));
-        data.normals.push(...normal);
+        data.normals.push(...normal.normalize().toArray());
         data.colors.push(...getVertexColor(mesh, vertexIndex));
         if (mesh.uvs) data.uvs.push(...mesh.uvs.subarray(vertexIndex * 2, vertexIndex * 2 + 2));
       }

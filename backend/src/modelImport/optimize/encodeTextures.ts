@@ -10,7 +10,10 @@ import { MAX_DRAW_CALL_COUNT, MAX_TEXTURE_MEMORY_BYTES } from './budgets.ts';
 const MAX_TEXTURE_SIZE_PX = 1024;
 /** About one texel per screen pixel for a surface 2.5 m from a phone. */
 const MAX_PIXELS_PER_METRE = 400;
-const JPEG_QUALITY = 80;
+/** Table 3 is MozJPEG's; its other options would cost several times the CPU for a few percent. */
+const JPEG_OPTIONS = { quality: 80, quantisationTable: 3 };
+/** A prime stride does not line up with the rows of an image. */
+const MEAN_SAMPLE_STRIDE = 13;
 /** Each stage may need one draw call for its plain colours and one for its glass. */
 const MAX_TEXTURED_DRAW_CALL_COUNT = MAX_DRAW_CALL_COUNT - 2 * STAGES.length;
 
@@ -102,8 +105,10 @@ async function encodeTexture(plan: TexturePlan, isKept: boolean): Promise<Encode
     .toBuffer({ resolveWithObject: true });
   const getChannelMean = (channel: number): number => {
     let total = 0;
-    for (let offset = channel; offset < data.length; offset += info.channels) total += data[offset];
-    return total / (255 * widthPx * heightPx);
+    const sampleCount = Math.ceil((widthPx * heightPx) / MEAN_SAMPLE_STRIDE);
+    for (let index = 0; index < sampleCount; index += 1)
+      total += data[index * MEAN_SAMPLE_STRIDE * info.channels + channel];
+    return total / (255 * sampleCount);
   };
   const { r, g, b } = new Color().setRGB(
     getChannelMean(0),
@@ -115,11 +120,7 @@ async function encodeTexture(plan: TexturePlan, isKept: boolean): Promise<Encode
 
   const hasAlpha = info.channels === 4 && getChannelMean(3) < 0.995;
   const pixels = sharp(data, { raw: { width: widthPx, height: heightPx, channels: info.channels } });
-  const encoder = hasAlpha
-    ? pixels.png({ palette: true })
-    : pixels
-        .removeAlpha()
-        .jpeg({ quality: JPEG_QUALITY, mozjpeg: true, progressive: false, optimiseScans: false });
+  const encoder = hasAlpha ? pixels.png({ palette: true }) : pixels.removeAlpha().jpeg(JPEG_OPTIONS);
   return {
     image: { bytes: await encoder.toBuffer(), hasAlpha },
     meanColor: [r, g, b],

@@ -12,10 +12,11 @@ import { type EncodedImage, type EncodedTexture, encodeTextures } from './encode
 import { simplifyPart } from './simplifyPart.ts';
 import { type Batch, writeGlb } from './writeGlb.ts';
 
-const BASE_ERROR_M = 0.004;
-/** Tried in turn until the budgets are met. Walls and floors stay at the base error throughout. */
+/** The simplifier's error is an average, and single points move up to three times as far. */
+const WALL_ERROR_M = 0.002;
+/** Tried in turn until the budgets are met. Walls and floors keep their own error throughout. */
 const QUALITY_LEVELS = [
-  { detailErrorM: BASE_ERROR_M, textureMemoryRatio: 1 },
+  { detailErrorM: 0.004, textureMemoryRatio: 1 },
   { detailErrorM: 0.008, textureMemoryRatio: 0.5 },
   { detailErrorM: 0.016, textureMemoryRatio: 0.25 },
   { detailErrorM: 0.03, textureMemoryRatio: 0.1 },
@@ -41,7 +42,7 @@ function createSurface(part: StagedPart, textures: Textures, detailErrorM: numbe
   const encoded = texture && textures.get(texture);
   const image = encoded && part.uvs && !isGlass(part) ? encoded.image : null;
   const tint = encoded && !image ? encoded.meanColor : [1, 1, 1];
-  const errorM = EXACT_ROLES.includes(part.role) ? BASE_ERROR_M : detailErrorM;
+  const errorM = EXACT_ROLES.includes(part.role) ? WALL_ERROR_M : detailErrorM;
   return {
     ...simplifyPart({ ...part, uvs: image ? part.uvs : undefined }, errorM),
     color: color.map((value, channel) => value * tint[channel]) as Vector3Tuple,

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
-import { type Font, openSync } from 'fontkit';
+import { type Font, type Glyph, openSync } from 'fontkit';
+import { sumBy } from '../collections.ts';
 import type { GroundPoint } from '../manifestSchema.ts';
 import { formatPoint } from './svg.ts';
 
@@ -8,6 +9,7 @@ const fontPath = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
 );
 const font = openSync(fontPath) as Font;
+const MISSING_GLYPH_ID = 0;
 
 interface TextStyle {
   sizeM: number;
@@ -17,23 +19,22 @@ interface TextStyle {
   rotationDeg?: number;
 }
 
-function layOutText(text: string): ReturnType<Font['layout']> {
-  const drawable = [...text].filter((character) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
-  return font.layout(drawable.join('').trim());
+/** Characters that the font lacks, such as emoji, are left out. Labels are too short to need kerning. */
+function listGlyphs(text: string): Glyph[] {
+  return font.glyphsForString(text.normalize('NFC')).filter((glyph) => glyph.id !== MISSING_GLYPH_ID);
 }
 
 export function measureText(text: string, sizeM: number): number {
-  return (layOutText(text).advanceWidth * sizeM) / font.unitsPerEm;
+  return (sumBy(listGlyphs(text), (glyph) => glyph.advanceWidth) * sizeM) / font.unitsPerEm;
 }
 
 /** Draws one line of text centred on `center`. */
 export function drawText(text: string, center: GroundPoint, style: TextStyle): string {
   const { sizeM, color, haloColor, rotationDeg = 0 } = style;
-  const run = layOutText(text);
-  let offset = -run.advanceWidth / 2;
-  const outlines = run.glyphs.map((glyph, index) => {
+  let offset = -measureText(text, font.unitsPerEm) / 2;
+  const outlines = listGlyphs(text).map((glyph) => {
     const outline = glyph.path.translate(offset, -font.capHeight / 2).toSVG();
-    offset += run.positions[index].xAdvance;
+    offset += glyph.advanceWidth;
     return outline;
   });
   const scale = sizeM / font.unitsPerEm;

@@ -86,12 +86,13 @@ export async function parseGltf(bytes: Uint8Array, isBinary: boolean, findFile: 
   const json = parseJson(jsonBytes);
   const resources = collectResources(json, findFile);
   if (binary) resources[GLB_BUFFER] = new Uint8Array(binary);
+  const usesDraco = json.extensionsUsed?.includes('KHR_draco_mesh_compression');
   await MeshoptDecoder.ready;
   return new WebIO()
     .setLogger(new Logger(Logger.Verbosity.SILENT))
     .registerExtensions(ALL_EXTENSIONS)
     .registerDependencies({
-      'draco3d.decoder': await draco.createDecoderModule(),
+      'draco3d.decoder': usesDraco ? await draco.createDecoderModule() : null,
       'meshopt.decoder': MeshoptDecoder,
     })
     .readJSON({ json, resources });

@@ -27,12 +27,14 @@ interface ImageRecord {
 /** USDLoader loads images through the DOM unless they are cached, so each is cached as it is requested. */
 async function parseUsd(bytes: Uint8Array): Promise<three.Group> {
   const manager = new three.LoadingManager().setURLModifier((url) => {
-    three.Cache.add(`image:${url}`, {
+    // The cache refuses blob URLs as keys.
+    const key = encodeURIComponent(url);
+    three.Cache.add(`image:${key}`, {
       complete: true,
       url,
       blob: resolveObjectURL(url),
     } satisfies ImageRecord);
-    return url;
+    return key;
   });
   three.Cache.enabled = true;
   try {

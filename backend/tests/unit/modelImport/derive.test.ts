@@ -1,0 +1,108 @@
+import { describe, expect, it } from 'vitest';
+import { findRoleByName } from '../../../src/modelImport/classify/roleKeywords.ts';
+import { getSignedArea } from '../../../src/modelImport/geometry/polygon.ts';
+import type { Floor, ModelManifest } from '../../../src/modelImport/manifestSchema.ts';
+import {
+  createBox,
+  createGlb,
+  createHouse,
+  describeUpload,
+  stripNames,
+} from '../../support/houseFixtures.ts';
+
+/** Whether a wall segment stops someone who walks through the front wall at `x`. */
+function isFrontBlocked({ wallSegments }: Floor, x: number) {
+  return wallSegments.some(
+    ({ start, end }) =>
+      Math.min(start.z, end.z) > 3.7 && Math.min(start.x, end.x) < x && Math.max(start.x, end.x) > x,
+  );
+}
+
+function getStageByGroupName({ sourceGroups }: ModelManifest) {
+  return Object.fromEntries(sourceGroups.map(({ name, stage }) => [name, stage]));
+}
+
+describe.each([
+  ['with names', (solids: ReturnType<typeof createHouse>) => solids],
+  ['without names', stripNames],
+])('a house %s', (_label, prepare) => {
+  it('has one floor per storey', async () => {
+    const { floors } = await describeUpload(await createGlb(prepare(createHouse(2))));
+    expect(floors.map(({ elevationM }) => elevationM)).toEqual([expect.closeTo(0.3), expect.closeTo(3.1)]);
+  });
+
+  it('does not count the loft above a ceiling as a floor', async () => {
+    const ceiling = createBox('Ceiling', [-4.8, 2.8, -3.8], [4.8, 2.85, 3.8]);
+    const { floorCount } = await describeUpload(await createGlb(prepare([...createHouse(), ceiling])));
+    expect(floorCount).toBe(1);
+  });
+
+  it('lets a walker through the door but not through the wall or the window', async () => {
+    const { floors } = await describeUpload(await createGlb(prepare(createHouse())));
+    expect([-2, -4, 2].map((x) => isFrontBlocked(floors[0], x))).toEqual([false, true, true]);
+  });
+
+  it('has its roof measured', async () => {
+    const manifest = await describeUpload(await createGlb(prepare(createHouse())));
+    expect(manifest).toMatchObject({ roofType: 'gable', eaveDepthM: 0.5, warnings: [] });
+  });
+
+  it('keeps its deck as the terrace, outside the footprint', async () => {
+    const deck = createBox('Deck', [-3, 0, 4], [3, 0.25, 7]);
+    const manifest = await describeUpload(await createGlb(prepare([...createHouse(), deck])));
+    expect(getSignedArea(manifest.terracePolygon ?? [])).toBeCloseTo(18, 0);
+    expect(manifest.terraceElevationM).toBeCloseTo(0.25);
+    expect(manifest.footprintDepthM).toBeCloseTo(8, 1);
+  });
+
+  it('has parts in all four stages', async () => {
+    const { sourceGroups } = await describeUpload(await createGlb(prepare(createHouse())));
+    expect(new Set(sourceGroups.map(({ stage }) => stage)).size).toBe(4);
+  });
+
+  it('gets a warning when it has no roof', async () => {
+    const solids = createHouse().filter(({ name }) => name !== 'Roof');
+    const manifest = await describeUpload(await createGlb(prepare(solids)));
+    expect(manifest.warnings).toEqual([{ code: 'roofMissing', parameters: {} }]);
+  });
+});
+
+describe('rooms', () => {
+  it('come from nodes named "Room:"', async () => {
+    const room = createBox('Room: Kitchen', [-4.8, 0.3, -3.8], [-0.8, 0.3, 1.2]);
+    const { floors } = await describeUpload(await createGlb([...createHouse(), room]));
+    expect(floors[0].rooms).toMatchObject([{ name: 'Kitchen', areaM2: expect.closeTo(20) }]);
+  });
+
+  it('are the spaces between the walls when the file has none', async () => {
+    const { floors } = await describeUpload(await createGlb(createHouse()));
+    const expectedRoom = { name: null, areaM2: expect.closeTo(4.75 * 7.6, 0) };
+    expect(floors[0].rooms).toMatchObject([expectedRoom, expectedRoom]);
+  });
+});
+
+describe('stages', () => {
+  it.each([
+    ['Muros_exteriores.001', 'wall'],
+    ['Cimentación', 'foundation'],
+    ['TerraceRailing', 'railing'],
+    ['Roof beams', 'roof'],
+    ['Ground floor slab', 'floor'],
+    ['Outdoor unit', 'unknown'],
+  ])('reads %s as %s', (name, role) => {
+    expect(findRoleByName(name)).toBe(role);
+  });
+
+  it('moves a source group to the stage that the caller sets', async () => {
+    const manifest = await describeUpload(await createGlb(createHouse()), {
+      stageByGroupName: { Door: 'structure' },
+    });
+    expect(getStageByGroupName(manifest)).toMatchObject({ Door: 'structure', Window: 'finishes' });
+  });
+});
+
+it('drops the terrace when the caller sets it to null', async () => {
+  const deck = createBox('Deck', [-3, 0, 4], [3, 0.25, 7]);
+  const manifest = await describeUpload(await createGlb([...createHouse(), deck]), { terracePolygon: null });
+  expect(manifest.terracePolygon).toBeNull();
+});
