@@ -118,6 +118,7 @@ async function seedModel(dependencies: SeedDependencies, model: DemoModel, ageDa
 /** Fills a database that has no company. One transaction, so that an interrupted seed leaves no rows. */
 export async function seedCatalog(dependencies: SeedDependencies): Promise<void> {
   if (await dependencies.database.selectFrom('companies').select('id').limit(1).executeTakeFirst()) return;
+  console.log('Seeding the demo catalog; this happens once for each database.');
   await dependencies.database.transaction().execute(async (database) => {
     const transactional = { ...dependencies, database };
     for (const company of Object.values(demoCompanies)) await seedCompany(transactional, company);
