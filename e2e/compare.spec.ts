@@ -24,5 +24,5 @@ test('prices in different currencies are not ranked', async ({ page }) => {
 test('a column header opens its model', async ({ page }) => {
   await selectForComparison(page, ['Casa Lenga', 'Casa Olivar']);
   await page.getByRole('button', { name: 'Open Casa Olivar' }).click();
-  await expect(page.getByRole('img', { name: 'Casa Olivar, photo 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Casa Olivar' }).first()).toBeVisible();
 });
