@@ -85,7 +85,8 @@ export function listPublishingProblems(candidate: PublishingCandidate): Publishi
     roofSpecsMissing: specs.roofType === null || specs.eaveDepthM === null,
     imageMissing: candidate.imageCount === 0,
     priceMissing: specs.price === null || specs.currency === null,
-    priceDateMissing: specs.priceDate === null,
+    // Typing a price dates it, so a missing price is the only problem to report.
+    priceDateMissing: specs.price !== null && specs.priceDate === null,
     priceScopeMissing: specs.priceScope === null,
   };
   return PUBLISHING_PROBLEMS.filter((problem) => isPresent[problem]);

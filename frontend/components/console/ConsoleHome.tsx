@@ -28,8 +28,8 @@ export function ConsoleHome({
 }: ConsoleHomeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: models } = useCompanyModels(isMembershipConfirmed);
-  const { data: inbox } = useInboxSummary(isMembershipConfirmed);
+  const { data: models, isError: hasModelsError } = useCompanyModels(isMembershipConfirmed);
+  const { data: inbox, isError: hasInboxError } = useInboxSummary(isMembershipConfirmed);
   const agingPriceCount = models?.filter((model) => getPriceReminderDays(model) !== null).length ?? 0;
 
   return (
@@ -47,11 +47,13 @@ export function ConsoleHome({
           icon="chatbubbles"
           title={t('inbox.title')}
           summary={inbox && t('inbox.unreadCount', { count: inbox.unreadCount })}
+          hasFailed={hasInboxError}
           isHighlighted={Boolean(inbox?.unreadCount)}
           onPress={() => navigation.navigate('ConsoleInbox')}
         />
         <SummaryTile
           icon="home"
+          hasFailed={hasModelsError}
           title={t('console.models.title')}
           summary={
             models &&

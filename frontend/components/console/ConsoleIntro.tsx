@@ -54,4 +54,4 @@ export function ConsoleIntro({ invitations }: Pick<Membership, 'invitations'>): 
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 2, borderRadius: radii.lg } });
+const styles = StyleSheet.create({ picture: { aspectRatio: 1.5, borderRadius: radii.lg } });

@@ -8,6 +8,7 @@ interface SummaryTileProps {
   title: string;
   /** Undefined while loading. */
   summary: string | undefined;
+  hasFailed: boolean;
   isHighlighted?: boolean;
   onPress: () => void;
 }
@@ -16,6 +17,7 @@ export function SummaryTile({
   icon,
   title,
   summary,
+  hasFailed,
   isHighlighted,
   onPress,
 }: SummaryTileProps): ReactElement {
@@ -32,7 +34,7 @@ export function SummaryTile({
         </Row>
         <AppText variant="subheading">{title}</AppText>
         {summary === undefined ? (
-          <Skeleton width="60%" height={20} />
+          !hasFailed && <Skeleton width="60%" height={20} />
         ) : (
           <AppText variant="label" color={isHighlighted ? 'accent' : 'textSecondary'}>
             {summary}

@@ -9,11 +9,13 @@ import { AppText, ListGroup, ListRow } from '../ui';
 import type { StepProps } from './stepProps';
 import { UploadLinkSheet } from './UploadLinkSheet';
 
-export function FileSources({
-  model,
-  draft,
-  onPickFile,
-}: Pick<StepProps, 'model' | 'draft'> & { onPickFile: () => void }): ReactElement {
+interface FileSourcesProps extends Pick<StepProps, 'model' | 'draft'> {
+  /** Hides the options during an upload or import; an open link still accepts a file afterwards. */
+  isBusy: boolean;
+  onPickFile: () => void;
+}
+
+export function FileSources({ model, draft, isBusy, onPickFile }: FileSourcesProps): ReactElement {
   const { t } = useTranslation();
   const [importIdAtOpening, setImportIdAtOpening] = useState<string | null>();
   const importId = model.latestImport?.id ?? null;
@@ -29,18 +31,22 @@ export function FileSources({
 
   return (
     <>
-      <ListGroup title={t(model.version ? 'editor.file.replace' : 'editor.file.add')}>
-        <ListRow
-          icon="laptop-outline"
-          title={t('editor.file.fromComputer')}
-          subtitle={t('editor.file.fromComputerHint')}
-          onPress={() => !link.isPending && link.mutate()}
-        />
-        <ListRow icon="folder-open-outline" title={t('editor.file.fromPhone')} onPress={onPickFile} />
-      </ListGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t('editor.file.formats', { limitMb: MAX_UPLOAD_BYTES / 1e6 })}
-      </AppText>
+      {!isBusy && (
+        <>
+          <ListGroup title={t(model.version ? 'editor.file.replace' : 'editor.file.add')}>
+            <ListRow
+              icon="laptop-outline"
+              title={t('editor.file.fromComputer')}
+              subtitle={t('editor.file.fromComputerHint')}
+              onPress={() => !link.isPending && link.mutate()}
+            />
+            <ListRow icon="folder-open-outline" title={t('editor.file.fromPhone')} onPress={onPickFile} />
+          </ListGroup>
+          <AppText variant="caption" color="textSecondary">
+            {t('editor.file.formats', { limitMb: MAX_UPLOAD_BYTES / 1e6 })}
+          </AppText>
+        </>
+      )}
       {/* A new import means that the file has arrived, which closes the sheet. */}
       {link.data && (
         <UploadLinkSheet

@@ -10,7 +10,7 @@ import { FileSources } from './FileSources';
 import { ImportFindings } from './ImportFindings';
 import { ImportStatus } from './ImportStatus';
 import { UploadStatus } from './ProgressCard';
-import { ScaleCheck } from './ScaleCheck';
+import { ScaleVerdict, SizeComparison } from './ScaleCheck';
 import { SpecFieldRow } from './SpecField';
 import type { StepProps } from './stepProps';
 
@@ -28,22 +28,25 @@ export function FileStep({ model, draft, uploads }: StepProps): ReactElement {
         maxLength={MAX_MODEL_NAME_LENGTH}
       />
       <SpecFieldRow draft={draft} names={['footprintWidthM', 'footprintDepthM']} />
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
-        {t('editor.file.footprintHint')}
-      </AppText>
+      {(!version || model.problems.some((problem) => problem.startsWith('footprint'))) && (
+        <AppText variant="caption" color="textSecondary" style={styles.hint}>
+          {t('editor.file.footprintHint')}
+        </AppText>
+      )}
       <UploadStatus upload={uploads.file} />
       <ImportStatus model={model} draft={draft} />
       {version && !isBusy && (
         <>
+          <ScaleVerdict specs={draft.specs} manifest={version.manifest} />
           <HouseViewer key={version.id} version={version} hasScaleFigure style={styles.viewer} />
-          <ScaleCheck specs={draft.specs} manifest={version.manifest} />
+          <SizeComparison specs={draft.specs} manifest={version.manifest} />
           <ImportFindings manifest={version.manifest} />
           {latestImport?.status === 'succeeded' && (
             <AdjustmentRow key={latestImport.id} model={model} draft={draft} manifest={version.manifest} />
           )}
         </>
       )}
-      {!isBusy && <FileSources model={model} draft={draft} onPickFile={uploads.file.start} />}
+      <FileSources model={model} draft={draft} isBusy={isBusy} onPickFile={uploads.file.start} />
     </>
   );
 }

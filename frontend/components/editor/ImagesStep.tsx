@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   tile: { width: '48.4%', aspectRatio: 1.5, borderRadius: radii.md, overflow: 'hidden' },
   fullWidth: { width: '100%' },
-  image: { flex: 1 },
+  image: { flex: 1, backgroundColor: colors.surfaceMuted },
   controls: { position: 'absolute', top: 6, left: 6, right: 6 },
   addTile: {
     alignItems: 'center',

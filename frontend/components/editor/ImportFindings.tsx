@@ -13,7 +13,7 @@ export function ImportFindings({
 }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  // ScaleCheck compares with the declared size as it is now, not as it was at the import.
+  // ScaleVerdict compares with the declared size as it is now, not as it was at the import.
   const otherWarnings = warnings.filter(({ code }) => code !== 'footprintMismatch');
   return (
     <>

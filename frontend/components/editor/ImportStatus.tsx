@@ -23,11 +23,11 @@ export function ImportStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'
   const { latestImport } = model;
   if (!latestImport || latestImport.status === 'succeeded') return null;
 
-  const { error, step, progress, fileName } = latestImport;
+  const { error, status, step, progress, fileName } = latestImport;
   if (!error) {
     return (
       <ProgressCard
-        title={t(`importMessages.steps.${step ?? 'queued'}`)}
+        title={t(`importMessages.steps.${status === 'queued' ? status : (step ?? 'reading')}`)}
         message={t('editor.file.importHint')}
         progress={progress}
         onCancel={dismiss.mutate}

@@ -8,17 +8,46 @@ import type { ModelManifest } from '../../types/catalog';
 import type { ModelSpecs } from '../../types/console';
 import { AppText, Card, Notice, Row } from '../ui';
 
-export function ScaleCheck({
-  specs,
-  manifest,
-}: {
+const FIGURE_HEIGHT_M = 1.7;
+
+interface ScaleCheckProps {
   specs: ModelSpecs;
   manifest: ModelManifest;
-}): ReactElement {
+}
+
+export function ScaleVerdict({ specs, manifest }: ScaleCheckProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDimensions, formatNumber, formatLength } = useFormatters();
+  const { formatDimensions, formatNumber } = useFormatters();
+  const errorRatio = getScaleErrorRatio(specs, manifest);
+  const values = {
+    size: formatDimensions(manifest.footprintWidthM, manifest.footprintDepthM),
+    limit: FOOTPRINT_TOLERANCE_RATIO * 100,
+  };
+  if (errorRatio === null || Number.isNaN(errorRatio))
+    return <Notice tone="warning" message={t('editor.scale.missing')} />;
+  if (errorRatio > FOOTPRINT_TOLERANCE_RATIO) {
+    return (
+      <Notice
+        tone="danger"
+        title={t('editor.scale.mismatchTitle', { percent: formatNumber(errorRatio * 100) })}
+        message={t('editor.scale.mismatch', values)}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="success"
+      icon="checkmark-circle"
+      title={t('modelDetail.scaleChecked')}
+      message={t('editor.scale.match', values)}
+    />
+  );
+}
+
+export function SizeComparison({ specs, manifest }: ScaleCheckProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDimensions, formatLength } = useFormatters();
   const { footprintWidthM: widthM, footprintDepthM: depthM } = specs;
-  const errorRatio = widthM && depthM ? getScaleErrorRatio(specs, manifest) : null;
   const sizes = [
     {
       label: t('editor.scale.measured'),
@@ -26,28 +55,6 @@ export function ScaleCheck({
     },
     { label: t('editor.scale.declared'), text: widthM && depthM ? formatDimensions(widthM, depthM) : '—' },
   ];
-
-  function renderVerdict(): ReactElement {
-    if (errorRatio === null) return <Notice tone="warning" message={t('editor.scale.missing')} />;
-    const values = { percent: formatNumber(errorRatio * 100), limit: FOOTPRINT_TOLERANCE_RATIO * 100 };
-    if (errorRatio > FOOTPRINT_TOLERANCE_RATIO)
-      return (
-        <Notice
-          tone="danger"
-          title={t('editor.scale.mismatchTitle', values)}
-          message={t('editor.scale.mismatch', values)}
-        />
-      );
-    return (
-      <Notice
-        tone="success"
-        icon="checkmark-circle"
-        title={t('modelDetail.scaleChecked')}
-        message={t('editor.scale.match', values)}
-      />
-    );
-  }
-
   return (
     <Card>
       <Row>
@@ -62,9 +69,11 @@ export function ScaleCheck({
           </View>
         ))}
       </Row>
-      {renderVerdict()}
       <AppText variant="caption" color="textSecondary">
-        {t('editor.scale.figure', { figure: formatLength(1.7), height: formatLength(manifest.heightM) })}
+        {t('editor.scale.figure', {
+          figure: formatLength(FIGURE_HEIGHT_M),
+          height: formatLength(manifest.heightM),
+        })}
       </AppText>
     </Card>
   );

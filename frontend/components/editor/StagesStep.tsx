@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MAX_STAGE_NAME_LENGTH } from '../../../backend/src/rules/console';
 import { useReimport } from '../../hooks/console/useReimport';
 import type { Stage } from '../../types/console';
+import { getPartLabel } from '../../utils/getPartLabel';
 import { Button, Card, Chip, OptionSheet, Row, TextField } from '../ui';
 import { ImportStatus } from './ImportStatus';
 import type { StepProps } from './stepProps';
@@ -39,12 +41,12 @@ export function StagesStep({ model, draft }: StepProps): ReactElement {
           maxLength={MAX_STAGE_NAME_LENGTH}
         />
         {visibleGroups.length > 0 && (
-          <Row isWrapping style={{ rowGap: 0 }}>
+          <Row isWrapping style={styles.parts}>
             {visibleGroups.map((group) => (
               <Chip
                 key={group.name}
                 icon="swap-vertical"
-                label={group.name.length > 32 ? `${group.name.slice(0, 31)}…` : group.name}
+                label={getPartLabel(group.name)}
                 onPress={() => {
                   setSelectedGroup(group);
                   setIsSheetOpen(true);
@@ -71,7 +73,7 @@ export function StagesStep({ model, draft }: StepProps): ReactElement {
       <ImportStatus model={model} draft={draft} />
       {selectedGroup && (
         <OptionSheet
-          title={t('editor.stages.move', { name: selectedGroup.name })}
+          title={t('editor.stages.move', { name: getPartLabel(selectedGroup.name) })}
           isOpen={isSheetOpen}
           options={STAGES.map((value) => ({ value, label: stageNames[value] || t(`tour.stages.${value}`) }))}
           value={selectedGroup.stage}
@@ -85,3 +87,5 @@ export function StagesStep({ model, draft }: StepProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ parts: { rowGap: 0 } });

@@ -56,7 +56,9 @@ export function TerraceCanvas({
         onLayout={({ nativeEvent }) => setSidePx(nativeEvent.layout.width)}
         style={styles.canvas}
       >
-        <PrivateImage url={planImageUrls[floorIndex]} style={[styles.plan, planFrame]} />
+        <View style={[styles.plan, planFrame]}>
+          <PrivateImage url={planImageUrls[floorIndex]} style={StyleSheet.absoluteFill} />
+        </View>
         <Svg width={sidePx} height={sidePx} style={StyleSheet.absoluteFill}>
           <Polygon
             points={vertices.map(({ x, z }) => `${toPixels(x)},${toPixels(z)}`).join(' ')}

@@ -1,12 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { refreshUser } from '../../services/account/session';
 import { requestApi } from '../../services/apiClient';
-import { useIsSignedIn } from '../../stores/sessionStore';
+import { useIsSignedIn, useSessionStore } from '../../stores/sessionStore';
 import type { ApiSchemas } from '../../types/apiOperations';
 import type { ConsoleModelSummary, ConsoleRegion, Membership, Team } from '../../types/console';
 import { useConsoleQuery } from './useConsoleQuery';
 
+async function fetchMembership(signal: AbortSignal): Promise<Membership> {
+  const membership = await requestApi('get', '/membership', { signal });
+  const hasCompanyChanged = (membership.company?.id ?? null) !== useSessionStore.getState().user?.companyId;
+  if (hasCompanyChanged) await refreshUser();
+  return membership;
+}
+
 export function useMembership(): UseQueryResult<Membership> {
-  return useConsoleQuery(['membership'], (signal) => requestApi('get', '/membership', { signal }), {
+  return useConsoleQuery(['membership'], fetchMembership, {
     enabled: useIsSignedIn(),
   });
 }

@@ -5,6 +5,7 @@ import {
   deleteDraft,
   deleteModel,
   insertEmptyModel,
+  isUntouched,
   listEditorModels,
   type ModelKey,
 } from '../../repositories/console/editorModelRepository.ts';
@@ -20,6 +21,7 @@ import { runInTransaction } from '../../services/runInTransaction.ts';
 
 /** The offset of the earliest time zone, where the next calendar day starts first. */
 const MAX_UTC_OFFSET_MS = 14 * 60 * 60_000;
+const UNTOUCHED_DRAFT_LIFETIME_MS = 24 * 60 * 60_000;
 const MIN_PRICE_DATE = '2000-01-01';
 
 export interface ModelRequest {
@@ -45,16 +47,18 @@ export async function listCompanyModels(
 ): Promise<{ items: ConsoleModelSummary[] }> {
   const models = await listEditorModels(database, caller.companyId);
   return {
-    items: models.map((model) => {
-      const { specs, imageIds } =
-        model.status === 'draft' ? getWorkingContent(model) : getPublishedContent(model);
-      return {
-        ...model,
-        ...specs,
-        hasUnpublishedChanges: model.status !== 'draft' && model.draft !== null,
-        thumbnailUrl: imageIds.length > 0 ? getImageUrl(imageIds[0], 'thumbnail') : null,
-      };
-    }),
+    items: models
+      .filter((model) => !isUntouched(model))
+      .map((model) => {
+        const { specs, imageIds } =
+          model.status === 'draft' ? getWorkingContent(model) : getPublishedContent(model);
+        return {
+          ...model,
+          ...specs,
+          hasUnpublishedChanges: model.status !== 'draft' && model.draft !== null,
+          thumbnailUrl: imageIds.length > 0 ? getImageUrl(imageIds[0], 'thumbnail') : null,
+        };
+      }),
   };
 }
 
@@ -64,7 +68,11 @@ export async function createDraft(
   dependencies: Dependencies,
 ): Promise<EditorModel> {
   const models = await listEditorModels(dependencies.database, companyId);
-  if (models.length >= MAX_MODEL_COUNT) {
+  const staleBefore = new Date(dependencies.clock.now().getTime() - UNTOUCHED_DRAFT_LIFETIME_MS);
+  const staleModels = models.filter((model) => isUntouched(model) && model.createdAt < staleBefore);
+  for (const { id } of staleModels) await deleteModel(dependencies.database, id);
+
+  if (models.length - staleModels.length >= MAX_MODEL_COUNT) {
     throw new ApiError(409, 'tooManyModels', `A company can have at most ${MAX_MODEL_COUNT} models`);
   }
   const currency = models.find((model) => model.currency !== null)?.currency ?? null;

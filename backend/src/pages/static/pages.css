@@ -46,6 +46,10 @@
   font-weight: 800;
 }
 
+.brand img {
+  border-radius: 8px;
+}
+
 .brand span {
   color: var(--secondary-text);
   font-size: 14px;

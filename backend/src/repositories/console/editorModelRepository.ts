@@ -71,6 +71,11 @@ export async function deleteModel(database: Database, modelId: string): Promise<
   await database.deleteFrom('houseModels').where('id', '=', modelId).execute();
 }
 
+/** True for a model whose editor was opened and left without any input. */
+export function isUntouched({ status, name, draft }: EditorModelRow): boolean {
+  return status === 'draft' && name === '' && draft === null;
+}
+
 export async function saveDraft(database: Database, modelId: string, content: ModelContent): Promise<void> {
   await database
     .insertInto('modelDrafts')

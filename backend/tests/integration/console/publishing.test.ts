@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { toIsoDate } from '../../../src/repositories/listedCompany.ts';
-import { createDraftEditor, createPublishedEditor, listCatalogNames } from '../../support/consoleBuilders.ts';
+import {
+  callApi,
+  createDraftEditor,
+  createPublishedEditor,
+  listCatalogNames,
+} from '../../support/consoleBuilders.ts';
 import { createHouseFile } from '../../support/createHouseFile.ts';
 import { createRotatedJpegWithGps } from '../../support/imageFixtures.ts';
 import { runQueuedJobs, useTestServer } from '../../support/testServer.ts';
@@ -67,6 +72,25 @@ describe('a draft', () => {
     );
 
     expect((await editor.getModel()).specs).toMatchObject({ name: 'Raulí', bedrooms: 2, price: 900 });
+  });
+
+  test('is listed only once something has been entered', async () => {
+    const editor = await createDraftEditor(server);
+    const listModels = async () =>
+      (await callApi(server, editor.member, 'get', '/company/models')).body.items;
+    expect(await listModels()).toEqual([]);
+
+    await editor.call('patch').send({ name: 'Raulí' });
+
+    expect(await listModels()).toMatchObject([{ name: 'Raulí', status: 'draft' }]);
+  });
+
+  test('that stayed empty for a day is deleted when the next one starts', async () => {
+    const editor = await createDraftEditor(server);
+    server.advanceClock(25 * 60 * 60_000);
+    await callApi(server, editor.member, 'post', '/company/models').expect(201);
+
+    expect((await editor.call('get')).status).toBe(404);
   });
 
   test('refuses a price date in the future', async () => {
