@@ -53,6 +53,7 @@ test('deleting one photo in the viewer keeps the other', async ({ page }) => {
   const project = await seedProject(page, { photoCount: 2 });
   await page.goto(`/projects/${project.id}`);
   await page.getByRole('button', { name: 'Photo 2' }).click();
+  await expect(page.getByRole('img', { name: 'Photo 2' })).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByText('2 of 2')).toBeVisible();
   await page.getByRole('button', { name: 'Delete' }).click();
   await page

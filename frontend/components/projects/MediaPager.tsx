@@ -23,12 +23,13 @@ export function MediaPager({ media, index, onIndexChange }: MediaPagerProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const listRef = useRef<FlatList<ProjectMedia>>(null);
   const [initialIndex] = useState(index);
 
   function renderPage({ type, path }: ProjectMedia, pageIndex: number): ReactElement {
     return (
-      <View aria-hidden={pageIndex !== index} style={{ width }}>
+      <View aria-hidden={pageIndex !== index} style={{ width, height }}>
         {type === 'photo' && (
           <StoredImage
             path={path}
@@ -44,14 +45,17 @@ export function MediaPager({ media, index, onIndexChange }: MediaPagerProps): Re
   }
 
   return (
-    <View style={[styles.fill, styles.pager]}>
+    <View
+      style={[styles.fill, styles.pager]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <FlatList
         ref={listRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         data={media}
-        extraData={index}
+        extraData={[index, height]}
         keyExtractor={({ id }) => id}
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
