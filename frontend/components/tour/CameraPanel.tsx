@@ -17,6 +17,14 @@ const TURN_DEG = 30;
 const TILT_DEG = 15;
 const ZOOM_SCALE = 1.35;
 const STEP_M = 0.5;
+const PAN_FRACTION = 0.2;
+
+const PAN_ACTIONS: CameraAction[] = [
+  { name: 'panLeft', icon: 'arrow-back', move: ({ orbit }) => orbit.panBy(PAN_FRACTION, 0) },
+  { name: 'panRight', icon: 'arrow-forward', move: ({ orbit }) => orbit.panBy(-PAN_FRACTION, 0) },
+  { name: 'panForward', icon: 'arrow-up', move: ({ orbit }) => orbit.panBy(0, PAN_FRACTION) },
+  { name: 'panBack', icon: 'arrow-down', move: ({ orbit }) => orbit.panBy(0, -PAN_FRACTION) },
+];
 
 const ACTIONS: Record<TourMode, CameraAction[]> = {
   above: [
@@ -41,24 +49,31 @@ const ACTIONS: Record<TourMode, CameraAction[]> = {
 export function CameraPanel({ tour }: { tour: Tour }): ReactElement {
   const { t } = useTranslation();
   const mode = useStore(tour.status, (status) => status.mode);
+  const renderButton = ({ name, icon, move }: CameraAction): ReactElement => (
+    <IconButton
+      key={name}
+      icon={icon}
+      variant="neutral"
+      label={t(`tour.camera.actions.${name}`)}
+      onPress={() => tour.moveCamera(move)}
+    />
+  );
+
   return (
     <View style={styles.panel}>
       <AppText variant="caption" color="textSecondary">
         {t(`tour.camera.help.${mode}`)}
       </AppText>
       <Row isSpaced gap="xs">
-        {ACTIONS[mode].map(({ name, icon, move }) => (
-          <IconButton
-            key={name}
-            icon={icon}
-            variant="neutral"
-            label={t(`tour.camera.actions.${name}`)}
-            onPress={() => tour.moveCamera(move)}
-          />
-        ))}
+        {ACTIONS[mode].map(renderButton)}
       </Row>
+      {mode === 'above' && (
+        <Row gap="md" style={styles.panRow}>
+          {PAN_ACTIONS.map(renderButton)}
+        </Row>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: spacing.md } });
+const styles = StyleSheet.create({ panel: { gap: spacing.md }, panRow: { justifyContent: 'center' } });
