@@ -23,13 +23,21 @@ const COPING_WIDTH_M = 0.35;
 const COPING_HEIGHT_M = 0.05;
 const WATER_LEVEL_M = -0.12;
 const OUTLINE_WIDTH_M = 0.18;
+/** A flat outline would be under one pixel from eye height at 20 m. */
+const OUTLINE_HEIGHT_M = 0.2;
 
-function createCopingGeometry(widthM: number, lengthM: number): BufferGeometry {
+/** A rectangular frame of `thicknessM` around an opening of `widthM` by `lengthM`. */
+function createRimGeometry(
+  widthM: number,
+  lengthM: number,
+  thicknessM: number,
+  heightM: number,
+): BufferGeometry {
   const getRing = (marginM: number): Vector2[] =>
     getRectangleCorners(widthM + 2 * marginM, lengthM + 2 * marginM).map(({ x, z }) => new Vector2(x, z));
-  const shape = new Shape(getRing(COPING_WIDTH_M));
+  const shape = new Shape(getRing(thicknessM));
   shape.holes.push(new Path(getRing(0)));
-  return new ExtrudeGeometry(shape, { depth: COPING_HEIGHT_M, bevelEnabled: false }).rotateX(-Math.PI / 2);
+  return new ExtrudeGeometry(shape, { depth: heightM, bevelEnabled: false }).rotateX(-Math.PI / 2);
 }
 
 function replaceGeometry(mesh: Mesh, geometry: BufferGeometry): void {
@@ -86,12 +94,15 @@ export class PoolModel {
 
   private resizeRim(widthM: number, lengthM: number): void {
     this.size = { widthM, lengthM };
-    const getRing = (marginM: number): GroundPoint[] =>
-      getRectangleCorners(widthM + 2 * marginM, lengthM + 2 * marginM);
-    replaceGeometry(this.coping, createCopingGeometry(widthM, lengthM));
+    replaceGeometry(this.coping, createRimGeometry(widthM, lengthM, COPING_WIDTH_M, COPING_HEIGHT_M));
     replaceGeometry(
       this.overlapOutline,
-      createGroundGeometry(getRing(COPING_WIDTH_M + OUTLINE_WIDTH_M), getRing(COPING_WIDTH_M)),
+      createRimGeometry(
+        widthM + 2 * COPING_WIDTH_M,
+        lengthM + 2 * COPING_WIDTH_M,
+        OUTLINE_WIDTH_M,
+        OUTLINE_HEIGHT_M,
+      ),
     );
   }
 }
