@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { SNAP_STEP_DEG } from '../../geometry/angles';
 import { raiseBy } from '../../geometry/placement';
@@ -12,6 +12,8 @@ import { ArPanel } from './ArPanel';
 
 const MOVE_STEP_M = 0.5;
 const HEIGHT_STEP_M = 0.1;
+/** Two fit side by side on the narrowest phone; with larger text each takes a row. */
+const STEPPER_WIDTH = 156;
 
 interface StepperProps {
   label: string;
@@ -22,8 +24,9 @@ interface StepperProps {
 
 function Stepper({ label, value, decrease, increase }: StepperProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="xs" style={styles.stepper}>
+    <Row gap="xs" style={[styles.stepper, { flexBasis: STEPPER_WIDTH * fontScale }]}>
       <IconButton variant="neutral" {...decrease} />
       <View style={styles.texts}>
         <AppText variant="micro" color="textSecondary" align="center">
@@ -102,7 +105,6 @@ export function AdjustPanel(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   stepper: {
     flexGrow: 1,
-    flexBasis: '45%',
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -85,7 +85,7 @@ export function ArControls({ initialModel, initialProject }: ArControlsProps): R
             onClose={returnToEditing}
           />
         ) : (
-          <ModePanel mode={mode} onCast={() => setOverlay('cast')} onSave={() => void beginSave()} />
+          <ModePanel mode={mode} onCast={() => setOverlay('cast')} onSave={beginSave} />
         )}
         {hasLocation && (
           <SavePanel

@@ -103,7 +103,7 @@ export function ArToolbar({ onCast, onSave }: { onCast: () => void; onSave: () =
         <Tool icon="tv-outline" label={t('ar.toolbar.cast')} onPress={onCast} />
         <Tool
           icon="bookmark"
-          label={t('ar.toolbar.save')}
+          label={t('ar.toolbar.saveShort')}
           isPrimary
           isDisabled={isPoolOverlapping}
           onPress={onSave}

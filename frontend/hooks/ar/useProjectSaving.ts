@@ -14,7 +14,7 @@ export interface ProjectSaving {
   /** Null until the first save. */
   project: Project | null;
   /** Takes the thumbnail and opens the first step that the project still needs. */
-  beginSave: () => Promise<void>;
+  beginSave: () => void;
   save: UseMutationResult<void, Error, ProjectDetails>;
   attachMedia: (media: MediaInput) => Promise<void>;
 }
@@ -24,15 +24,17 @@ export function useProjectSaving(model: ModelDetail, initialProject: Project | n
   const { store, viewRef } = useArSession();
   const { saveProject, addMedia } = useProjectActions();
   const [project, setProject] = useState(initialProject);
-  const thumbnailUriRef = useRef<string | undefined>(undefined);
   const savedPhotoUriRef = useRef(store.getState().referencePhotoUri);
   const pendingMediaRef = useRef<MediaInput[]>([]);
 
-  async function beginSave(): Promise<void> {
-    // Without a thumbnail, the project's card shows the model's cover picture.
-    const thumbnail = await viewRef.current?.takePhoto().catch(() => undefined);
-    thumbnailUriRef.current = thumbnail?.uri ?? thumbnailUriRef.current;
-    beginSaving(store);
+  const thumbnail = useMutation({
+    mutationFn: async () => (await viewRef.current?.takePhoto())?.uri,
+    // Also after a failure: without a thumbnail, the project's card shows the model's cover picture.
+    onSettled: () => beginSaving(store),
+  });
+
+  function beginSave(): void {
+    if (!thumbnail.isPending) thumbnail.mutate();
   }
 
   async function addPendingMedia(projectId: string): Promise<void> {
@@ -58,7 +60,7 @@ export function useProjectSaving(model: ModelDetail, initialProject: Project | n
         model,
         anchor,
         imageUris: {
-          thumbnail: thumbnailUriRef.current,
+          thumbnail: thumbnail.data,
           referencePhoto: referencePhotoUri === savedPhotoUriRef.current ? undefined : referencePhotoUri,
         },
       });

@@ -43,7 +43,14 @@ export const ar = {
   placeHere: 'Place here',
   missedGround: 'Tap lower, on the ground.',
   undo: 'Undo',
-  toolbar: { sun: 'Sun', pool: 'Pool', capture: 'Photo/Video', cast: 'Cast', save: 'Save project' },
+  toolbar: {
+    sun: 'Sun',
+    pool: 'Pool',
+    capture: 'Photo/Video',
+    cast: 'Cast',
+    save: 'Save project',
+    saveShort: 'Save project',
+  },
   north: 'North',
   adjust: {
     open: 'Adjust',

@@ -52,6 +52,7 @@ export const ar: typeof english = {
     capture: 'Foto/Video',
     cast: 'Transmitir',
     save: 'Guardar proyecto',
+    saveShort: 'Guardar',
   },
   north: 'Norte',
   adjust: {
@@ -63,7 +64,7 @@ export const ar: typeof english = {
     distance: 'Distancia',
     nearer: 'Acercar',
     farther: 'Alejar',
-    heading: 'Orientación',
+    heading: 'Frente',
     turnLeft: 'Girar 15° en sentido antihorario',
     turnRight: 'Girar 15° en sentido horario',
     turn: 'Giro',

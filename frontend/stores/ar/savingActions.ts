@@ -14,7 +14,7 @@ import { getOffset } from '../../geometry/placement';
 import { type CameraPose, intersectGround, type Ray } from '../../geometry/rays';
 import type { GroundPoint } from '../../geometry/types';
 import { getDistance } from '../../geometry/vectors';
-import { type ArStore, setMode } from './arStore';
+import { type ArStore, selectIsPoolOverlapping, setMode } from './arStore';
 import { changePlotFrame } from './northActions';
 
 export interface ReferencePhoto {
@@ -25,7 +25,9 @@ export interface ReferencePhoto {
   location: AnchorRecord['photoLocation'];
 }
 
+/** The thumbnail takes a moment, in which the user may have dragged the pool onto the house. */
 export function beginSaving(store: ArStore): void {
+  if (selectIsPoolOverlapping(store.getState())) return;
   setMode(store, store.getState().anchor ? 'saveForm' : 'referencePhoto');
 }
 
