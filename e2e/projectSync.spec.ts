@@ -24,6 +24,11 @@ async function countServerFiles(projectId: string) {
   return paths.filter((path) => path.includes(projectId) && path.endsWith('/content')).length;
 }
 
+/** `toPass` also retries a listing that fails because the worker removes a directory during it. */
+function waitUntilServerFilesAreDeleted(projectId: string) {
+  return expect(async () => expect(await countServerFiles(projectId)).toBe(0)).toPass({ timeout: 60_000 });
+}
+
 function readStoredProject(page: Page, projectId: string): Promise<Project> {
   return page.evaluate(
     (id) => JSON.parse(localStorage.getItem(`sunplot.project:${id}`) ?? '{}').project,
@@ -71,7 +76,7 @@ test('acceptance check 12: deleting a project removes it and both photos from th
 
   await expect(page.getByText(EMPTY_STATE)).toBeVisible();
   expect(await listProjectFiles(page, project.id)).toEqual([]);
-  await expect.poll(() => countServerFiles(project.id)).toBe(0);
+  await waitUntilServerFilesAreDeleted(project.id);
 });
 
 test('a second phone receives a project with its pool, anchor record and photos', async ({
@@ -138,7 +143,7 @@ test('a project deleted offline stays deleted, also on a phone that edited it', 
   await expect(page.getByText('Project deleted')).toBeVisible();
   await page.unrouteAll();
   await page.goto('/projects');
-  await expect.poll(() => countServerFiles(project.id)).toBe(0);
+  await waitUntilServerFilesAreDeleted(project.id);
   await secondPhone.unrouteAll();
   await secondPhone.goto('/projects');
 
