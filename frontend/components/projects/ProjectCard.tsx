@@ -73,7 +73,7 @@ export function ProjectCard({
 }
 
 const styles = StyleSheet.create({
-  badges: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  badges: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md, flexWrap: 'wrap' },
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   plot: { flex: 1 },
   actions: { padding: spacing.lg, paddingTop: spacing.md },

@@ -1,6 +1,6 @@
 export const sync = {
   states: {
-    localOnly: { title: 'Only on this phone', message: 'Sign in to back up and use on other devices.' },
+    localOnly: { title: 'Only on this phone', message: 'Sign in to keep a copy in your account.' },
     needsSignIn: { title: 'Sync is paused', message: 'Your session has ended. Sign in to continue.' },
     waiting: { title: 'Waiting to sync', message: 'Saved on this phone until you’re back online.' },
     syncing: { title: 'Syncing…', message: 'You can keep using the project.' },

@@ -2,7 +2,7 @@ export const sync = {
   states: {
     localOnly: {
       title: 'Solo en este teléfono',
-      message: 'Inicia sesión para guardar una copia y usar otros dispositivos.',
+      message: 'Inicia sesión para guardar una copia en tu cuenta.',
     },
     needsSignIn: {
       title: 'Sincronización en pausa',
@@ -14,7 +14,7 @@ export const sync = {
       title: 'Guardado en tu cuenta',
       message: 'Disponible en cada dispositivo donde inicies sesión.',
     },
-    rejected: { title: 'Sincronización incompleta', message: 'Todo sigue en este teléfono.' },
+    rejected: { title: 'Sin sincronizar', message: 'Todo sigue en este teléfono.' },
   },
   incoming_one: 'Descargando un proyecto de tu cuenta…',
   incoming_other: 'Descargando {{count}} proyectos de tu cuenta…',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIncomingProjectCount } from '../../../hooks/projects/useSyncStatus';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useSessionStore } from '../../../stores/sessionStore';
-import { ListGroup, ListRow, Notice, spacing } from '../../ui';
+import { ListGroup, ListRow, Notice, radii, Skeleton, spacing } from '../../ui';
 
 /** Above the project list: an invitation to sign in, or the projects that are on their way. */
 export function ProjectsSyncNotice(): ReactElement | null {
@@ -18,7 +18,12 @@ export function ProjectsSyncNotice(): ReactElement | null {
   if (token) {
     if (count === 0) return null;
     const message = t(isOffline ? 'sync.incomingOffline' : 'sync.incoming', { count });
-    return <Notice icon="cloud-download" message={message} style={styles.container} />;
+    return (
+      <View style={styles.container}>
+        <Notice icon="cloud-download" message={message} />
+        {!isOffline && <Skeleton radius={radii.lg} style={styles.incomingCard} />}
+      </View>
+    );
   }
   const state = user ? 'needsSignIn' : 'localOnly';
   return (
@@ -35,4 +40,7 @@ export function ProjectsSyncNotice(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ container: { marginHorizontal: spacing.lg, marginBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  container: { marginHorizontal: spacing.lg, marginBottom: spacing.lg, gap: spacing.lg },
+  incomingCard: { aspectRatio: 1 },
+});
