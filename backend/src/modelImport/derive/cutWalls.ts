@@ -20,12 +20,13 @@ import {
   subtractRegion,
   uniteRegions,
 } from '../geometry/region.ts';
-import { cutSegments, cutSolid, spansHeight } from '../geometry/section.ts';
+import { cutSegments, cutSolid, fillThickWalls, spansHeight } from '../geometry/section.ts';
 import type { GroundPoint } from '../manifestSchema.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 import { findOpenings, type Opening } from './findOpenings.ts';
 
 // Heights above the floor. The odd millimetres keep the planes off faces at round heights.
+const FOOT_CUT_M = 0.023;
 const LOW_CUT_M = 0.253;
 const MIDDLE_CUT_M = 1.403;
 const HIGH_CUTS_M = [2.153, 2.353];
@@ -67,13 +68,15 @@ function createEmptyWalls(parts: Part[]): Walls {
 export function cutWalls(parts: Part[], elevationM: number, areWallsNamed: boolean): Walls {
   const walls = filterByRole(parts, 'wall', 'cladding');
   const middleHeightM = elevationM + MIDDLE_CUT_M;
-  const low = cutSolid(walls, elevationM + LOW_CUT_M);
-  const middle = cutSolid(walls, middleHeightM);
+  const low = fillThickWalls(cutSolid(walls, elevationM + LOW_CUT_M));
+  const middle = fillThickWalls(cutSolid(walls, middleHeightM));
+  // Not filled: above its doors, a closet is as enclosed and as narrow as a thick wall.
   const high = uniteRegions(...HIGH_CUTS_M.map((heightM) => cutSolid(walls, elevationM + heightM)));
   const { openings, glazing } = findOpenings(parts, { low, middle, high, middleHeightM });
 
   // Knee walls count, but not garden walls, which lie outside the full-height ones.
-  const wallHull = [getConvexHull(projectVertices(walls.filter((wall) => spansHeight(wall, middleHeightM))))];
+  const tallWalls = walls.filter((wall) => spansHeight(wall, middleHeightM));
+  const wallHull = [getConvexHull(projectVertices(tallWalls))];
   const solid = uniteRegions(middle, intersectRegions(low, offsetRegion(wallHull, 0.01)));
   const openingRegion = openings.map((opening) => getRectangleCorners(opening));
   // An attic is enclosed by its roof.
@@ -87,7 +90,10 @@ export function cutWalls(parts: Part[], elevationM: number, areWallsNamed: boole
   );
   // Window frames and sills stand proud of a wall, so only glazing well beyond the walls adds to the extent.
   const glassWalls = subtractRegion(glazing, offsetRegion(wallHull, MAX_SILL_DEPTH_M));
-  const wallPoints = cutSegments(walls, middleHeightM).flat();
+  // A gable is widest at its foot.
+  const wallPoints = [FOOT_CUT_M, MIDDLE_CUT_M].flatMap((heightM) =>
+    cutSegments(tallWalls, elevationM + heightM).flat(),
+  );
   // Walls inferred from geometry include porch posts, so a short one counts only as part of the outline.
   const longWalls = middle.filter((ring) => fitRectangle(ring).lengthM >= MIN_FREE_WALL_LENGTH_M);
   const extent = areWallsNamed ? [wallPoints, ...glassWalls] : [...outline, ...longWalls];

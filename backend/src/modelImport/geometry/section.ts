@@ -68,10 +68,14 @@ function mergeCollinearSegments(segments: GroundPoint[][]): GroundPoint[][] {
  * so the space between nearby faces is filled without relying on loops or winding.
  */
 export function cutSolid(parts: Part[], heightM: number): Region {
-  const solid = closeGaps(
+  return closeGaps(
     strokeLines(mergeCollinearSegments(cutSegments(parts, heightM)), STROKE_HALF_WIDTH_M),
     MAX_FILLED_GAP_M,
   );
+}
+
+/** Fills the inside of walls that are too thick for `cutSolid` to close. */
+export function fillThickWalls(solid: Region): Region {
   const isNarrowHole = (ring: Polygon): boolean =>
     getSignedArea(ring) < 0 && offsetRegion([ring.toReversed()], -MAX_WALL_THICKNESS_M / 2).length === 0;
   return solid.filter((ring) => !isNarrowHole(ring));

@@ -36,6 +36,13 @@ function getGroundCeiling(house: Box3): number {
   return house.min.y + MAX_GROUND_HEIGHT_RATIO * getSize(house).y;
 }
 
+/** A hillside may reach as high as a roof, but it also runs well past every side of the walls. */
+function isRoofOver({ bounds }: Part, walls: Box3): boolean {
+  const reachesTop = bounds.max.y >= walls.max.y - HOUSE_MARGIN_RATIO * getSize(walls).y;
+  const isAboveBase = bounds.min.y >= walls.min.y - HOUSE_MARGIN_RATIO * getSize(walls).y;
+  return reachesTop && isAboveBase && Math.min(...listReachRatios(bounds, walls)) < HOUSE_MARGIN_RATIO;
+}
+
 /** A low sheet is terrain when it surrounds the house or runs far from it. A deck does neither. */
 function isTerrainShaped(part: Part, house: Box3): boolean {
   const { bounds } = part;
@@ -64,8 +71,12 @@ export function findTerrain(parts: Part[]): Set<Part> {
   const uprightParts = parts.filter((part) => !sheets.has(part));
   const builtParts = uprightParts.filter((part) => part.role !== 'terrain');
   const namesAreUsable = builtParts.length > 0;
-  const house = mergeBounds(removeStrayParts(namesAreUsable ? builtParts : uprightParts));
-  if (house.isEmpty()) return new Set();
+  const coreParts = namesAreUsable ? builtParts : uprightParts;
+  if (coreParts.length === 0) return new Set();
+  // In an A-frame or an open shelter, only the roof joins the walls into one cluster.
+  const mainWalls = mergeBounds(removeStrayParts(coreParts));
+  const roofs = [...sheets].filter((sheet) => sheet.role === 'unknown' && isRoofOver(sheet, mainWalls));
+  const house = mergeBounds(removeStrayParts([...coreParts, ...roofs]));
   return new Set(
     parts.filter((part) =>
       part.role === 'terrain' && namesAreUsable

@@ -1,3 +1,4 @@
+import { BoxGeometry, CylinderGeometry } from 'three';
 import { describe, expect, it } from 'vitest';
 import { findRoleByName } from '../../../src/modelImport/classify/roleKeywords.ts';
 import { getSignedArea } from '../../../src/modelImport/geometry/polygon.ts';
@@ -64,6 +65,32 @@ describe.each([
     const solids = createHouse().filter(({ name }) => name !== 'Roof');
     const manifest = await describeUpload(await createGlb(prepare(solids)));
     expect(manifest.warnings).toEqual([{ code: 'roofMissing', parameters: {} }]);
+  });
+});
+
+describe('an A-frame', () => {
+  // Each gable is a triangle with a base of 6.93 m, and is 5.3 m wide at the height of the plan's cut.
+  const gables = [-4.9, 4.9].map((x) => ({
+    name: 'Gable',
+    geometry: new CylinderGeometry(4, 4, 0.2, 3)
+      .rotateX(-Math.PI / 2)
+      .rotateY(Math.PI / 2)
+      .translate(x, 2.3, 0),
+  }));
+  const slopes = [-1, 1].map((side) => ({
+    name: 'Roof',
+    geometry: new BoxGeometry(10.6, 0.1, 7).rotateX((side * Math.PI) / 3).translate(0, 3.3, side * 1.8),
+  }));
+  const solids = [createBox('Floor', [-5, 0, -3.4], [5, 0.3, 3.4]), ...gables, ...slopes];
+
+  it('is measured at the foot of its gables', async () => {
+    const { footprintDepthM } = await describeUpload(await createGlb(solids));
+    expect(footprintDepthM).toBeCloseTo(6.93, 1);
+  });
+
+  it('keeps its floor and both gables when it has no names', async () => {
+    const manifest = await describeUpload(await createGlb(stripNames(solids)));
+    expect(manifest).toMatchObject({ footprintWidthM: expect.closeTo(10, 1), upAxis: 'y', corrections: [] });
   });
 });
 
