@@ -1,7 +1,7 @@
 export const nearby = {
   title: 'Companies near me',
   mapLabel: 'Map of service areas',
-  mapUnavailable: 'The list of companies still works.',
+  mapUnavailable: 'You can find companies without it.',
   introMessage: 'Sunplot uses your location to list nearby companies. You can also search for a place above.',
   introTitle: 'Who builds in your area?',
   deniedTitle: 'Where do you want to build?',

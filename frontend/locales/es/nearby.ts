@@ -1,7 +1,7 @@
 export const nearby = {
   title: 'Empresas cerca de mí',
   mapLabel: 'Mapa de zonas de servicio',
-  mapUnavailable: 'La lista de empresas sigue funcionando.',
+  mapUnavailable: 'Puedes buscar empresas sin él.',
   introMessage:
     'Sunplot usa tu ubicación para mostrar empresas cercanas. También puedes buscar un lugar arriba.',
   introTitle: '¿Quién construye en tu zona?',
