@@ -41,7 +41,6 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   stopQueue();
   deleteQuoteDraft(user.id, model.id);
   await jobQueue.removeJobs(() => true);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { PRIVATE_MUTATION } from '../../services/account/accountData';
 import { requestApi } from '../../services/apiClient';
 import { saveQuoteDraft } from '../../services/quotes/quoteForm';
 import { cancelQueuedQuote } from '../../services/quotes/quoteJobs';
@@ -39,6 +40,7 @@ export function useRequestActions(accountId: string): RequestActions {
 
   // Not queued: the user must learn whether the withdrawal came before the company's answer.
   const withdrawal = useMutation({
+    ...PRIVATE_MUTATION,
     mutationFn: async ({ id }: RequestItem) => {
       await requestApi('patch', '/quotes/{id}', { path: { id }, body: { status: 'withdrawn' } });
     },

@@ -22,6 +22,9 @@ export function getAccountQueryKey(accountId: string | undefined): readonly unkn
   return ['account', accountId];
 }
 
+/** Options for a mutation whose variables hold a code or personal data, which must not outlive its screen. */
+export const PRIVATE_MUTATION = { gcTime: 0 };
+
 export function hasUnsentWork(accountId: string): boolean {
   const hooks = [...signOutHooks];
   const coveredKinds = hooks.flatMap((hook) => hook.coveredJobKinds ?? []);
