@@ -29,7 +29,7 @@ export const account = {
   code: {
     title: 'Revisa tu correo',
     confirmTitle: 'Confirma tu correo',
-    sentTo: 'Escribe el código que enviamos a',
+    sentTo: 'Enviamos un código a',
     label: 'Código de {{length}} dígitos',
     referenceHint: 'Usa el correo que dice “ref. {{reference}}”. Es válido por {{minutes}} minutos.',
     latestHint: 'Usa el código que pediste hace un momento. Es válido por {{minutes}} minutos.',
