@@ -32,6 +32,10 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
+  {
+    files: ['src/pages/static/**'],
+    languageOptions: { globals: { document: 'readonly', FormData: 'readonly', XMLHttpRequest: 'readonly' } },
+  },
   restrictImports(['src/**', 'migrations/**']),
   restrictImports(['src/routes/**', 'src/admin/**'], SQL),
   restrictImports(['src/controllers/**'], SQL, forbidLayers('routes')),
