@@ -54,6 +54,20 @@ test("steps through the four stages under the company's names", async ({ page })
   }
 });
 
+test('redraws the preview on Model detail after the full-screen preview closes', async ({ page }) => {
+  await page.goto(`/models/${CASA_LENGA_ID}`);
+  await page.getByRole('radio', { name: '3D' }).click();
+  await expect(getButton(page, 'Open full screen')).toBeVisible();
+  await expect.poll(async () => new Set(await capturePicture(page)).size).toBeGreaterThan(100);
+
+  await getButton(page, 'Open full screen').click();
+  await expect(getButton(page, 'Construction')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Open full screen')).toBeVisible();
+  await expect.poll(async () => new Set(await capturePicture(page)).size).toBeGreaterThan(100);
+});
+
 test('stands in a room that is tapped with the roof off', async ({ page }) => {
   await openTour(page);
   await page.getByRole('radio', { name: 'Roof off' }).click();

@@ -20,7 +20,8 @@ export interface TourSite extends Pick<ViewState, 'pool' | 'plot'> {
 const MIN_RANGE_M = 25;
 const COPING_MARGIN_M = 0.1;
 const CORNER_VIEW_DEG = 28;
-const OVERVIEW_PITCH_DEG = -20;
+const PLOT_PITCH_DEG = -20;
+const HOUSE_PITCH_DEG = -11;
 const ROOF_OFF_PITCH_DEG = -62;
 const HOUSE_MARGIN_M = 1.5;
 /** A large plot is cropped, so that the house stays readable in the first picture. */
@@ -58,7 +59,7 @@ export function getOverviewFraming(site: TourSite): Framing {
   return {
     ...center,
     y: Math.max(placement.elevationM + layout.heightM * 0.3, 0),
-    pitchDeg: OVERVIEW_PITCH_DEG,
+    pitchDeg: site.plot ? PLOT_PITCH_DEG : HOUSE_PITCH_DEG,
     distanceM: getFramingDistanceM(Math.max(houseRadiusM, plotRadiusM, poolRadiusM)),
   };
 }

@@ -1,5 +1,5 @@
 import { GLView } from 'expo-gl';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -22,6 +22,9 @@ function SizedTourView({
   const { t } = useTranslation();
   const handleContextCreate = useTourSurface(tour, width, height);
   const gesture = useCameraGesture(tour, width, height, isEmbedded);
+  // A layout can reallocate the drawing buffer, so the redraw waits until the GL view has applied it.
+  const [bufferLayout, setBufferLayout] = useState<LayoutRectangle | null>(null);
+  useEffect(() => tour.frameLoop.requestFrame(), [tour, bufferLayout]);
 
   return (
     <GestureDetector gesture={gesture} touchAction={isEmbedded ? 'pan-y' : 'none'}>
@@ -29,7 +32,7 @@ function SizedTourView({
         <GLView
           style={styles.fill}
           onContextCreate={handleContextCreate}
-          onLayout={tour.frameLoop.requestFrame}
+          onLayout={({ nativeEvent }) => setBufferLayout(nativeEvent.layout)}
         />
       </View>
     </GestureDetector>
