@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../components/console/ChipGroup';
+import { FilterBar } from '../components/console/ChipGroup';
 import { ConsoleOfflineBanner } from '../components/console/ConsoleOfflineBanner';
 import { SkeletonBlocks } from '../components/console/QueryScreen';
 import { InboxCard } from '../components/inbox/InboxCard';
@@ -63,7 +63,7 @@ export function ConsoleInboxScreen({ route }: ScreenProps<'ConsoleInbox'>): Reac
     >
       <View style={styles.filters}>
         {inbox.data && <ConsoleOfflineBanner />}
-        <ChipGroup
+        <FilterBar
           label={t('console.status')}
           options={FILTERS.map((value) => ({ value, label: t(`inbox.filters.${value}`) }))}
           value={filter}

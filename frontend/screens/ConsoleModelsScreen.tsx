@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 import { ConsoleModelCard } from '../components/console/ConsoleModelCard';
 import { ConsoleOfflineBanner } from '../components/console/ConsoleOfflineBanner';
 import { QueryScreen } from '../components/console/QueryScreen';
-import { ChipGroup } from '../components/console/ChipGroup';
+import { FilterBar } from '../components/console/ChipGroup';
 import { Button, EmptyState, Header, Screen } from '../components/ui';
 import { useCompanyModels, useInboxSummary } from '../hooks/console/useCompanyData';
 import { showErrorToast } from '../hooks/console/useConsoleQuery';
@@ -45,7 +45,7 @@ export function ConsoleModelsScreen({ navigation }: ScreenProps<'ConsoleModels'>
         >
           <ConsoleOfflineBanner />
           {models.length > 0 && (
-            <ChipGroup
+            <FilterBar
               label={t('console.status')}
               options={FILTERS.map((value) => ({ value, label: t(`console.models.filters.${value}`) }))}
               value={filter}

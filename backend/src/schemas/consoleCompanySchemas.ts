@@ -16,18 +16,20 @@ import {
   regionOutlineSchema,
 } from './placeSchemas.ts';
 
+/** An input's length limit can cut an emoji in half, and jsonb refuses the half that is left. */
+const wellFormedTextSchema = z.string().overwrite((text) => text.replace(/\p{Surrogate}/gu, ''));
+
+export const descriptionSchema = wellFormedTextSchema.trim().max(MAX_DESCRIPTION_LENGTH);
+
 /** Line breaks become spaces, because names appear in mail subjects and in the consent text. */
 export function createNameSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .max(maxLength);
+  return wellFormedTextSchema.overwrite((text) => text.replace(/\s+/g, ' ').trim()).max(maxLength);
 }
 
 export const companyInputSchema = z
   .object({
     name: createNameSchema(MAX_COMPANY_NAME_LENGTH).min(1),
-    description: z.string().trim().max(MAX_DESCRIPTION_LENGTH),
+    description: descriptionSchema,
     contactPhone: phoneSchema.nullable(),
     website: z.string().trim().max(MAX_WEBSITE_LENGTH).refine(isWebsiteAddress, 'invalid').nullable(),
   })

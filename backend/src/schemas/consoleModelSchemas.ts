@@ -7,7 +7,6 @@ import {
 } from '../modelImport/manifestSchema.ts';
 import {
   GROUND_LEVEL_RANGE,
-  MAX_DESCRIPTION_LENGTH,
   MAX_MODEL_NAME_LENGTH,
   MAX_STAGE_NAME_LENGTH,
   SPEC_RANGES,
@@ -16,7 +15,7 @@ import {
 import { findPolygonProblem } from '../rules/polygonValidity.ts';
 import { PUBLISHING_PROBLEMS } from '../rules/publishing.ts';
 import { currencySchema } from './commonSchemas.ts';
-import { createNameSchema } from './consoleCompanySchemas.ts';
+import { createNameSchema, descriptionSchema } from './consoleCompanySchemas.ts';
 import { modelImageSchema, modelVersionSchema, priceScopeSchema, roofTypeSchema } from './modelSchemas.ts';
 
 function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
@@ -26,7 +25,7 @@ function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
 export const modelSpecsSchema = z
   .object({
     name: createNameSchema(MAX_MODEL_NAME_LENGTH),
-    description: z.string().trim().max(MAX_DESCRIPTION_LENGTH),
+    description: descriptionSchema,
     areaM2: createRangeSchema(SPEC_RANGES.areaM2).nullable(),
     bedrooms: createRangeSchema(SPEC_RANGES.bedrooms).nullable(),
     bathrooms: createRangeSchema(SPEC_RANGES.bathrooms).nullable(),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, Row } from '../ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, Row, spacing } from '../ui';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -17,7 +17,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping style={styles.group}>
+    <Row role="radiogroup" aria-label={label} isWrapping>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -31,4 +31,21 @@ export function ChipGroup<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ group: { rowGap: 0 } });
+/** One line of chips that scrolls to the edges of a padded screen. */
+export function FilterBar<Value extends string>(props: ChipGroupProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  barContent: { paddingHorizontal: spacing.lg },
+});

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import housePicture from '../../assets/onboarding-1.jpg';
 import { useIsSignedIn } from '../../stores/sessionStore';
 import type { Membership } from '../../types/console';
 import { AppText, Button, Header, ListGroup, ListRow, radii, Screen } from '../ui';
@@ -33,7 +34,7 @@ export function ConsoleIntro({ invitations }: Pick<Membership, 'invitations'>): 
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} />
       ))}
-      <Image source={require('../../assets/onboarding-1.jpg')} accessibilityLabel="" style={styles.picture} />
+      <Image source={housePicture} accessibilityLabel="" style={styles.picture} />
       <AppText role="heading" variant="title">
         {t('console.intro.title')}
       </AppText>

@@ -7,6 +7,7 @@ import type { Coordinates } from '../../geometry/sunPosition';
 import { useConsoleMutation } from '../../hooks/console/useConsoleQuery';
 import { useFormExit } from '../../hooks/console/useLeaveGuard';
 import { useDeviceLocation } from '../../hooks/location/useDeviceLocation';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { requestApi } from '../../services/apiClient';
 import type { ApiSchemas } from '../../types/apiOperations';
 import type { ConsoleRegion } from '../../types/console';
@@ -31,6 +32,9 @@ export function RegionDrawingForm({ region, fallbackCenter }: RegionDrawingFormP
   const [name, setName] = useState(region?.adminName ?? '');
   const [history, setHistory] = useState<Coordinates[][]>([region?.vertices ?? []]);
   const [hasNameError, setHasNameError] = useState(false);
+  const [isNameFocused, setIsNameFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isSearching = isKeyboardVisible && !isNameFocused;
   const vertices = history[history.length - 1];
   const problem = findPolygonProblem(vertices.map(({ lat, lng }) => [lng, lat]));
   const setVertices = (nextVertices: Coordinates[]): void => setHistory([...history, nextVertices]);
@@ -75,21 +79,25 @@ export function RegionDrawingForm({ region, fallbackCenter }: RegionDrawingFormP
         />
       }
       footer={
-        <>
-          <TextField
-            label={t('console.drawing.name')}
-            value={name}
-            onChangeText={setName}
-            maxLength={MAX_REGION_NAME_LENGTH}
-            error={hasNameError && name.trim() === '' ? t('console.drawing.nameError') : undefined}
-          />
-          <Button
-            label={t('console.drawing.save')}
-            isDisabled={problem !== null}
-            isLoading={save.isPending}
-            onPress={() => (name.trim() === '' ? setHasNameError(true) : save.mutate())}
-          />
-        </>
+        !isSearching && (
+          <>
+            <TextField
+              label={t('console.drawing.name')}
+              value={name}
+              onChangeText={setName}
+              onFocus={() => setIsNameFocused(true)}
+              onBlur={() => setIsNameFocused(false)}
+              maxLength={MAX_REGION_NAME_LENGTH}
+              error={hasNameError && name.trim() === '' ? t('console.drawing.nameError') : undefined}
+            />
+            <Button
+              label={t('console.drawing.save')}
+              isDisabled={problem !== null}
+              isLoading={save.isPending}
+              onPress={() => (name.trim() === '' ? setHasNameError(true) : save.mutate())}
+            />
+          </>
+        )
       }
     >
       <RegionDrawingMap
@@ -102,7 +110,7 @@ export function RegionDrawingForm({ region, fallbackCenter }: RegionDrawingFormP
       <View style={styles.search}>
         <PlaceSearch onSelect={selectPlace} />
       </View>
-      <View style={styles.guidance}>
+      <View style={[styles.guidance, isKeyboardVisible && styles.hidden]}>
         {place && vertices.length === 0 && (
           <Button
             variant="secondary"
@@ -126,6 +134,7 @@ export function RegionDrawingForm({ region, fallbackCenter }: RegionDrawingFormP
 
 const styles = StyleSheet.create({
   search: { position: 'absolute', top: spacing.md, left: spacing.lg, right: spacing.lg },
+  hidden: { display: 'none' },
   guidance: {
     minHeight: 76,
     justifyContent: 'center',

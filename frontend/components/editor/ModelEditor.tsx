@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDraftSpecs } from '../../hooks/console/useDraftSpecs';
 import { confirmLeaving, useLeaveGuard } from '../../hooks/console/useLeaveGuard';
 import { useModelUploads } from '../../hooks/console/useModelUploads';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { EditorModel } from '../../types/console';
 import { EDITOR_STEPS, getInitialStep, type EditorStep } from '../../utils/editorSteps';
 import { ConsoleOfflineBanner } from '../console/ConsoleOfflineBanner';
@@ -36,6 +37,8 @@ export function ModelEditor({ model }: { model: EditorModel }): ReactElement {
   const draft = useDraftSpecs(model);
   const uploads = useModelUploads(model, draft.saveSpecs);
   const isUploading = Object.values(uploads).some(({ progress }) => progress !== null);
+  // On a small phone the step bar and the keyboard together would leave no room for the field.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const Step = STEP_COMPONENTS[step];
   const stepIndex = EDITOR_STEPS.indexOf(step);
 
@@ -55,7 +58,7 @@ export function ModelEditor({ model }: { model: EditorModel }): ReactElement {
       header={
         <>
           <Header title={draft.specs.name.trim() || t('editor.newModel')} />
-          <StepBar model={model} step={step} onChange={setStep} />
+          {!isKeyboardVisible && <StepBar model={model} step={step} onChange={setStep} />}
         </>
       }
       footer={

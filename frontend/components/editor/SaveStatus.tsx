@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPEC_RANGES } from '../../../backend/src/rules/console';
 import { showErrorToast } from '../../hooks/console/useConsoleQuery';
 import { AppText, Button, Icon, Row } from '../ui';
 import type { StepProps } from './stepProps';
+
+const NUMBER_NAMES = Object.keys(SPEC_RANGES) as (keyof typeof SPEC_RANGES)[];
 
 const STATUS_ICONS = {
   saved: 'cloud-done-outline',
@@ -16,6 +19,7 @@ export function SaveStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'>)
   const { t } = useTranslation();
   const { status } = draft;
   const color = status === 'failed' || status === 'invalid' ? 'danger' : 'textSecondary';
+  const invalidName = NUMBER_NAMES.find((name) => Number.isNaN(draft.specs[name]));
   const publishedKey = model.hasUnpublishedChanges ? 'savedUnpublished' : 'unchanged';
   return (
     <Row gap="xs" style={styles.status}>
@@ -26,7 +30,9 @@ export function SaveStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'>)
         role={color === 'danger' ? 'alert' : undefined}
         style={styles.text}
       >
-        {t(`editor.saveStatus.${status === 'saved' && model.status !== 'draft' ? publishedKey : status}`)}
+        {t(`editor.saveStatus.${status === 'saved' && model.status !== 'draft' ? publishedKey : status}`, {
+          field: invalidName && t(`editor.fields.${invalidName}`),
+        })}
       </AppText>
       {status === 'failed' && (
         <Button

@@ -22,7 +22,8 @@ export function StagesStep({ model, draft }: StepProps): ReactElement {
 
   // A reassignment shows at once, while the import that applies it is still running.
   const stageByGroupName = model.latestImport?.options.stageByGroupName ?? {};
-  const sourceGroups = model.latestImport ? (model.version?.manifest.sourceGroups ?? []) : [];
+  const canReassign = model.latestImport !== null && model.latestImport.status !== 'failed';
+  const sourceGroups = canReassign ? (model.version?.manifest.sourceGroups ?? []) : [];
   const groups = sourceGroups.map(({ name, stage }) => ({
     name,
     stage: Object.hasOwn(stageByGroupName, name) ? stageByGroupName[name] : stage,

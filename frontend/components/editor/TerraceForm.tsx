@@ -12,7 +12,7 @@ import { TerraceCanvas } from './TerraceCanvas';
 
 export function TerraceForm({ model, version }: { model: EditorModel; version: ModelVersion }): ReactElement {
   const { t } = useTranslation();
-  const { terracePolygon, footprintPolygon } = version.manifest;
+  const { terracePolygon, footprintPolygon, unit, frontSide } = version.manifest;
   const [history, setHistory] = useState<GroundPoint[][]>([terracePolygon ?? []]);
   const vertices = history[history.length - 1];
   const isDirty = history.length > 1;
@@ -20,6 +20,11 @@ export function TerraceForm({ model, version }: { model: EditorModel; version: M
   const problem = vertices.length === 0 ? null : findPolygonProblem(vertices.map(({ x, z }) => [x, z]));
   const reimport = useReimport(model);
   useFormExit({ isDirty, isSaved: reimport.isSuccess });
+
+  function saveTerrace(): void {
+    // The unit and the front are fixed, because the vertices hold only in the frame that they were drawn in.
+    reimport.mutate({ unit, frontSide, terracePolygon: vertices.length > 0 ? vertices : null });
+  }
 
   return (
     <Screen
@@ -41,7 +46,7 @@ export function TerraceForm({ model, version }: { model: EditorModel; version: M
           label={t('common.save')}
           isDisabled={!isDirty || problem !== null}
           isLoading={reimport.isPending}
-          onPress={() => reimport.mutate({ terracePolygon: vertices.length > 0 ? vertices : null })}
+          onPress={saveTerrace}
         />
       }
     >

@@ -60,7 +60,12 @@ export function NumberField({
   // The typed text stays while it still stands for `value`; a value set from outside replaces it.
   const isEntryShown = entry !== null && Object.is(entry.value, value) && (isEditing || Number.isNaN(value));
   const formattedValue = value === null || Number.isNaN(value) ? '' : formatNumberInput(value, locale);
-  const isMessageShown = isEntryShown && (!isEditing || Boolean(error));
+
+  function getMessage(): string | undefined {
+    if (isEntryShown) return isEditing && !error ? undefined : entry.message;
+    // The field was mounted again after invalid text was typed.
+    return Number.isNaN(value) ? t('numberField.invalid') : undefined;
+  }
 
   return (
     <TextField
@@ -68,7 +73,7 @@ export function NumberField({
       maxLength={30}
       {...fieldProps}
       value={isEntryShown ? entry.text : formattedValue}
-      error={(isMessageShown ? entry.message : undefined) ?? error}
+      error={getMessage() ?? error}
       onChangeText={(text) => {
         const result = readText(text, locale, range, t);
         setEntry({ text, ...result });

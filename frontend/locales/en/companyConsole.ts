@@ -58,7 +58,8 @@ export const companyConsole = {
     },
     unpaid: {
       label: 'Approved, payment pending',
-      message: 'You can publish as soon as we record your payment. Meanwhile you can prepare models.',
+      message:
+        'We will write to you about payment, and you can publish as soon as we record it. Meanwhile you can prepare models.',
     },
     lapsed: {
       label: 'Payment due',

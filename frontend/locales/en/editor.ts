@@ -14,7 +14,7 @@ export const editor = {
     savedUnpublished: 'Saved, not published yet',
     saving: 'Saving…',
     failed: 'Not saved',
-    invalid: 'A number is not valid yet',
+    invalid: 'Check the number in “{{field}}”',
   },
   steps: {
     file: {

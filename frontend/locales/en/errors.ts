@@ -33,5 +33,6 @@ export const errors = {
   tooManyRegions: 'You have reached the limit of regions. Draw one larger area instead.',
   tooManyModels: 'You have reached the limit of models. Delete a draft first.',
   tooManyImages: 'This model has all the images it can hold. Remove one first.',
+  notFound: 'This is no longer available.',
   notReadyToPublish: 'Something is still missing. Open the model again to see what.',
 };

@@ -58,7 +58,8 @@ export const companyConsole = {
     },
     unpaid: {
       label: 'Aprobada, pago pendiente',
-      message: 'Podrás publicar en cuanto registremos tu pago. Mientras tanto, puedes preparar modelos.',
+      message:
+        'Te escribiremos sobre el pago, y podrás publicar en cuanto lo registremos. Mientras tanto, puedes preparar modelos.',
     },
     lapsed: {
       label: 'Pago vencido',

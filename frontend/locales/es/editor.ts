@@ -14,7 +14,7 @@ export const editor = {
     savedUnpublished: 'Guardado, aún sin publicar',
     saving: 'Guardando…',
     failed: 'No se guardó',
-    invalid: 'Hay un número que aún no es válido',
+    invalid: 'Revisa el número en «{{field}}»',
   },
   steps: {
     file: {

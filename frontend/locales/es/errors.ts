@@ -32,5 +32,6 @@ export const errors = {
   tooManyRegions: 'Llegaste al límite de zonas. Dibuja una sola zona más grande.',
   tooManyModels: 'Llegaste al límite de modelos. Elimina antes un borrador.',
   tooManyImages: 'Este modelo ya tiene el máximo de imágenes. Quita una antes.',
+  notFound: 'Esto ya no está disponible.',
   notReadyToPublish: 'Todavía falta algo. Vuelve a abrir el modelo para ver qué es.',
 };

@@ -93,6 +93,16 @@ describe('a draft', () => {
     expect((await editor.call('get')).status).toBe(404);
   });
 
+  test('saves a name whose last emoji was cut in half', async () => {
+    const editor = await createDraftEditor(server);
+    const { body } = await editor
+      .call('patch')
+      .send({ name: 'Raulí 🏡🌲'.slice(0, -1) })
+      .expect(200);
+
+    expect(body.specs.name).toBe('Raulí 🏡');
+  });
+
   test('refuses a price date in the future', async () => {
     const { body } = await (await createDraftEditor(server)).call('patch').send({ priceDate: '2999-01-01' });
 
