@@ -74,7 +74,9 @@ export function ConsoleInboxScreen({ route }: ScreenProps<'ConsoleInbox'>): Reac
         data={inbox.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <InboxCard quote={item} />}
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={
+          <View style={(inbox.data || hasFailed) && styles.emptyState}>{renderEmptyState()}</View>
+        }
         ListFooterComponent={renderFooter()}
         onEndReached={() =>
           inbox.hasNextPage && !inbox.isFetching && !hasFailed && void inbox.fetchNextPage()
@@ -89,5 +91,6 @@ export function ConsoleInboxScreen({ route }: ScreenProps<'ConsoleInbox'>): Reac
 }
 
 const styles = StyleSheet.create({
+  emptyState: { minHeight: 440 },
   filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -194,7 +194,7 @@ progress {
 }
 
 .neutral {
-  background: var(--background);
+  background: var(--border);
   color: var(--secondary-text);
 }
 

@@ -151,6 +151,10 @@ td {
   border-top: 1px solid var(--border);
 }
 
+td .badge:is(.success, .warning, .danger) {
+  white-space: nowrap;
+}
+
 td .row {
   flex-wrap: nowrap;
 }
