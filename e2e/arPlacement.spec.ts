@@ -176,3 +176,20 @@ test('another model takes the same spot', async ({ page }) => {
   expect(Math.abs((await getHousePose(page)).x)).toBeLessThan(0.1);
   expect(await measureWalls(page, 'x')).toBeLessThan(widthM - 1);
 });
+
+test('with location denied, picking the plot opens the sun panel and leaves the house in the same spot', async ({
+  page,
+}) => {
+  await page.addInitScript(() => (window.simulatedLocationOverrides = { permission: 'denied' }));
+  await openModelInAr(page);
+  const placed = await placeHouse(page);
+
+  await getButton(page, 'Sun').click();
+  await getButton(page, 'Choose on the map').click();
+  await page.getByLabel('Town, coordinates or map link').fill('40.4, -3.7');
+  await page.getByText('Use these coordinates').click();
+  await getButton(page, 'Use this location').click();
+
+  await expect(page.getByRole('radio', { name: 'Winter solstice' })).toBeVisible();
+  expect((await getHousePose(page)).z).toBeCloseTo(placed.z);
+});

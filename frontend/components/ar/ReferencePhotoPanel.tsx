@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { useCurrentPosition } from '../../hooks/ar/useCurrentPosition';
-import { setMode } from '../../stores/ar/arStore';
 import { setReferencePhoto } from '../../stores/ar/savingActions';
 import { getCornerPoints } from '../../utils/getCornerPoints';
-import { AppText, Button, Notice } from '../ui';
-import { ArPanel } from './ArPanel';
+import { Button, Notice } from '../ui';
+import { ReferenceStepPanel } from './ReferenceStepPanel';
 
 export function ReferencePhotoPanel(): ReactElement {
   const { t } = useTranslation();
@@ -30,21 +29,7 @@ export function ReferencePhotoPanel(): ReactElement {
   });
 
   return (
-    <ArPanel
-      title={t('ar.save.photoTitle')}
-      headerAction={
-        <Button
-          label={t('ar.save.skip')}
-          variant="plain"
-          size="small"
-          onPress={() => setMode(store, 'saveForm')}
-        />
-      }
-      onClose={() => setMode(store, 'edit')}
-    >
-      <AppText variant="caption" color="textSecondary">
-        {t('ar.save.photoMessage')}
-      </AppText>
+    <ReferenceStepPanel title={t('ar.save.photoTitle')} message={t('ar.save.photoMessage')}>
       {photo.isError && <Notice tone="danger" message={t('capture.failed')} />}
       <Button
         label={t('ar.save.takePhoto')}
@@ -53,6 +38,6 @@ export function ReferencePhotoPanel(): ReactElement {
         isLoading={photo.isPending}
         onPress={() => photo.mutate()}
       />
-    </ArPanel>
+    </ReferenceStepPanel>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { useGroundTap } from '../../hooks/ar/useGroundTap';
-import { setMode } from '../../stores/ar/arStore';
 import { confirmReferencePoints } from '../../stores/ar/savingActions';
-import { AppText, Button } from '../ui';
-import { ArPanel } from './ArPanel';
+import { Button } from '../ui';
+import { ReferenceStepPanel } from './ReferenceStepPanel';
 
 export function ReferencePointsPanel(): ReactElement {
   const { t } = useTranslation();
@@ -14,21 +13,7 @@ export function ReferencePointsPanel(): ReactElement {
   const hasBothPoints = useArState(({ tappedPoints }) => tappedPoints.length === 2);
 
   return (
-    <ArPanel
-      title={t('ar.save.pointsTitle')}
-      headerAction={
-        <Button
-          label={t('ar.save.skip')}
-          variant="plain"
-          size="small"
-          onPress={() => setMode(store, 'saveForm')}
-        />
-      }
-      onClose={() => setMode(store, 'edit')}
-    >
-      <AppText variant="caption" color="textSecondary">
-        {t('ar.save.pointsMessage')}
-      </AppText>
+    <ReferenceStepPanel title={t('ar.save.pointsTitle')} message={t('ar.save.pointsMessage')}>
       {hasBothPoints ? (
         <Button label={t('common.continue')} icon="checkmark" onPress={() => confirmReferencePoints(store)} />
       ) : (
@@ -39,6 +24,6 @@ export function ReferencePointsPanel(): ReactElement {
           onPress={() => void tapGround()}
         />
       )}
-    </ArPanel>
+    </ReferenceStepPanel>
   );
 }
