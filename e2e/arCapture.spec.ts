@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { attachPhoto, CASA_LENGA_ID, getButton, openModelInAr, placeHouse, saveProject } from './support/ar';
 import { expect, test } from './support/test';
 
@@ -10,6 +11,9 @@ test('a photo and a video attached before the first save end up in the project',
   await getButton(page, 'Start recording').click();
   await expect(page.getByText(/^[1-5]\d s left$/)).toBeVisible();
   await getButton(page, 'Stop recording').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share').click();
+  expect(statSync(await (await download).path()).size).toBeGreaterThan(0);
   await getButton(page, 'Attach to project').click();
   await expect(getButton(page, 'Start recording')).toBeVisible();
   await getButton(page, 'Close').click();

@@ -5,8 +5,15 @@ import type { SimulatorRenderer } from './SimulatorRenderer';
 const VIDEO_TYPE = 'video/mp4';
 const VIDEO_FRAME_INTERVAL_MS = 250;
 
+function waitForEvent<Name extends keyof MediaRecorderEventMap>(
+  recorder: MediaRecorder,
+  name: Name,
+): Promise<MediaRecorderEventMap[Name]> {
+  return new Promise((resolve) => recorder.addEventListener(name, resolve, { once: true }));
+}
+
 export function createCanvasCapture(renderer: SimulatorRenderer): Omit<ArViewHandle, 'getRay'> {
-  let recorder: MediaRecorder | null = null;
+  let startedRecorder: Promise<MediaRecorder> | null = null;
 
   return {
     async takePhoto() {
@@ -25,24 +32,25 @@ export function createCanvasCapture(renderer: SimulatorRenderer): Omit<ArViewHan
       renderer.render();
       const timer = setInterval(() => copy.drawImage(copy.canvas, 0, 0), VIDEO_FRAME_INTERVAL_MS);
 
-      recorder = new MediaRecorder(copy.canvas.captureStream(), { mimeType: VIDEO_TYPE });
+      const recorder = new MediaRecorder(copy.canvas.captureStream(), { mimeType: VIDEO_TYPE });
       recorder.addEventListener('stop', () => {
         clearInterval(timer);
         renderer.onRender = null;
       });
       recorder.addEventListener('error', () => onError(new Error('MediaRecorder failed')));
+      // The event follows the first encoded frame, which takes seconds under software rendering.
+      startedRecorder = waitForEvent(recorder, 'start').then(() => recorder);
       recorder.start();
     },
 
-    stopRecording() {
-      return new Promise((resolve, reject) => {
-        if (!recorder) return reject(new Error('No recording is in progress'));
-        recorder.addEventListener('dataavailable', ({ data }) =>
-          resolve({ uri: URL.createObjectURL(new Blob([data], { type: VIDEO_TYPE })), mimeType: VIDEO_TYPE }),
-        );
-        recorder.stop();
-        recorder = null;
-      });
+    async stopRecording() {
+      const recorder = await startedRecorder;
+      if (!recorder) throw new Error('No recording is in progress');
+      startedRecorder = null;
+      recorder.stop();
+      const { data } = await waitForEvent(recorder, 'dataavailable');
+      if (data.size === 0) throw new Error('MediaRecorder produced no frames');
+      return { uri: URL.createObjectURL(new Blob([data], { type: VIDEO_TYPE })), mimeType: VIDEO_TYPE };
     },
   };
 }
