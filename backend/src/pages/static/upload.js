@@ -1,5 +1,3 @@
-/* global document, FormData, XMLHttpRequest */
-
 const form = document.getElementById('uploadForm');
 const fileInput = form.elements.file;
 const progressBar = document.getElementById('uploadProgress');
