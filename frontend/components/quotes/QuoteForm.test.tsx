@@ -10,6 +10,8 @@ import { renderWithProviders } from '../../testing/renderWithProviders';
 import { QuoteForm } from './QuoteForm';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'new-quote' }));
+// The form's debounce timers then fire only inside the waits of the testing library.
+jest.useFakeTimers();
 
 const user = createUser({ phone: '+56 9 5555 0101' });
 const model = createModelSummary();
