@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { API_ORIGIN } from './support/environment';
-import { createUniqueEmail, getEmailCode, requestEmailCode, signIn } from './support/signIn';
+import {
+  createUniqueEmail,
+  getEmailCode,
+  getSessionHeaders,
+  requestEmailCode,
+  signIn,
+} from './support/signIn';
 import { expect, test } from './support/test';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name }).last();
@@ -111,9 +117,18 @@ test.describe('a signed-in user on Profile', () => {
     });
   });
 
+  test('is sent to Sign in when the app starts with a revoked session', async ({ page, request }) => {
+    const headers = await getSessionHeaders(page);
+    await page.goto('about:blank');
+    await request.delete(`${API_ORIGIN}/api/v1/auth/session`, { headers });
+
+    await page.goto('/requests');
+
+    await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible();
+  });
+
   test('deletes their account', async ({ page, request }) => {
-    const storedToken = await page.evaluate(() => localStorage.getItem('sunplot.dev.token'));
-    const headers = { Authorization: `Bearer ${JSON.parse(storedToken ?? '').token}` };
+    const headers = await getSessionHeaders(page);
 
     await getButton(page, 'Delete my account').click();
     await getButton(page, 'Delete account').click();

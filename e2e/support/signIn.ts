@@ -44,3 +44,9 @@ export async function createApiSession(request: APIRequestContext, email: string
   });
   return { Authorization: `Bearer ${(await response.json()).token}` };
 }
+
+/** The headers of the app's own session, read from the token storage stand-in. */
+export async function getSessionHeaders(page: Page) {
+  const storedToken = await page.evaluate(() => localStorage.getItem('sunplot.dev.token'));
+  return { Authorization: `Bearer ${JSON.parse(storedToken ?? '').token}` };
+}

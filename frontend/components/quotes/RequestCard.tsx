@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
   titleRow: { rowGap: spacing.xs },
   title: { flexShrink: 1 },
-  button: { flexGrow: 1, flexBasis: 120 },
+  button: { alignSelf: 'stretch', flexGrow: 1, flexBasis: 120 },
 });

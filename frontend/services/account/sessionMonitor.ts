@@ -6,6 +6,15 @@ import { setSessionHandlers } from '../apiClient';
 import { i18n } from '../i18n';
 import { expireSession, refreshUser } from './session';
 
+function openSignIn(): void {
+  if (navigationRef.isReady()) return navigationRef.navigate('SignIn');
+  // At start-up, the refusal can arrive before the navigator has mounted.
+  const unsubscribe = navigationRef.addListener('ready', () => {
+    unsubscribe();
+    navigationRef.navigate('SignIn');
+  });
+}
+
 /** Makes API calls carry the session, and opens Sign in over the current screen when the server refuses it. */
 export function connectSessionToApi(tokenStorage: TokenStorageAdapter): void {
   setSessionHandlers({
@@ -13,7 +22,7 @@ export function connectSessionToApi(tokenStorage: TokenStorageAdapter): void {
     onRefused(refusedToken) {
       if (refusedToken !== useSessionStore.getState().token) return;
       void expireSession(tokenStorage);
-      if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+      openSignIn();
     },
   });
 }
