@@ -35,7 +35,8 @@ function loadDevConfig(smtpUrl: string): Config {
   });
 }
 
-async function prepareDatabase({ DATABASE_URL, STORAGE_DIRECTORY }: Config): Promise<void> {
+async function prepareDatabase(config: Config): Promise<void> {
+  const { DATABASE_URL } = config;
   const isNew = await createDatabaseIfMissing(DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
     console.error(
       `Cannot use PostgreSQL at ${new URL(DATABASE_URL).host} (${error.message || error.code}). ` +
@@ -44,7 +45,8 @@ async function prepareDatabase({ DATABASE_URL, STORAGE_DIRECTORY }: Config): Pro
     process.exit(1);
   });
   // The default directory can hold the files of a dropped database of the same name.
-  if (isNew && !process.env.STORAGE_DIRECTORY) await rm(STORAGE_DIRECTORY, { recursive: true, force: true });
+  if (isNew && config.STORAGE_DRIVER !== 's3' && !process.env.STORAGE_DIRECTORY)
+    await rm(config.STORAGE_DIRECTORY, { recursive: true, force: true });
 }
 
 const mailSink = await startMailSink(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));

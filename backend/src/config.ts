@@ -2,7 +2,21 @@ import { z } from 'zod';
 
 const commaSeparatedList = z.string().transform((text): string[] => text.match(/[^,\s]+/g) ?? []);
 
-const configSchema = z.object({
+const diskStorageSchema = z.object({
+  STORAGE_DRIVER: z.literal('disk').optional(),
+  STORAGE_DIRECTORY: z.string().min(1),
+});
+
+const s3StorageSchema = z.object({
+  STORAGE_DRIVER: z.literal('s3'),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }),
+  S3_REGION: z.string().min(1).default('us-east-1'),
+  S3_BUCKET: z.string().min(1),
+  S3_ACCESS_KEY_ID: z.string().min(1),
+  S3_SECRET_ACCESS_KEY: z.string().min(1),
+});
+
+const generalSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('0.0.0.0'),
@@ -17,7 +31,6 @@ const configSchema = z.object({
   /** The built TV page. Without it, /tv answers 404. */
   RECEIVER_DIRECTORY: z.string().min(1).optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
-  STORAGE_DIRECTORY: z.string().min(1),
   /** Keys the hashes of e-mail codes and encrypts Apple's refresh tokens. */
   AUTH_SECRET: z.string().min(32),
   /** The addresses that can sign in to the back office. */
@@ -36,6 +49,11 @@ const configSchema = z.object({
   APPLE_PRIVATE_KEY: z.string().optional(),
 });
 
+const configSchema = generalSchema.and(
+  z.discriminatedUnion('STORAGE_DRIVER', [diskStorageSchema, s3StorageSchema]),
+);
+
+export type S3Config = z.infer<typeof s3StorageSchema>;
 export type Config = z.infer<typeof configSchema>;
 
 export function loadConfig(environment: Record<string, string | undefined>): Config {

@@ -7,6 +7,7 @@ import { createIdentityProviders, type IdentityProviders } from './services/iden
 import { createSmtpMailer, type Mailer } from './services/mailer.ts';
 import { createDiskStore } from './storage/diskStore.ts';
 import type { ObjectStore } from './storage/objectStore.ts';
+import { createS3Store } from './storage/s3Store.ts';
 
 export interface Clock {
   now(): Date;
@@ -35,7 +36,8 @@ export function createDependencies(config: Config): Dependencies {
     clock: { now: () => new Date() },
     pool,
     database: createDatabase(pool),
-    objectStore: createDiskStore(config.STORAGE_DIRECTORY),
+    objectStore:
+      config.STORAGE_DRIVER === 's3' ? createS3Store(config) : createDiskStore(config.STORAGE_DIRECTORY),
     jobQueue: createJobQueue(pool, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     identityProviders: createIdentityProviders(config),

@@ -1,17 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { ObjectStore } from './objectStore.ts';
+import { checkKey, type ListedObject, type ObjectStore } from './objectStore.ts';
+
+/** For `catch`: a missing path becomes null. */
+function ignoreMissingPath(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
 
 export function createDiskStore(directory: string): ObjectStore {
-  const rootDirectory = path.resolve(directory);
+  const resolveKey = (key: string): string => path.resolve(directory, checkKey(key));
 
-  function resolveKey(key: string): string {
-    const filePath = path.resolve(rootDirectory, key);
-    if (!filePath.startsWith(rootDirectory + path.sep)) {
-      throw new Error(`key must be a path inside the store; received "${key}"`);
+  async function* listObjects(directoryKey: string): AsyncIterable<ListedObject> {
+    for await (const entry of (await opendir(resolveKey(directoryKey)).catch(ignoreMissingPath)) ?? []) {
+      const key = `${directoryKey}/${entry.name}`;
+      const stats = await stat(resolveKey(key)).catch(ignoreMissingPath);
+      if (stats?.isDirectory()) yield* listObjects(key);
+      else if (stats) yield { key, modifiedAt: stats.mtime };
     }
-    return filePath;
   }
 
   return {
@@ -33,13 +40,10 @@ export function createDiskStore(directory: string): ObjectStore {
     },
 
     async getSizeBytes(key) {
-      try {
-        return (await stat(resolveKey(key))).size;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
-      }
+      return (await stat(resolveKey(key)).catch(ignoreMissingPath))?.size ?? null;
     },
+
+    listObjects,
 
     async deleteDirectory(directoryKey) {
       await rm(resolveKey(directoryKey), { recursive: true, force: true });
