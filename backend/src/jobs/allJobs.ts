@@ -2,6 +2,7 @@ import { deleteExpiredCredentialsJob } from './deleteExpiredCredentialsJob.ts';
 import { deleteExpiredPairingsJob } from './deleteExpiredPairingsJob.ts';
 import { deleteAbandonedUploadJob } from './deleteAbandonedUploadJob.ts';
 import { deleteFilesJob } from './deleteFilesJob.ts';
+import { deleteOrphanedFilesJob } from './deleteOrphanedFilesJob.ts';
 import { importModelJob } from './importModelJob.ts';
 import type { Job } from './jobQueue.ts';
 import { revokeAppleTokenJob } from './revokeAppleTokenJob.ts';
@@ -13,6 +14,7 @@ export const allJobs: Job[] = [
   deleteExpiredPairingsJob,
   deleteAbandonedUploadJob,
   deleteFilesJob,
+  deleteOrphanedFilesJob,
   revokeAppleTokenJob,
   sendMailJob,
   importModelJob,
