@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useDeviceAdapters } from '../contexts/DeviceAdaptersContext';
-import type { StoragePath } from '../native/adapters/filesAdapter';
+import type { StoragePath } from '../native/adapters/files';
 
 export function useFileUri(path: StoragePath | null | undefined): string | undefined {
   const { files } = useDeviceAdapters();

@@ -1,7 +1,7 @@
 import type { ArAdapter } from './adapters/ar';
 import type { CameraAdapter } from './adapters/camera';
 import type { CastAdapter } from './adapters/cast';
-import type { FilesAdapter } from './adapters/filesAdapter';
+import type { FilesAdapter } from './adapters/files';
 import type { LocationAdapter } from './adapters/location';
 import type { MapAdapter } from './adapters/map';
 import type { MediaLibraryAdapter } from './adapters/mediaLibrary';

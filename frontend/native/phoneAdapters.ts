@@ -6,10 +6,10 @@ import { phoneGoogleSignIn } from './phone/googleSignIn';
 import { phoneLocation } from './phone/location';
 import { phoneMap } from './phone/map';
 import { phoneMediaLibrary } from './phone/mediaLibrary';
-import { phoneCast } from './phone/phoneCast';
-import { phoneFiles } from './phone/phoneFiles';
-import { phoneTextures } from './phone/phoneTextures';
-import { phonePickers } from './phone/phonePickers';
+import { phoneCast } from './phone/cast';
+import { phoneFiles } from './phone/files';
+import { phoneTextures } from './phone/textures';
+import { phonePickers } from './phone/pickers';
 import { phoneSharing } from './phone/sharing';
 import { phoneTokenStorage } from './phone/tokenStorage';
 

@@ -1,10 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '../config/api';
-import type {
-  FilesAdapter,
-  StoragePath,
-  TransferOptions,
-  UploadOptions,
-} from '../native/adapters/filesAdapter';
+import type { FilesAdapter, StoragePath, TransferOptions, UploadOptions } from '../native/adapters/files';
 import type { ApiPath, ApiResponse } from '../types/apiOperations';
 import {
   getApiUrl,

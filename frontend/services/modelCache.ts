@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import type { FilesAdapter, StoragePath } from '../native/adapters/filesAdapter';
+import type { FilesAdapter, StoragePath } from '../native/adapters/files';
 import type { ModelVersion } from '../types/catalog';
 import { downloadFile } from './fileTransfer';
 

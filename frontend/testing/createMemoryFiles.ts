@@ -1,4 +1,4 @@
-import type { FilesAdapter } from '../native/adapters/filesAdapter';
+import type { FilesAdapter } from '../native/adapters/files';
 
 export interface MemoryFiles extends FilesAdapter {
   /** File content by storage path. A stored file's URI is its path. */

@@ -2,7 +2,7 @@ import type { Pool } from '../../backend/src/rules/pool';
 import type { AnchorRecord } from '../geometry/anchorRecord';
 import type { PlotLocation } from '../geometry/sunPosition';
 import type { HousePlacement } from '../geometry/types';
-import type { StoragePath } from '../native/adapters/filesAdapter';
+import type { StoragePath } from '../native/adapters/files';
 import type { ApiSchemas } from './apiOperations';
 import type { ModelDetail } from './catalog';
 

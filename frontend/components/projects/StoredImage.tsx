@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useFileUri } from '../../hooks/useFileUri';
-import type { StoragePath } from '../../native/adapters/filesAdapter';
+import type { StoragePath } from '../../native/adapters/files';
 
 interface StoredImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   path: StoragePath;

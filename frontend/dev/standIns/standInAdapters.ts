@@ -1,12 +1,12 @@
 import type { DeviceAdapters } from '../../native/deviceAdapters';
-import { browserPickers } from './browserPickers';
+import { browserPickers } from './pickers';
 import { arStandIn, cameraStandIn, mediaLibraryStandIn, sharingStandIn } from './ar/standIns';
-import { browserFiles } from './browserFiles';
-import { browserTextures } from './browserTextures';
-import { castStandIn } from './castStandIn';
+import { browserFiles } from './files';
+import { browserTextures } from './textures';
+import { castStandIn } from './cast';
 import { locationStandIn } from './location';
 import { OutlineMapView } from './map/OutlineMapView';
-import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './signInStandIns';
+import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './signIn';
 
 export const standInAdapters: DeviceAdapters = {
   ar: arStandIn,

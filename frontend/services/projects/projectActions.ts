@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { doesPoolOverlapHouse } from '../../../backend/src/rules/pool';
-import type { FilesAdapter } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter } from '../../native/adapters/files';
 import { getProject } from '../../stores/projectStore';
 import type { Project, ProjectFields, ProjectImageName, ProjectMedia } from '../../types/project';
 import { type ImportFile, runProjectTransaction } from './projectTransaction';

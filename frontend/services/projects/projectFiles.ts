@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { FilesAdapter, StoragePath } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter, StoragePath } from '../../native/adapters/files';
 import type { Project, ProjectMedia } from '../../types/project';
 
 const PROJECTS_DIRECTORY = 'document/projects';

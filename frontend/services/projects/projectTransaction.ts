@@ -1,4 +1,4 @@
-import type { FilesAdapter, StoragePath } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter, StoragePath } from '../../native/adapters/files';
 import { getProject, useProjectStore } from '../../stores/projectStore';
 import type { Project, ProjectMedia } from '../../types/project';
 import { pinModelVersion, unpinOtherModelVersions } from '../modelCache';

@@ -1,4 +1,4 @@
-import type { FilesAdapter } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter } from '../../native/adapters/files';
 import { getProject, useProjectStore } from '../../stores/projectStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';

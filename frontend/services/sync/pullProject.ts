@@ -1,5 +1,5 @@
 import type { AnchorRecord } from '../../geometry/anchorRecord';
-import type { StoragePath } from '../../native/adapters/filesAdapter';
+import type { StoragePath } from '../../native/adapters/files';
 import type { ApiSchemas } from '../../types/apiOperations';
 import type { ProjectImageName } from '../../types/project';
 import { downloadFile } from '../fileTransfer';

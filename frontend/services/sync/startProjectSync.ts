@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { FilesAdapter } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter } from '../../native/adapters/files';
 import { isOffline, useConnectionStore } from '../../stores/connectionStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { registerSignOutHook } from '../account/accountData';

@@ -1,4 +1,4 @@
-import type { FilesAdapter } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter } from '../../native/adapters/files';
 import { getProject } from '../../stores/projectStore';
 import { ApiError } from '../ApiError';
 import { runProjectTransaction, type ImportFile } from '../projects/projectTransaction';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { StoragePath } from '../../native/adapters/filesAdapter';
+import type { StoragePath } from '../../native/adapters/files';
 import type { ApiSchemas } from '../../types/apiOperations';
 import type {
   FileSyncState,

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { FilesAdapter, StoragePath } from '../../native/adapters/filesAdapter';
+import type { FilesAdapter, StoragePath } from '../../native/adapters/files';
 
 // Files live in the Cache API under their path, so that they survive a reload as a phone's files survive a restart.
 const CACHE_NAME = 'sunplot-files';

@@ -1,5 +1,5 @@
 import { CastContext } from 'react-native-google-cast';
-import { phoneGoogleCast } from './phoneGoogleCast';
+import { phoneGoogleCast } from './googleCast';
 
 jest.mock('react-native-google-cast', () => ({ CastContext: { getSessionManager: jest.fn() } }));
 

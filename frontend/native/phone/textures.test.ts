@@ -1,7 +1,7 @@
 import { Image } from 'react-native';
 import type { Mesh, MeshLambertMaterial } from 'three';
 import { loadHouse } from '../../scene/loadHouse';
-import { phoneTextures } from './phoneTextures';
+import { phoneTextures } from './textures';
 
 const mockWrite = jest.fn();
 jest.mock('expo-crypto', () => ({ CryptoDigestAlgorithm: {}, digest: async () => new ArrayBuffer(4) }));

@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 import type { CastAdapter, GoogleCastAdapter } from '../adapters/cast';
 
 function loadGoogleCast(): GoogleCastAdapter {
-  return (require('./phoneGoogleCast') as typeof import('./phoneGoogleCast')).phoneGoogleCast;
+  return (require('./googleCast') as typeof import('./googleCast')).phoneGoogleCast;
 }
 
 const lazyGoogleCast: GoogleCastAdapter = {

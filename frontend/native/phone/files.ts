@@ -1,5 +1,5 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
-import type { FilesAdapter, StoragePath } from '../adapters/filesAdapter';
+import type { FilesAdapter, StoragePath } from '../adapters/files';
 
 function resolvePath(path: StoragePath): string {
   const [root, ...segments] = path.split('/');
