@@ -38,7 +38,7 @@ const INSTANT_S = 60;
 
 /** One interactive view of a house. Input goes straight to it, so camera movement bypasses React. */
 export class Tour {
-  readonly camera: TourCamera;
+  camera: TourCamera;
   readonly status: StoreApi<TourStatus>;
   readonly frameLoop = new FrameLoop((elapsedS) => this.drawFrame(elapsedS));
   private readonly viewRenderer = new ViewRenderer();
@@ -51,7 +51,7 @@ export class Tour {
 
   /** Takes ownership of `house`. */
   constructor(
-    readonly site: TourSite,
+    public site: TourSite,
     house: House,
     private readonly isMotionReduced = false,
   ) {
@@ -78,6 +78,15 @@ export class Tour {
 
   setSunDirection(sunDirection: Vector3): void {
     this.sunDirection = sunDirection;
+    this.commitChange();
+  }
+
+  /** Turns the house under the orbit camera, which stays where it is. A walker returns to the view from above. */
+  setHeading(headingDeg: number): void {
+    if (headingDeg === this.site.placement.headingDeg) return;
+    this.site = { ...this.site, placement: { ...this.site.placement, headingDeg } };
+    this.camera = new TourCamera(this.site, this.camera.orbit);
+    this.camera.walker.hasWalls = this.stageIndex !== FOUNDATION_STAGE_INDEX;
     this.commitChange();
   }
 

@@ -21,15 +21,16 @@ export class TourCamera {
   readonly entranceFloorIndex: number;
   /** The floor that the walker is on. */
   floorIndex: number;
-  readonly orbit: OrbitRig;
   readonly walker: WalkRig;
   private readonly floors = new Map<number, WalkableFloor>();
   private transitionStart: CameraView | null = null;
   private transitionFraction = 0;
 
-  constructor(private readonly site: TourSite) {
+  constructor(
+    private readonly site: TourSite,
+    readonly orbit: OrbitRig = createOrbitRig(site),
+  ) {
     this.entranceFloorIndex = this.floorIndex = getEntranceFloorIndex(site.layout);
-    this.orbit = createOrbitRig(site);
     const modelToPlot = getModelToPlot(site.placement);
     this.walker = new WalkRig(this.getFloor(this.floorIndex), modelToPlot, getSiteRangeM(site));
   }

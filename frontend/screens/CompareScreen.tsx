@@ -5,6 +5,7 @@ import { CompareHeaders } from '../components/compare/CompareHeaders';
 import { FootprintRow } from '../components/compare/FootprintRow';
 import { PriceRows } from '../components/compare/PriceRows';
 import { SpecRows } from '../components/compare/SpecRows';
+import { TerraceSunRows } from '../components/compare/TerraceSunRows';
 import {
   AppText,
   Button,
@@ -20,11 +21,13 @@ import {
 import { getModelQuery } from '../hooks/catalog/useModel';
 import type { ScreenProps } from '../navigation/routes';
 import { MIN_COMPARED_MODELS, useCompareStore } from '../stores/compareStore';
+import { useProjects } from '../stores/projectStore';
 
 export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();
   const selectedModels = useCompareStore((state) => state.models);
   const detailQueries = useQueries({ queries: selectedModels.map(({ id }) => getModelQuery(id)) });
+  const projects = useProjects();
   const header = <Header title={t('compare.title')} />;
 
   if (selectedModels.length < MIN_COMPARED_MODELS) {
@@ -44,7 +47,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactElem
     );
   }
 
-  // The catalog's summaries fill the table at once; only the footprints wait for the details.
+  // The catalog's summaries fill the table at once; only the footprints and the sun wait for the details.
   const models = selectedModels.map((summary, index) => detailQueries[index].data ?? summary);
   const details = detailQueries.flatMap(({ data }) => data ?? []);
   const hasDetails = details.length === models.length;
@@ -71,6 +74,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactElem
           <FootprintRow models={details} />
         </ListGroup>
       )}
+      {hasDetails && projects.length > 0 && <TerraceSunRows models={details} projects={projects} />}
       {!hasDetails && !hasFailed && <Skeleton height={160} radius={radii.lg} />}
       {!hasDetails && hasFailed && (
         <Notice tone="warning" message={t('compare.footprintsFailed')}>

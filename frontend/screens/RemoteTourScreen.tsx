@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
-import { SunPanel } from '../components/sun/SunPanel';
 import { FullScreenTour } from '../components/tour/FullScreenTour';
+import { TourSunPanel } from '../components/tour/TourSunPanel';
 import { getInitialSunTime, getSunDirection, getSunPositionAtTime } from '../geometry/sunPosition';
 import { useTour } from '../hooks/tour/useTour';
 import { useFormatters } from '../hooks/useFormatters';
@@ -34,6 +34,10 @@ function ProjectTour({ latestProject }: { latestProject: Project }): ReactElemen
     tour?.setSunDirection(getSunDirection(getSunPositionAtTime(project, sunTime)));
   }, [tour, project, sunTime]);
 
+  const [headingDeg, setHeadingDeg] = useState(project.headingDeg);
+  const placement = useMemo(() => ({ ...site.placement, headingDeg }), [site, headingDeg]);
+  useEffect(() => tour?.setHeading(headingDeg), [tour, headingDeg]);
+
   return (
     <FullScreenTour
       tour={tour}
@@ -45,7 +49,15 @@ function ProjectTour({ latestProject }: { latestProject: Project }): ReactElemen
       sunPanel={{
         label: t('tour.sun'),
         icon: 'sunny-outline',
-        content: <SunPanel location={project} time={sunTime} onTimeChange={setSunTime} />,
+        content: (
+          <TourSunPanel
+            project={latestProject}
+            version={project.model.version}
+            study={{ location: project, time: sunTime, placement, pool: project.pool }}
+            onTimeChange={setSunTime}
+            onHeadingChange={setHeadingDeg}
+          />
+        ),
       }}
     />
   );

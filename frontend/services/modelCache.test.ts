@@ -8,6 +8,8 @@ import {
   replaceModelFiles,
 } from './modelCache';
 
+const FILES_PER_VERSION = 2;
+
 let files: MemoryFiles;
 
 beforeEach(() => {
@@ -21,7 +23,7 @@ function createVersion(versionId = 'a') {
 /** A version of which two fit in the cache and three do not. */
 function createLargeVersion(versionId: string) {
   const fileSizeBytes = MAX_CACHE_BYTES * 0.4;
-  files.getSizeBytes = async (path) => (files.contents.has(path) ? fileSizeBytes : null);
+  files.getSizeBytes = async (path) => (files.contents.has(path) ? fileSizeBytes / FILES_PER_VERSION : null);
   return { ...createVersion(versionId), fileSizeBytes };
 }
 
@@ -29,12 +31,12 @@ describe('loadModelFiles', () => {
   it('downloads nothing on a second load', async () => {
     await loadModelFiles(files, createVersion());
     await loadModelFiles(files, createVersion());
-    expect(files.download).toHaveBeenCalledTimes(1);
+    expect(files.download).toHaveBeenCalledTimes(FILES_PER_VERSION);
   });
 
   it('shares one download between concurrent callers', async () => {
     await Promise.all([loadModelFiles(files, createVersion()), loadModelFiles(files, createVersion())]);
-    expect(files.download).toHaveBeenCalledTimes(1);
+    expect(files.download).toHaveBeenCalledTimes(FILES_PER_VERSION);
   });
 
   it('replaces a truncated file', async () => {
@@ -69,12 +71,16 @@ describe('pinModelVersion', () => {
   it('keeps a version when the user clears the cache', async () => {
     await pinModelVersion(files, createVersion());
     await clearModelCache(files);
-    expect([...files.contents.keys()]).toEqual(['document/models/a/model.glb']);
+    expect([...files.contents.keys()]).toEqual([
+      'document/models/a/model.glb',
+      'document/models/a/shade.json',
+    ]);
   });
 });
 
 describe('replaceModelFiles', () => {
   it('replaces a corrupt pinned file of the right size', async () => {
+    await pinModelVersion(files, createVersion());
     files.contents.set('document/models/a/model.glb', 'xxx');
     await replaceModelFiles(files, createVersion());
     expect(files.contents.get('document/models/a/model.glb')).toBe('glb');

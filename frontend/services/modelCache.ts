@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { SHADE_FILE_NAME } from '../../backend/src/rules/houseShade';
 import type { FilesAdapter, StoragePath } from '../native/adapters/files';
 import type { ModelVersion } from '../types/catalog';
 import { downloadFile } from './fileTransfer';
@@ -23,7 +24,11 @@ const pendingLoads = new Map<string, Promise<StoragePath>>();
 
 function listVersionFiles(version: ModelVersion): { name: string; url: string }[] {
   const glassFiles = version.glassFileUrl === null ? [] : [{ name: 'glass.glb', url: version.glassFileUrl }];
-  return [{ name: 'model.glb', url: version.modelFileUrl }, ...glassFiles];
+  return [
+    { name: 'model.glb', url: version.modelFileUrl },
+    ...glassFiles,
+    { name: SHADE_FILE_NAME, url: version.shadeFileUrl },
+  ];
 }
 
 async function getDirectorySize(files: FilesAdapter, directory: StoragePath): Promise<number> {
@@ -81,12 +86,23 @@ async function recordCacheUse(files: FilesAdapter, versionId: string): Promise<v
   await AsyncStorage.setItem(RECENT_VERSIONS_KEY, JSON.stringify(keptIds));
 }
 
+/** The directory that holds all of a version's files, or null. It downloads nothing. */
+export async function findStoredVersionDirectory(
+  files: FilesAdapter,
+  version: ModelVersion,
+): Promise<StoragePath | null> {
+  for (const parentDirectory of [PINNED_DIRECTORY, CACHE_DIRECTORY]) {
+    const directory: StoragePath = `${parentDirectory}/${version.id}`;
+    if (await isVersionComplete(files, version, directory)) return directory;
+  }
+  return null;
+}
+
 async function findOrDownloadVersion(files: FilesAdapter, version: ModelVersion): Promise<StoragePath> {
-  const pinnedDirectory: StoragePath = `${PINNED_DIRECTORY}/${version.id}`;
-  if (await isVersionComplete(files, version, pinnedDirectory)) return pinnedDirectory;
+  const storedDirectory = await findStoredVersionDirectory(files, version);
+  if (storedDirectory?.startsWith(PINNED_DIRECTORY)) return storedDirectory;
   const cacheDirectory: StoragePath = `${CACHE_DIRECTORY}/${version.id}`;
-  if (!(await isVersionComplete(files, version, cacheDirectory)))
-    await downloadVersion(files, version, cacheDirectory);
+  if (!storedDirectory) await downloadVersion(files, version, cacheDirectory);
   await recordCacheUse(files, version.id);
   return cacheDirectory;
 }

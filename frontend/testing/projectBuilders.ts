@@ -1,3 +1,4 @@
+import type { HouseShade } from '../../backend/src/rules/houseShade';
 import { getRectangleCorners } from '../../backend/src/rules/pool';
 import { useProjectStore } from '../stores/projectStore';
 import type { ModelDetail } from '../types/catalog';
@@ -5,6 +6,21 @@ import type { ProjectFields } from '../types/project';
 import { createModelSummary } from './catalogBuilders';
 import type { MemoryFiles } from './createMemoryFiles';
 import { SAMPLE_PROJECT_FIELDS } from './sampleProjectFields';
+
+/** A house that casts no shade and has no terrace. */
+export const EMPTY_SHADE: HouseShade = {
+  terraceSky: null,
+  heightMap: {
+    minX: 0,
+    minZ: 0,
+    cellSizeM: 1,
+    columnCount: 1,
+    rowCount: 1,
+    maxHeightCm: 0,
+    bottomsCm: [0],
+    topsCm: [0],
+  },
+};
 
 /** Empties the in-memory store, as a restart of the app does. */
 export function resetProjectStore() {
@@ -16,6 +32,9 @@ export function createDownloadableModel(files: MemoryFiles, versionId = 'version
   const content = 'glb';
   const modelFileUrl = `/files/${versionId}.glb`;
   files.sources.set(modelFileUrl, content);
+  const shadeContent = JSON.stringify(EMPTY_SHADE);
+  const shadeFileUrl = `/files/${versionId}.json`;
+  files.sources.set(shadeFileUrl, shadeContent);
   const summary = createModelSummary();
   return {
     ...summary,
@@ -32,8 +51,9 @@ export function createDownloadableModel(files: MemoryFiles, versionId = 'version
       id: versionId,
       modelFileUrl,
       glassFileUrl: null,
+      shadeFileUrl,
       planImageUrls: [],
-      fileSizeBytes: content.length,
+      fileSizeBytes: content.length + shadeContent.length,
       manifest: {
         formatVersion: 1,
         footprintWidthM: 12,

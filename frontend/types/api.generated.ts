@@ -1275,9 +1275,11 @@ export interface components {
             id: string;
             modelFileUrl: string;
             glassFileUrl: string | null;
+            /** @description The shade description, from which the app calculates hours of sun */
+            shadeFileUrl: string;
             /** @description One for each floor, lowest first */
             planImageUrls: string[];
-            /** @description Both GLB files, not gzipped */
+            /** @description Both GLB files and the shade file, not gzipped */
             fileSizeBytes: number;
             manifest: components["schemas"]["ModelManifest"];
         };

@@ -6,6 +6,7 @@ import { normalizeModel } from './normalize/normalizeModel.ts';
 import { optimizeModel } from './optimize/optimizeModel.ts';
 import { renderPlan } from './plan/renderPlan.ts';
 import { readSource } from './read/readSource.ts';
+import { buildShadeFiles } from './shade/buildShadeFiles.ts';
 import { writeOutput } from './writeOutput.ts';
 
 export interface ImportProgress {
@@ -57,7 +58,10 @@ export async function importModel(request: ImportRequest): Promise<ModelManifest
     warnings: [...description.warnings, ...optimized.warnings],
   });
   const manifest = manifestSchema.parse(JSON.parse(manifestJson));
-  const files = new Map<string, Uint8Array | string>(optimized.files);
+  const files = new Map<string, Uint8Array | string>([
+    ...optimized.files,
+    ...buildShadeFiles(parts, manifest),
+  ]);
   plans.forEach((plan, floorIndex) => files.set(`plan-${floorIndex}.png`, plan));
   await writeOutput(outputDirectory, files.set('manifest.json', manifestJson));
   onProgress?.({ step: 'writing', fraction: 1 });

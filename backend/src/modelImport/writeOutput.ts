@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-const OUTPUT_FILE_PATTERN = /^((model|glass)\.glb(\.gz)?|plan-\d+\.png|manifest\.json)$/;
+const OUTPUT_FILE_PATTERN = /^((model\.glb|glass\.glb|shade\.json)(\.gz)?|plan-\d+\.png|manifest\.json)$/;
 
 /**
  * Replaces the import files in `outputDirectory` and leaves its other files alone.

@@ -11,7 +11,7 @@ import { getImageDirectoryKey, getVersionDirectoryKey } from '../services/catalo
 const imageParamsSchema = z.object({ id: z.uuid(), fileName: z.enum(['full.webp', 'thumbnail.webp']) });
 const versionParamsSchema = z.object({
   id: z.uuid(),
-  fileName: z.string().regex(/^(model\.glb|glass\.glb|plan-\d{1,2}\.png)$/),
+  fileName: z.string().regex(/^(model\.glb|glass\.glb|shade\.json|plan-\d{1,2}\.png)$/),
 });
 
 /** Serves the catalog's images and model files. Unpublished ones exist only for their company's members. */
@@ -31,7 +31,7 @@ export function createFilesRouter(dependencies: Dependencies): Router {
     }
 
     const type = path.extname(key);
-    const isGzipped = type === '.glb';
+    const isGzipped = type === '.glb' || type === '.json';
     await sendObject(request, response, objectStore, {
       key: isGzipped ? `${key}.gz` : key,
       type,

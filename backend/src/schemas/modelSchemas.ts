@@ -20,8 +20,9 @@ export const modelVersionSchema = z
     id: z.uuid(),
     modelFileUrl: z.string(),
     glassFileUrl: z.string().nullable(),
+    shadeFileUrl: z.string().describe('The shade description, from which the app calculates hours of sun'),
     planImageUrls: z.array(z.string()).describe('One for each floor, lowest first'),
-    fileSizeBytes: z.int().describe('Both GLB files, not gzipped'),
+    fileSizeBytes: z.int().describe('Both GLB files and the shade file, not gzipped'),
     manifest: manifestSchema,
   })
   .meta({ id: 'ModelVersion' });

@@ -1,4 +1,5 @@
 import type { ModelVersionRow } from '../repositories/modelVersionRepository.ts';
+import { SHADE_FILE_NAME } from '../rules/houseShade.ts';
 import type { ModelImage, ModelVersion } from '../schemas/modelSchemas.ts';
 
 // A catalog file's URL is its storage key under /files.
@@ -33,6 +34,7 @@ export function toModelVersion({
     id,
     modelFileUrl: `${directoryUrl}/model.glb`,
     glassFileUrl: manifest.hasGlass ? `${directoryUrl}/glass.glb` : null,
+    shadeFileUrl: `${directoryUrl}/${SHADE_FILE_NAME}`,
     planImageUrls: manifest.floors.map((_floor, floorIndex) => `${directoryUrl}/plan-${floorIndex}.png`),
     fileSizeBytes,
     manifest,

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Dependencies } from '../dependencies.ts';
 import { manifestSchema } from '../modelImport/manifestSchema.ts';
 import { insertModelVersion } from '../repositories/modelVersionRepository.ts';
+import { SHADE_FILE_NAME } from '../rules/houseShade.ts';
 import type { ModelVersion } from '../schemas/modelSchemas.ts';
 import { getVersionDirectoryKey, toModelVersion } from './catalogFiles.ts';
 
@@ -16,12 +17,13 @@ export async function storeModelVersion(
   const manifest = manifestSchema.parse(JSON.parse(await readFile(resolveFile('manifest.json'), 'utf8')));
 
   const glbFileNames = manifest.hasGlass ? ['model.glb', 'glass.glb'] : ['model.glb'];
+  const gzippedFileNames = [...glbFileNames, SHADE_FILE_NAME];
   const planFileNames = manifest.floors.map((_floor, floorIndex) => `plan-${floorIndex}.png`);
-  for (const fileName of [...glbFileNames.map((name) => `${name}.gz`), ...planFileNames]) {
+  for (const fileName of [...gzippedFileNames.map((name) => `${name}.gz`), ...planFileNames]) {
     await objectStore.put(`${getVersionDirectoryKey(id)}/${fileName}`, await readFile(resolveFile(fileName)));
   }
 
   let fileSizeBytes = 0;
-  for (const fileName of glbFileNames) fileSizeBytes += (await stat(resolveFile(fileName))).size;
+  for (const fileName of gzippedFileNames) fileSizeBytes += (await stat(resolveFile(fileName))).size;
   return toModelVersion(await insertModelVersion(database, { id, modelId, manifest, fileSizeBytes }));
 }

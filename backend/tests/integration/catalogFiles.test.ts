@@ -14,6 +14,7 @@ import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
 const GLB_CONTENT = Buffer.from('glTF'.repeat(1000));
+const SHADE_CONTENT = '{"terraceSky":null}';
 
 async function createModelWithFiles(overrides = {}, imageSource?: Buffer) {
   const model = await createModel(server, overrides);
@@ -23,6 +24,8 @@ async function createModelWithFiles(overrides = {}, imageSource?: Buffer) {
     'manifest.json': JSON.stringify(createManifest()),
     'model.glb': GLB_CONTENT,
     'model.glb.gz': gzipSync(GLB_CONTENT),
+    'shade.json': SHADE_CONTENT,
+    'shade.json.gz': gzipSync(SHADE_CONTENT),
     'plan-0.png': 'plan',
   };
   for (const [fileName, content] of Object.entries(contentByFileName)) {
@@ -53,7 +56,13 @@ describe('model files', () => {
       'cache-control': 'public, max-age=31536000, immutable',
     });
     expect(response.body).toEqual(GLB_CONTENT);
-    expect(version.fileSizeBytes).toBe(GLB_CONTENT.length);
+    expect(version.fileSizeBytes).toBe(GLB_CONTENT.length + SHADE_CONTENT.length);
+  });
+
+  test('include the shade description, gzipped', async () => {
+    const { version } = await createModelWithFiles();
+
+    await server.api.get(version.shadeFileUrl).expect('Content-Encoding', 'gzip').expect(200, SHADE_CONTENT);
   });
 
   test('are decompressed for a client that does not accept gzip', async () => {
@@ -92,7 +101,7 @@ test("a draft's files are served only to its company", async () => {
   const member = await createMember(server, { companyId: model.companyId });
   const otherMember = await createMember(server);
 
-  for (const url of [version.modelFileUrl, version.planImageUrls[0], image.url]) {
+  for (const url of [version.modelFileUrl, version.shadeFileUrl, version.planImageUrls[0], image.url]) {
     await download(url).expect(404);
     await download(url).set(otherMember.headers).expect(404);
     await download(url).set(member.headers).expect(200).expect('Cache-Control', 'private, no-cache');

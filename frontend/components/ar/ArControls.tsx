@@ -85,7 +85,12 @@ export function ArControls({ initialModel, initialProject }: ArControlsProps): R
             onClose={returnToEditing}
           />
         ) : (
-          <ModePanel mode={mode} onCast={() => setOverlay('cast')} onSave={beginSave} />
+          <ModePanel
+            mode={mode}
+            version={model.version}
+            onCast={() => setOverlay('cast')}
+            onSave={beginSave}
+          />
         )}
         {hasLocation && (
           <SavePanel

@@ -11,20 +11,22 @@ interface ArPanelProps {
   /** Omitted for a step that the user cannot skip. */
   onClose?: () => void;
   headerAction?: ReactNode;
+  /** Taller content scrolls. */
+  maxHeight?: number;
   children: ReactNode;
 }
 
 function ignoreBackButton(): void {}
 
 /** A low sheet without a backdrop, so that the house stays visible and can still be dragged. */
-export function ArPanel({ title, onClose, headerAction, children }: ArPanelProps): ReactElement {
+export function ArPanel({ title, onClose, headerAction, maxHeight, children }: ArPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useBackButton(onClose !== undefined, onClose ?? ignoreBackButton);
 
   return (
-    <Entrance role="region" aria-label={title} style={styles.panel}>
+    <Entrance role="region" aria-label={title} style={[styles.panel, { maxHeight }]}>
       <Row style={styles.header}>
         <AppText role="heading" variant="subheading" style={styles.title}>
           {title}

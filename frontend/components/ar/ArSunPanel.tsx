@@ -1,26 +1,54 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
+import type { SunTime } from '../../geometry/plotTime';
 import { selectNorthConfidence, setMode } from '../../stores/ar/arStore';
 import { setSunTime } from '../../stores/ar/sunActions';
+import type { ModelVersion } from '../../types/catalog';
 import { SunPanel } from '../sun/SunPanel';
+import { SunHoursScope } from '../sunHours/SunHoursScope';
+import type { SunView } from '../sunHours/sunStudy';
+import { SunViewSwitch } from '../sunHours/SunViewSwitch';
 import { ArPanel } from './ArPanel';
+import { ArSunHours } from './ArSunHours';
 
-export function ArSunPanel(): ReactElement | null {
+/** A taller panel scrolls, so that the house stays visible. */
+const MAX_HEIGHT_FRACTION = 0.55;
+
+export function ArSunPanel({ version }: { version: ModelVersion }): ReactElement | null {
   const { t } = useTranslation();
   const { store } = useArSession();
+  const { height: windowHeight } = useWindowDimensions();
   const sun = useArState((state) => state.sun);
   const confidence = useArState(selectNorthConfidence);
+  const [view, setView] = useState<SunView>('day');
   if (!sun) return null;
 
+  const timeProps = {
+    location: sun.location,
+    time: sun.time,
+    onTimeChange: (time: SunTime) => setSunTime(store, sun.location, time),
+  };
+  const hours = <ArSunHours view={view} version={version} {...timeProps} />;
+
   return (
-    <ArPanel title={t('ar.toolbar.sun')} onClose={() => setMode(store, 'edit')}>
-      <SunPanel
-        location={sun.location}
-        time={sun.time}
-        onTimeChange={(time) => setSunTime(store, sun.location, time)}
-        north={{ confidence, onCorrect: () => setMode(store, 'north') }}
-      />
+    <ArPanel
+      title={t('ar.toolbar.sun')}
+      headerAction={<SunViewSwitch view={view} onChange={setView} />}
+      maxHeight={windowHeight * MAX_HEIGHT_FRACTION}
+      onClose={() => setMode(store, 'edit')}
+    >
+      {view === 'day' ? (
+        <SunPanel
+          {...timeProps}
+          hours={hours}
+          north={{ confidence, onCorrect: () => setMode(store, 'north') }}
+        />
+      ) : (
+        hours
+      )}
+      <SunHoursScope />
     </ArPanel>
   );
 }

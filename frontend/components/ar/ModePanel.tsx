@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useArState } from '../../contexts/ArSessionContext';
 import type { ArMode } from '../../stores/ar/arStore';
+import type { ModelVersion } from '../../types/catalog';
 import { AdjustPanel } from './AdjustPanel';
 import { ArNorthPanel } from './ArNorthPanel';
 import { ArPoolPanel } from './ArPoolPanel';
@@ -13,12 +14,13 @@ import { RelocalizePanel } from './RelocalizePanel';
 
 interface ModePanelProps {
   mode: ArMode;
+  version: ModelVersion;
   onCast: () => void;
   onSave: () => void;
 }
 
 /** The controls at the bottom of the screen. */
-export function ModePanel({ mode, onCast, onSave }: ModePanelProps): ReactElement | null {
+export function ModePanel({ mode, version, onCast, onSave }: ModePanelProps): ReactElement | null {
   const hasAnchor = useArState(({ anchor }) => anchor !== null);
 
   switch (mode) {
@@ -33,7 +35,7 @@ export function ModePanel({ mode, onCast, onSave }: ModePanelProps): ReactElemen
     case 'adjust':
       return <AdjustPanel />;
     case 'sun':
-      return <ArSunPanel />;
+      return <ArSunPanel version={version} />;
     case 'north':
       return <ArNorthPanel />;
     case 'pool':

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NorthConfidence } from '../../geometry/heading';
@@ -23,7 +23,7 @@ import { SunDatePicker } from './SunDatePicker';
 
 const BUTTON_STEP_MINUTES = 15;
 /** On a shorter screen the panel would cover the house. */
-const MIN_WINDOW_HEIGHT_FOR_ARC = 660;
+const MIN_WINDOW_HEIGHT_FOR_ARC = 800;
 
 interface SunPanelProps {
   location: PlotLocation;
@@ -31,9 +31,11 @@ interface SunPanelProps {
   onTimeChange: (time: SunTime) => void;
   /** Given on the plot, where the shadows depend on the compass. */
   north?: { confidence: NorthConfidence | null; onCorrect: () => void };
+  /** The day's hours of sun, shown under the time slider. */
+  hours?: ReactNode;
 }
 
-export function SunPanel({ location, time, onTimeChange, north }: SunPanelProps): ReactElement {
+export function SunPanel({ location, time, onTimeChange, north, hours }: SunPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isPickingDate, setIsPickingDate] = useState(false);
@@ -114,6 +116,8 @@ export function SunPanel({ location, time, onTimeChange, north }: SunPanelProps)
           <DaylightTimes daylight={daylight} />
         </View>
       )}
+
+      {hours}
 
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.presets}>
         <Row role="radiogroup" aria-label={t('sun.date')}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Tour } from '../../scene/Tour';
 import {
@@ -16,6 +16,9 @@ import {
 import { FloorChips } from './FloorChips';
 import { Joystick } from './Joystick';
 
+/** A taller panel scrolls, so that the house stays visible. */
+const MAX_PANEL_HEIGHT_FRACTION = 0.48;
+
 export interface TourPanel {
   label: string;
   icon: IconName;
@@ -27,6 +30,7 @@ export function TourDock({ tour, panels }: { tour: Tour; panels: TourPanel[] }):
   const { t } = useTranslation();
   const styles = useStyles();
   const mode = useStore(tour.status, (status) => status.mode);
+  const maxPanelHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_FRACTION;
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   return (
@@ -39,7 +43,12 @@ export function TourDock({ tour, panels }: { tour: Tour; panels: TourPanel[] }):
       {openIndex === null && <FloorChips tour={tour} />}
       <View style={styles.card}>
         {openIndex !== null && (
-          <ScrollView key={openIndex} bounces={false} contentContainerStyle={styles.panel}>
+          <ScrollView
+            key={openIndex}
+            bounces={false}
+            style={{ maxHeight: maxPanelHeight }}
+            contentContainerStyle={styles.panel}
+          >
             {panels[openIndex].content}
           </ScrollView>
         )}

@@ -24,6 +24,7 @@ import { profile } from './profile';
 import { projects } from './projects';
 import { quotes } from './quotes';
 import { sun } from './sun';
+import { sunHours } from './sunHours';
 import { sync } from './sync';
 import { tour } from './tour';
 
@@ -53,6 +54,7 @@ export const en = {
   profile,
   projects,
   sun,
+  sunHours,
   sync,
   tour,
   quotes,

@@ -25,6 +25,7 @@ import { profile } from './profile';
 import { projects } from './projects';
 import { quotes } from './quotes';
 import { sun } from './sun';
+import { sunHours } from './sunHours';
 import { sync } from './sync';
 import { tour } from './tour';
 
@@ -54,6 +55,7 @@ export const es: typeof en = {
   profile,
   projects,
   sun,
+  sunHours,
   sync,
   tour,
   quotes,

@@ -82,7 +82,7 @@ test('an adjustment replaces the version and keeps one source file', async () =>
   await runQueuedJobs(server);
 
   expect((await editor.getModel()).version?.manifest.footprintWidthM).toBeCloseTo(8, 1);
-  expect(await listStoredFiles()).toEqual(['model.glb.gz', 'plan-0.png', 'source']);
+  expect(await listStoredFiles()).toEqual(['model.glb.gz', 'plan-0.png', 'shade.json.gz', 'source']);
 });
 
 test('a self-crossing terrace is refused', async () => {

@@ -32,6 +32,8 @@ describe('importModel', () => {
       'model.glb',
       'model.glb.gz',
       'plan-0.png',
+      'shade.json',
+      'shade.json.gz',
     ]);
   });
 
