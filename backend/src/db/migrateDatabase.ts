@@ -9,7 +9,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database,
     provider: new FileMigrationProvider({ fs, path, migrationFolder }),
-    allowUnorderedMigrations: true,
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

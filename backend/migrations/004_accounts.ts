@@ -50,5 +50,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on email_codes (email, purpose, created_at);
     create index on email_codes (ip_hash, created_at);
+
+    alter table search_events add user_id uuid references users on delete set null;
+    create index on search_events (user_id) where user_id is not null;
   `.execute(database);
 }

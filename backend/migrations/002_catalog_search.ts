@@ -95,7 +95,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       for each row execute function refresh_catalog();
     create trigger refresh_catalog after update of name, publish_status, paid_until on companies
       for each row execute function refresh_catalog();
-    insert into catalog_entries select * from catalog_entry_sources;
 
     -- Every ring of a GeoJSON Polygon or MultiPolygon. A point is inside when an odd number of rings contain it.
     create function get_rings(geometry jsonb) returns polygon[] language sql immutable strict
