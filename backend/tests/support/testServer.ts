@@ -30,10 +30,12 @@ interface TestServerOptions {
 }
 
 async function deleteAllRows({ database }: Dependencies) {
-  // DELETE is much faster than TRUNCATE on small tables; the replica role suspends foreign key checks.
+  // DELETE is much faster than TRUNCATE on small tables. Projects restrict the deletion of model versions,
+  // and the deletion of a company cascades through the tables that refer to each other.
   await sql`
     do $$ declare table_name text; begin
-      set local session_replication_role = replica;
+      delete from projects;
+      delete from companies;
       for table_name in select tablename from pg_tables where schemaname = 'public' and tablename !~ '^kysely' loop
         execute format('delete from %I', table_name);
       end loop;
