@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createMemoryFiles, type MemoryFiles } from '../testing/createMemoryFiles';
 import { createDownloadableModel } from '../testing/projectBuilders';
+import { DeviceStorageError } from './DeviceStorageError';
 import {
   clearModelCache,
   loadModelFiles,
@@ -49,6 +51,18 @@ describe('loadModelFiles', () => {
     const version = createVersion();
     files.sources.set(version.modelFileUrl, '<html></html>');
     await expect(loadModelFiles(files, version)).rejects.toThrow('fileSizeBytes');
+  });
+
+  it('refuses a download on a full phone', async () => {
+    files.getFreeSpaceBytes = async () => 0;
+    await expect(loadModelFiles(files, createVersion())).rejects.toThrow(DeviceStorageError);
+  });
+
+  it('opens a cached version on a full phone', async () => {
+    const modelFiles = await loadModelFiles(files, createVersion());
+    files.getFreeSpaceBytes = async () => 0;
+    jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    expect(await loadModelFiles(files, createVersion())).toEqual(modelFiles);
   });
 
   it('evicts the least recently used version past the size limit', async () => {

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { SHADE_FILE_NAME } from '../../backend/src/rules/houseShade';
 import type { FilesAdapter, StoragePath } from '../native/adapters/files';
 import type { ModelVersion } from '../types/catalog';
+import { DeviceStorageError } from './DeviceStorageError';
 import { downloadFile } from './fileTransfer';
 
 /** Viewed models. The oldest are evicted past `MAX_CACHE_BYTES`. */
@@ -11,6 +12,8 @@ const CACHE_DIRECTORY: StoragePath = 'cache/models';
 const PINNED_DIRECTORY: StoragePath = 'document/models';
 const RECENT_VERSIONS_KEY = 'sunplot.recentModelVersions';
 export const MAX_CACHE_BYTES = 200_000_000;
+/** A download never takes the last space, which projects and queued requests need. */
+const RESERVED_SPACE_BYTES = 10_000_000;
 
 export interface ModelFiles {
   modelUri: string;
@@ -45,12 +48,21 @@ async function isVersionComplete(
   return (await getDirectorySize(files, directory)) === version.fileSizeBytes;
 }
 
+/** Without this check, a download that fills the phone would be reported as a lost connection. */
+async function assertFreeSpace(files: FilesAdapter, { fileSizeBytes }: ModelVersion): Promise<void> {
+  const freeBytes = await files.getFreeSpaceBytes();
+  if (freeBytes < fileSizeBytes + RESERVED_SPACE_BYTES) {
+    throw new DeviceStorageError(`fileSizeBytes ${fileSizeBytes} does not fit in freeBytes ${freeBytes}`);
+  }
+}
+
 async function downloadVersion(
   files: FilesAdapter,
   version: ModelVersion,
   directory: StoragePath,
 ): Promise<void> {
   await files.deletePath(directory);
+  await assertFreeSpace(files, version);
   useDownloadProgressStore.setState({ [version.id]: 0 });
   for (const { name, url } of listVersionFiles(version)) {
     const completedBytes = await getDirectorySize(files, directory);
@@ -103,7 +115,8 @@ async function findOrDownloadVersion(files: FilesAdapter, version: ModelVersion)
   if (storedDirectory?.startsWith(PINNED_DIRECTORY)) return storedDirectory;
   const cacheDirectory: StoragePath = `${CACHE_DIRECTORY}/${version.id}`;
   if (!storedDirectory) await downloadVersion(files, version, cacheDirectory);
-  await recordCacheUse(files, version.id);
+  // A cached model must open on a phone that is too full to record its use.
+  await recordCacheUse(files, version.id).catch(() => undefined);
   return cacheDirectory;
 }
 

@@ -24,6 +24,7 @@ export function createMemoryFiles(): MemoryFiles {
     sources,
     getUri: async (path) => path,
     getSizeBytes: async (path) => contents.get(path)?.length ?? null,
+    getFreeSpaceBytes: async () => Infinity,
     readBytes: async (uri) => new TextEncoder().encode(readContent(uri)).buffer,
     writeText: async (path, text) => void contents.set(path, text),
     copyFile: async (sourceUri, path) => void contents.set(path, readContent(sourceUri)),

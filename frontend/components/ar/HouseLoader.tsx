@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { useModelDownloadProgress, useModelFiles } from '../../hooks/useModelFiles';
+import { DeviceStorageError } from '../../services/DeviceStorageError';
 import type { ModelDetail } from '../../types/catalog';
 import { FloorPlanViewer } from '../modelDetail/FloorPlanViewer';
 import { AppText, Button, Card, ProgressBar, radii, Row, Sheet, spacing } from '../ui';
@@ -47,7 +48,7 @@ export function HouseLoader({ model }: { model: ModelDetail }): ReactElement | n
       <View role="alert">
         <AppText variant="label">{t('ar.download.failedTitle')}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('ar.download.failedMessage')}
+          {t(error instanceof DeviceStorageError ? 'errors.deviceStorageFull' : 'ar.download.failedMessage')}
         </AppText>
       </View>
       <Row>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTour } from '../../hooks/tour/useTour';
 import { createPreviewSite } from '../../scene/tourSite';
+import { DeviceStorageError } from '../../services/DeviceStorageError';
 import type { ModelVersion } from '../../types/catalog';
 import { AppText, Button, createThemedStyles, IconButton, Row, spacing } from '../ui';
 import { HouseProgress } from './HouseProgress';
@@ -34,7 +35,7 @@ export function HouseViewer({ version, hasScaleFigure, onExpand, style }: HouseV
     return (
       <View style={[styles.viewer, styles.failure, style]}>
         <AppText color="textSecondary" align="center">
-          {t('tour.loadFailed')}
+          {t(error instanceof DeviceStorageError ? 'errors.deviceStorageFull' : 'tour.loadFailed')}
         </AppText>
         <Button label={t('common.retry')} icon="refresh" size="small" onPress={retry} />
       </View>

@@ -35,6 +35,12 @@ export const browserFiles: FilesAdapter = {
   },
 
   getSizeBytes: async (path) => (await readBlob(path))?.size ?? null,
+
+  async getFreeSpaceBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
   readBytes: async (uri) => (await fetchBlob(uri)).arrayBuffer(),
   writeText: (path, text) => writeBlob(path, new Blob([text])),
   copyFile: async (sourceUri, path) => writeBlob(path, await fetchBlob(sourceUri)),

@@ -22,6 +22,7 @@ export interface FilesAdapter {
   getUri(path: StoragePath): Promise<string>;
   /** Null when the file does not exist. */
   getSizeBytes(path: StoragePath): Promise<number | null>;
+  getFreeSpaceBytes(): Promise<number>;
   readBytes(uri: string): Promise<ArrayBuffer>;
   writeText(path: StoragePath, text: string): Promise<void>;
   copyFile(sourceUri: string, path: StoragePath): Promise<void>;

@@ -20,6 +20,7 @@ export const phoneFiles: FilesAdapter = {
     return file.exists ? file.size : null;
   },
 
+  getFreeSpaceBytes: async () => Paths.availableDiskSpace,
   readBytes: (uri) => new File(uri).arrayBuffer(),
   writeText: async (path, text) => prepareFile(path).write(text),
   copyFile: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),

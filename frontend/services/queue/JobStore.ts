@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { DeviceStorageError } from '../DeviceStorageError';
 import type { JobInput, KeyValueStorage, QueuedJob } from './types';
 
 const STORAGE_KEY_PREFIX = 'queue.v1:';
@@ -68,7 +69,9 @@ export class JobStore {
   }
 
   private async writeJob(job: QueuedJob): Promise<QueuedJob> {
-    await this.storage.setItem(STORAGE_KEY_PREFIX + job.id, JSON.stringify(job));
+    await this.storage.setItem(STORAGE_KEY_PREFIX + job.id, JSON.stringify(job)).catch((error: unknown) => {
+      throw new DeviceStorageError(`Job ${job.id} was not stored: ${String(error)}`);
+    });
     this.setJobs([...this.getJobs().filter(({ id }) => id !== job.id), job]);
     return job;
   }
