@@ -16,6 +16,12 @@ export const errorSchema = z
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** A time from a client, cut to milliseconds. PostgreSQL has no year 0, and refuses or rounds up long fractions. */
+export const timestampSchema = z.iso
+  .datetime()
+  .overwrite((text) => text.replace(/(\.\d{3})\d+/, '$1'))
+  .refine((text) => text >= '0001', 'invalid');
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
   limit: z.coerce.number().int().min(1).max(100).default(20),

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { POOL_LIMITS } from '../rules/pool.ts';
 import { PLOT_LABEL_MAX_LENGTH, PLOT_SIDE_LIMITS_M, PROJECT_NAME_MAX_LENGTH } from '../rules/project.ts';
-import { createPageSchema, idSchema } from './commonSchemas.ts';
+import { createPageSchema, idSchema, timestampSchema } from './commonSchemas.ts';
 import { modelDetailSchema } from './modelSchemas.ts';
 import { coordinatesSchema } from './placeSchemas.ts';
 
 const MAX_OFFSET_M = 100_000;
 const MAX_ANCHOR_JSON_LENGTH = 20_000;
+/** JSON.stringify overflows the stack on a value that is nested thousands of levels deep. */
+const MAX_ANCHOR_DEPTH = 20;
 const MAX_SNAPSHOT_JSON_LENGTH = 100_000;
 
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {
@@ -21,10 +23,13 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}
+
 const offsetSchema = createRangeSchema({ min: -MAX_OFFSET_M, max: MAX_OFFSET_M });
 const angleSchema = createRangeSchema({ min: -360, max: 360 });
-/** From the phone's clock. PostgreSQL has no year 0. */
-const timestampSchema = z.iso.datetime().refine((text) => text >= '0001', 'invalid');
 
 export const poolSchema = z
   .object({
@@ -39,7 +44,11 @@ export const poolSchema = z
 
 const anchorSchema = z
   .record(z.string(), z.unknown())
-  .refine((anchor) => JSON.stringify(anchor).length <= MAX_ANCHOR_JSON_LENGTH, 'tooBig')
+  .refine(
+    (anchor) =>
+      isWithinDepth(anchor, MAX_ANCHOR_DEPTH) && JSON.stringify(anchor).length <= MAX_ANCHOR_JSON_LENGTH,
+    'tooBig',
+  )
   .describe("The app's record for finding the same spot again; stored as it is");
 
 const modelSnapshotSchema = modelDetailSchema

@@ -7,7 +7,7 @@ import {
   QUOTE_STATUSES,
 } from '../rules/quote.ts';
 import { emailSchema, personNameSchema, phoneSchema } from './accountSchemas.ts';
-import { createPageSchema, currencySchema, pageQuerySchema } from './commonSchemas.ts';
+import { createPageSchema, currencySchema, pageQuerySchema, timestampSchema } from './commonSchemas.ts';
 import { modelImageSchema, priceScopeSchema } from './modelSchemas.ts';
 
 const quoteStatusSchema = z.enum(QUOTE_STATUSES).meta({ id: 'QuoteStatus' });
@@ -98,7 +98,7 @@ export const quoteQuerySchema = pageQuerySchema.extend({ modelId: z.uuid().optio
 export const companyQuoteQuerySchema = quoteQuerySchema.extend({
   status: z.enum(['sent', 'contacted', 'closed']).optional(),
 });
-export const quoteCursorSchema = z.tuple([timeSchema.refine((time) => time >= '1970'), z.uuid()]);
+export const quoteCursorSchema = z.tuple([timestampSchema, z.uuid()]);
 
 export const quoteStatusChangeSchema = z.object({
   status: z
