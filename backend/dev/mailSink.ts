@@ -18,8 +18,8 @@ export interface MailSink {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps messages in memory and delivers none. */
-export async function startMailSink(onMessage?: (message: MailMessage) => void): Promise<MailSink> {
+/** Starts an SMTP server on a loopback port, by default a free one, that keeps messages in memory and delivers none. */
+export async function startMailSink(onMessage?: (message: MailMessage) => void, port = 0): Promise<MailSink> {
   const messages: MailMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -37,7 +37,7 @@ export async function startMailSink(onMessage?: (message: MailMessage) => void):
         }, callback);
     },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(port, '127.0.0.1');
   await once(listener, 'listening');
 
   const router = Router().get('/dev/mailbox', (request, response) => {

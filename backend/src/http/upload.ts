@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
+import { createTemporaryName } from '../temporaryFiles.ts';
 import { ApiError, createValidationError } from './apiError.ts';
 
 export interface UploadOptions {
@@ -31,7 +32,9 @@ async function receiveFile(
     throw createTooLargeError(maxSizeBytes);
   }
   const parseForm = multer({
-    storage: multer.diskStorage({}),
+    storage: multer.diskStorage({
+      filename: (_request, _file, callback) => callback(null, createTemporaryName()),
+    }),
     defParamCharset: 'utf8',
     limits: { fileSize: maxSizeBytes, files: 1, fields: 20, fieldSize: MAX_FORM_OVERHEAD_BYTES },
   }).single('file');

@@ -19,6 +19,7 @@ import { getWorkingContent } from '../services/console/modelContent.ts';
 import { prefillSpecs } from '../services/console/prefillSpecs.ts';
 import { getSourceKey } from '../services/console/sourceFiles.ts';
 import { storeModelVersion } from '../services/storeModelVersion.ts';
+import { createTemporaryName } from '../temporaryFiles.ts';
 import type { Job } from './jobQueue.ts';
 
 export const MAX_IMPORT_ATTEMPT_COUNT = 3;
@@ -82,7 +83,7 @@ export const importModelJob: Job<{ importId: string }> = {
     if (modelImport.attemptCount > MAX_IMPORT_ATTEMPT_COUNT)
       return recordFailure({ code: 'internalError', parameters: {} });
 
-    const workDirectory = await mkdtemp(path.join(tmpdir(), 'sunplot-import-'));
+    const workDirectory = await mkdtemp(path.join(tmpdir(), createTemporaryName()));
     const outputDirectory = path.join(workDirectory, 'output');
     try {
       await convertSource(dependencies, modelImport, path.join(workDirectory, 'source'), outputDirectory);

@@ -25,10 +25,15 @@ export interface JobQueue {
   ): Promise<void>;
 }
 
+/** How often workers look for attempts that expired, such as those of a killed worker. */
+const MAINTENANCE_INTERVAL_S = 30;
 const DEFAULT_JOB_OPTIONS = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
 
 export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
-  const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_S,
+  });
   boss.on('error', (error) => logger.error({ reason: error.message }, 'Job queue failed'));
 
   return {

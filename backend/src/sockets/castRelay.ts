@@ -3,6 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type Socket } from 'socket.io';
 import { createPool } from '../db/database.ts';
+import { releaseLostClients } from '../db/releaseLostClients.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { CAST_SOCKET_PATH, FRAME_INTERVAL_MS, type CastEvents, type CastHandshake } from '../rules/cast.ts';
 import { castFrameSchema, castHandshakeSchema } from '../schemas/castSchemas.ts';
@@ -40,6 +41,7 @@ export function attachCastRelay(
 ): () => Promise<void> {
   // A pool of its own, so that frames never queue ahead of API queries.
   const pool = createPool({ ...config, DATABASE_POOL_SIZE: RELAY_POOL_SIZE }, logger);
+  releaseLostClients(pool);
   const relay = new Server<CastEvents, CastEvents, Record<never, never>, CastHandshake>(httpServer, {
     path: CAST_SOCKET_PATH,
     // Long polling would need sticky sessions.
