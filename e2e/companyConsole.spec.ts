@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import type { APIRequestContext, Browser, Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import {
   chooseFile,
   getButton,
@@ -10,8 +10,8 @@ import {
   signInToBackOffice,
 } from './support/console';
 import { API_ORIGIN } from './support/environment';
-import { fillQuoteForm, getConsentBox, getSendButton, QUOTED_MODEL_ID } from './support/quotes';
-import { completeSignIn, createApiSession, createUniqueEmail, signIn } from './support/signIn';
+import { fillQuoteForm, getConsentBox, getSendButton, sendQuote } from './support/quotes';
+import { completeSignIn, createUniqueEmail, signIn } from './support/signIn';
 import { expect, skipOnboarding, test } from './support/test';
 
 async function openAnotherPhone(browser: Browser): Promise<Page> {
@@ -25,32 +25,6 @@ async function openInbox(page: Page, memberEmail: string) {
   await getButton(page, 'Sign in to continue').click();
   await completeSignIn(page, memberEmail);
   await getButton(page, /^Inbox/).click();
-}
-
-/** Sends a request for Casa Lenga through the API. */
-async function sendQuote(request: APIRequestContext, fields: { name: string; message?: string }) {
-  const email = createUniqueEmail();
-  const headers = await createApiSession(request, email);
-  const id = randomUUID();
-  const data = {
-    id,
-    email,
-    modelId: QUOTED_MODEL_ID,
-    regionLabel: 'Pucón',
-    startMonth: '2030-03',
-    consentAt: new Date().toISOString(),
-    consentTextVersion: 'v1',
-    ...fields,
-  };
-  await request.post(`${API_ORIGIN}/api/v1/quotes`, { headers, data, failOnStatusCode: true });
-  return {
-    withdraw: () =>
-      request.patch(`${API_ORIGIN}/api/v1/quotes/${id}`, {
-        headers,
-        data: { status: 'withdrawn' },
-        failOnStatusCode: true,
-      }),
-  };
 }
 
 const createUniqueName = (prefix: string) => `${prefix} ${randomUUID().slice(0, 6)}`;

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { ApiSchemas } from '../../frontend/types/apiOperations';
 import { API_ORIGIN } from './environment';
-import { createApiSession } from './signIn';
+import { createApiSession, createUniqueEmail } from './signIn';
 
 /** Casa Lenga, by Bosque Lento, which builds in La Araucanía. */
 export const QUOTED_MODEL_ID = 'd0000000-0000-4000-8000-000000000001';
@@ -30,6 +31,32 @@ export async function openCompanyInbox(request: APIRequestContext) {
       request.patch(`${API_ORIGIN}/api/v1/quotes/${id}`, {
         headers,
         data: { status: 'contacted' },
+        failOnStatusCode: true,
+      }),
+  };
+}
+
+/** Sends a request for Casa Lenga through the API. */
+export async function sendQuote(request: APIRequestContext, fields: { name: string; message?: string }) {
+  const email = createUniqueEmail();
+  const headers = await createApiSession(request, email);
+  const id = randomUUID();
+  const data = {
+    id,
+    email,
+    modelId: QUOTED_MODEL_ID,
+    regionLabel: 'Pucón',
+    startMonth: '2030-03',
+    consentAt: new Date().toISOString(),
+    consentTextVersion: 'v1',
+    ...fields,
+  };
+  await request.post(`${API_ORIGIN}/api/v1/quotes`, { headers, data, failOnStatusCode: true });
+  return {
+    withdraw: () =>
+      request.patch(`${API_ORIGIN}/api/v1/quotes/${id}`, {
+        headers,
+        data: { status: 'withdrawn' },
         failOnStatusCode: true,
       }),
   };
