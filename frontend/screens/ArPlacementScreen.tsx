@@ -16,7 +16,7 @@ function NewPlacement({ modelId }: { modelId: string }): ReactElement {
 
   if (model) {
     return (
-      <ArAccessGate modelId={modelId} projectId={undefined}>
+      <ArAccessGate model={model} projectId={undefined}>
         <ArWorkspace model={model} project={null} referencePhotoUri={null} />
       </ArAccessGate>
     );
@@ -38,7 +38,7 @@ function SavedPlacement({ projectId }: { projectId: string }): ReactElement {
   if (!project) return <MissingProjectScreen />;
   if (photoPath && photoUri === undefined) return <ArLoadingScreen />;
   return (
-    <ArAccessGate modelId={project.model.id} projectId={projectId}>
+    <ArAccessGate model={project.model} projectId={projectId}>
       <ArWorkspace model={project.model} project={project} referencePhotoUri={photoUri ?? null} />
     </ArAccessGate>
   );

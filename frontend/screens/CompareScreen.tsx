@@ -34,7 +34,8 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactElem
     return (
       <Screen header={header}>
         <EmptyState
-          icon="git-compare-outline"
+          hasPictures
+          icon="git-compare"
           title={t('compare.emptyTitle')}
           message={t('compare.emptyMessage')}
         >

@@ -61,6 +61,7 @@ export function ConsoleModelsScreen({ navigation }: ScreenProps<'ConsoleModels'>
           ))}
           {visibleModels.length === 0 && (
             <EmptyState
+              hasPictures={models.length === 0}
               icon="home-outline"
               title={t(models.length === 0 ? 'console.models.emptyTitle' : 'console.models.noMatch')}
               message={models.length === 0 ? t('console.models.emptyMessage') : undefined}

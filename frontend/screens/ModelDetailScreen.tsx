@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FavoriteButton } from '../components/catalog/FavoriteButton';
 import { ModelDetailSkeleton } from '../components/modelDetail/ModelDetailSkeleton';
 import { ModelFacts } from '../components/modelDetail/ModelFacts';
-import { ModelMedia } from '../components/modelDetail/ModelMedia';
+import { MediaViewSwitch, ModelMedia, type MediaView } from '../components/modelDetail/ModelMedia';
 import { ModelUnavailable } from '../components/modelDetail/ModelUnavailable';
-import { Button, Header, OfflineBanner, Row, Screen, spacing } from '../components/ui';
+import { Button, HeroScreen, OfflineBanner, Row, spacing } from '../components/ui';
 import { useModel } from '../hooks/catalog/useModel';
 import { useModelPrefetch } from '../hooks/catalog/useModelPrefetch';
 import type { ScreenProps } from '../navigation/routes';
@@ -27,11 +27,14 @@ export function ModelDetailScreen({ route }: ScreenProps<'ModelDetail'>): ReactE
 function LoadedModel({ model }: { model: ModelDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [view, setView] = useState<MediaView>('photos');
   useModelPrefetch(model);
   const params = { modelId: model.id };
   return (
-    <Screen
-      header={<Header title={model.name} trailing={<FavoriteButton model={model} />} />}
+    <HeroScreen
+      title={model.name}
+      hero={<ModelMedia model={model} view={view} />}
+      trailing={<FavoriteButton model={model} />}
       footer={
         <Row style={styles.actions}>
           <Button
@@ -49,10 +52,10 @@ function LoadedModel({ model }: { model: ModelDetail }): ReactElement {
         </Row>
       }
     >
-      <ModelMedia model={model} />
+      <MediaViewSwitch value={view} onChange={setView} />
       <OfflineBanner />
       <ModelFacts model={model} />
-    </Screen>
+    </HeroScreen>
   );
 }
 

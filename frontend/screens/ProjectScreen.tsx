@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
 import { ProjectFacts } from '../components/projects/ProjectFacts';
 import { ProjectMediaGrid } from '../components/projects/ProjectMediaGrid';
@@ -10,14 +10,12 @@ import { ProjectThumbnail } from '../components/projects/ProjectThumbnail';
 import { ProjectSyncStatus } from '../components/projects/sync/ProjectSyncStatus';
 import {
   AppText,
-  Card,
-  Header,
+  HeroScreen,
   IconButton,
   ListGroup,
   ListRow,
   radii,
   RemoteImage,
-  Screen,
   Section,
   spacing,
 } from '../components/ui';
@@ -41,18 +39,22 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
     />
   );
   return (
-    <Screen
-      header={<Header title={name} trailing={optionsButton} />}
+    <HeroScreen
+      title={name}
+      hero={<ProjectThumbnail project={project} style={StyleSheet.absoluteFill} />}
+      trailing={optionsButton}
       footer={<ProjectOpenButtons projectId={projectId} />}
     >
-      <Card isPadded={false}>
-        <ProjectThumbnail project={project} />
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title">
+          {name}
+        </AppText>
+        <AppText color="textSecondary">
           {[project.plotLabel, t('projects.savedOn', { date: formatDate(project.updatedAt) })]
             .filter(Boolean)
             .join(' · ')}
         </AppText>
-      </Card>
+      </View>
       <ListGroup>
         <ListRow
           leading={
@@ -67,7 +69,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
           onPress={() => navigation.navigate('ModelDetail', { modelId: model.id })}
         />
         <ListRow
-          icon="chatbubble-ellipses"
+          icon="chatbubble-ellipses-outline"
           title={t('projects.requestQuote')}
           onPress={() => navigation.navigate('RequestQuote', { modelId: model.id, projectId })}
         />
@@ -85,11 +87,11 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         onOpenChange={setAreOptionsOpen}
         onDeleted={navigation.goBack}
       />
-    </Screen>
+    </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  cover: { width: 36, height: 36, borderRadius: radii.sm },
+  titles: { gap: spacing.xs },
+  cover: { width: 64, height: 48, borderRadius: radii.sm },
 });

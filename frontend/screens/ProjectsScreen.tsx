@@ -33,7 +33,12 @@ export function ProjectsScreen(): ReactElement {
     if (status === 'failed') return <ErrorState error={null} onRetry={() => void loadProjects(files)} />;
     if (isEmpty) {
       return (
-        <EmptyState icon="cube-outline" title={t('projects.emptyTitle')} message={t('projects.emptyMessage')}>
+        <EmptyState
+          hasPictures
+          icon="cube"
+          title={t('projects.emptyTitle')}
+          message={t('projects.emptyMessage')}
+        >
           <Button
             label={t('projects.browse')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}

@@ -15,7 +15,8 @@ export function RequestsScreen(): ReactElement {
         <RequestList key={user.id} accountId={user.id} />
       ) : (
         <EmptyState
-          icon="chatbubbles-outline"
+          hasPictures
+          icon="chatbubbles"
           title={t('quotes.list.signedOutTitle')}
           message={t('quotes.list.signedOutMessage')}
         >

@@ -26,7 +26,8 @@ export function SavedHomesScreen({ navigation }: ScreenProps<'SavedHomes'>): Rea
         header={<OfflineBanner style={styles.banner} />}
         emptyState={
           <EmptyState
-            icon="heart-outline"
+            hasPictures
+            icon="heart"
             title={t('catalog.saved.emptyTitle')}
             message={t('catalog.saved.emptyMessage')}
           >

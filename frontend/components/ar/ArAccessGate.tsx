@@ -4,18 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useArAccess } from '../../hooks/ar/useArAccess';
 import { useProjects } from '../../stores/projectStore';
-import { Button, type ButtonProps, EmptyState, Header, Screen } from '../ui';
+import type { ModelDetail } from '../../types/catalog';
+import { Button, type ButtonProps, ListGroup, ListRow } from '../ui';
+import { ArAccessScreen } from './ArAccessScreen';
 import { ArLoadingScreen } from './ArLoadingScreen';
 
+const STEPS = [
+  { key: 'scan', icon: 'phone-portrait-outline' },
+  { key: 'place', icon: 'home-outline' },
+  { key: 'explore', icon: 'sunny-outline' },
+] as const;
+
 interface ArAccessGateProps {
-  modelId: string;
+  model: ModelDetail;
   projectId: string | undefined;
   children: ReactNode;
 }
 
 /** The remote tour of this project, else of one with this model, else of the latest; else the 3D preview. */
 function AlternativeButton({
-  modelId,
+  model: { id: modelId },
   projectId,
   variant,
 }: Omit<ArAccessGateProps, 'children'> & Pick<ButtonProps, 'variant'>): ReactElement {
@@ -49,49 +57,46 @@ export function ArAccessGate({ children, ...target }: ArAccessGateProps): ReactN
   if (status === 'granted') return children;
   if (status === 'checking') return <ArLoadingScreen />;
 
+  const actionsByStatus = {
+    undetermined: <Button label={t('common.continue')} icon="camera" onPress={requestCamera} />,
+    denied: (
+      <>
+        <Button
+          label={t('common.openSettings')}
+          icon="settings-outline"
+          onPress={() => void Linking.openSettings()}
+        />
+        <AlternativeButton {...target} variant="secondary" />
+      </>
+    ),
+    unsupported: <AlternativeButton {...target} variant="primary" />,
+    checkFailed: (
+      <>
+        <Button label={t('common.retry')} icon="refresh" onPress={retry} />
+        <AlternativeButton {...target} variant="secondary" />
+      </>
+    ),
+  };
+  const textKey = status === 'undetermined' ? 'intro' : status;
   return (
-    <Screen header={<Header title={t('ar.title')} />}>
+    <ArAccessScreen
+      model={target.model}
+      title={t(`ar.access.${textKey}Title`)}
+      message={t(`ar.access.${textKey}Message`)}
+      actions={actionsByStatus[status]}
+    >
       {status === 'undetermined' && (
-        <EmptyState icon="camera" title={t('ar.access.introTitle')} message={t('ar.access.introMessage')}>
-          <Button label={t('common.continue')} onPress={requestCamera} />
-        </EmptyState>
+        <ListGroup>
+          {STEPS.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              title={t(`ar.access.steps.${key}.title`)}
+              subtitle={t(`ar.access.steps.${key}.message`)}
+            />
+          ))}
+        </ListGroup>
       )}
-      {status === 'denied' && (
-        <EmptyState
-          icon="videocam-off"
-          tone="warning"
-          title={t('ar.access.deniedTitle')}
-          message={t('ar.access.deniedMessage')}
-        >
-          <Button
-            label={t('common.openSettings')}
-            icon="settings-outline"
-            onPress={() => void Linking.openSettings()}
-          />
-          <AlternativeButton {...target} variant="secondary" />
-        </EmptyState>
-      )}
-      {status === 'unsupported' && (
-        <EmptyState
-          icon="phone-portrait-outline"
-          tone="neutral"
-          title={t('ar.access.unsupportedTitle')}
-          message={t('ar.access.unsupportedMessage')}
-        >
-          <AlternativeButton {...target} variant="primary" />
-        </EmptyState>
-      )}
-      {status === 'checkFailed' && (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="warning"
-          title={t('ar.access.checkFailedTitle')}
-          message={t('ar.access.checkFailedMessage')}
-        >
-          <Button label={t('common.retry')} icon="refresh" onPress={retry} />
-          <AlternativeButton {...target} variant="secondary" />
-        </EmptyState>
-      )}
-    </Screen>
+    </ArAccessScreen>
   );
 }

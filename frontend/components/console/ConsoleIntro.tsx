@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import housePicture from '../../assets/onboarding-1.jpg';
+import housePicture from '../../assets/onboarding-2.jpg';
 import { useIsSignedIn } from '../../stores/sessionStore';
 import type { Membership } from '../../types/console';
-import { AppText, Button, Header, ListGroup, ListRow, radii, Screen } from '../ui';
+import { AppText, Button, HeroScreen, ListGroup, ListRow } from '../ui';
 import { InvitationCard } from './InvitationCard';
 
 const BENEFITS = [
@@ -21,8 +21,9 @@ export function ConsoleIntro({ invitations }: Pick<Membership, 'invitations'>): 
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   return (
-    <Screen
-      header={<Header title={t('console.title')} />}
+    <HeroScreen
+      title={t('console.title')}
+      hero={<Image source={housePicture} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
       footer={
         <Button
           variant={invitations.length > 0 ? 'secondary' : 'primary'}
@@ -34,7 +35,6 @@ export function ConsoleIntro({ invitations }: Pick<Membership, 'invitations'>): 
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} />
       ))}
-      <Image source={housePicture} accessibilityLabel="" style={styles.picture} />
       <AppText role="heading" variant="title">
         {t('console.intro.title')}
       </AppText>
@@ -51,8 +51,6 @@ export function ConsoleIntro({ invitations }: Pick<Membership, 'invitations'>): 
       <AppText variant="caption" color="textSecondary">
         {t('console.intro.terms')}
       </AppText>
-    </Screen>
+    </HeroScreen>
   );
 }
-
-const styles = StyleSheet.create({ picture: { aspectRatio: 1.5, borderRadius: radii.lg } });

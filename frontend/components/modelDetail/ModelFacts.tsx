@@ -23,8 +23,8 @@ export function ModelFacts({ model }: { model: ModelDetail }): ReactElement {
           <Badge tone="success" icon="checkmark-circle" label={t('modelDetail.scaleChecked')} />
         </Row>
       </View>
-      <SpecTiles model={model} />
       <PriceCard model={model} />
+      <SpecTiles model={model} />
       <Section title={t('modelDetail.about')}>
         {model.description !== '' && <AppText color="textSecondary">{model.description}</AppText>}
         <ListGroup>

@@ -32,7 +32,7 @@ export function ProjectCard({
         onPress={() => navigation.navigate('Project', { projectId })}
       >
         <View>
-          <ProjectThumbnail project={project} />
+          <ProjectThumbnail project={project} style={styles.picture} />
           <Row style={styles.badges}>
             {media.length > 0 && <Badge tone="overlay" icon="images" label={String(media.length)} />}
             {project.pool && <Badge tone="overlay" icon="water" label={t('projects.facts.pool')} />}
@@ -73,6 +73,7 @@ export function ProjectCard({
 }
 
 const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 3 / 2 },
   badges: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md, flexWrap: 'wrap' },
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   plot: { flex: 1 },

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../types/project';
 import { PressableScale } from '../interactive/PressableScale';
-import { AppText, Card, createThemedStyles, Icon, IconTile, radii, Row, spacing } from '../ui';
+import { AppText, Badge, Card, createThemedStyles, Icon, IconTile, radii, Row, spacing } from '../ui';
+import { ProjectThumbnail } from './ProjectThumbnail';
 import { StoredImage } from './StoredImage';
 
 export function ProjectMediaGrid({ project }: { project: Project }): ReactElement {
@@ -38,11 +39,18 @@ export function ProjectMediaGrid({ project }: { project: Project }): ReactElemen
               <StoredImage path={path} style={styles.image} />
             ) : (
               <View style={[styles.image, styles.video]}>
-                <Icon name="play-circle" size={36} color="onOverlay" />
+                {/* The project's picture is the poster, because a frame would take one video decoder for each tile. */}
+                <ProjectThumbnail project={project} style={StyleSheet.absoluteFill} />
+                <View style={styles.playButton}>
+                  <Icon name="play" size={22} color="onOverlay" />
+                </View>
                 {durationS !== null && (
-                  <AppText variant="caption" color="onOverlay" isTabular>
-                    {t('projects.media.duration', { seconds: Math.round(durationS) })}
-                  </AppText>
+                  <View style={styles.duration}>
+                    <Badge
+                      tone="overlay"
+                      label={t('projects.media.duration', { seconds: Math.round(durationS) })}
+                    />
+                  </View>
                 )}
               </View>
             )}
@@ -59,5 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { width: '33.33%', padding: spacing.xs },
   tile: { borderRadius: radii.md, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   image: { width: '100%', aspectRatio: 1 },
-  video: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.overlay },
+  video: { alignItems: 'center', justifyContent: 'center' },
+  playButton: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.overlay },
+  duration: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
+import type { ImageStyle, StyleProp } from 'react-native';
 import type { Project } from '../../types/project';
-import { createThemedStyles, RemoteImage } from '../ui';
+import { RemoteImage } from '../ui';
 import { StoredImage } from './StoredImage';
 
 /** The house on the plot, or the model's cover for a project without a thumbnail. */
-export function ProjectThumbnail({ project }: { project: Project }): ReactElement {
-  const styles = useStyles();
+export function ProjectThumbnail({
+  project,
+  style,
+}: {
+  project: Project;
+  style: StyleProp<ImageStyle>;
+}): ReactElement {
   const { thumbnail } = project.imagePaths;
   const { url, blurhash } = project.model.coverImage;
   return thumbnail ? (
-    <StoredImage path={thumbnail} style={styles.image} />
+    <StoredImage path={thumbnail} style={style} />
   ) : (
-    <RemoteImage url={url} blurhash={blurhash} style={styles.image} />
+    <RemoteImage url={url} blurhash={blurhash} style={style} />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  image: { width: '100%', aspectRatio: 3 / 2, backgroundColor: colors.surfaceMuted },
-}));

@@ -33,7 +33,8 @@ export function RequestList({ accountId }: { accountId: string }): ReactElement 
     if (query.data) {
       return (
         <EmptyState
-          icon="chatbubbles-outline"
+          hasPictures
+          icon="chatbubbles"
           title={t('quotes.list.emptyTitle')}
           message={t('quotes.list.emptyMessage')}
         >

@@ -4,6 +4,7 @@ import { Entrance } from '../interactive/Entrance';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { PictureStack } from './PictureStack';
 import { spacing, type Tone } from './theme';
 
 interface EmptyStateProps {
@@ -11,14 +12,23 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Shows pictures of houses with the icon. For a first use, not for a failure. */
+  hasPictures?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  hasPictures,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <Entrance style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={80} />
+      {hasPictures ? <PictureStack icon={icon} /> : <IconTile icon={icon} tone={tone} size={80} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -40,7 +50,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
   },
   texts: { gap: spacing.sm, maxWidth: 320 },
   actions: { gap: spacing.sm, minWidth: 200, maxWidth: 320 },

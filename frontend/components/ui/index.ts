@@ -9,6 +9,7 @@ export * from './EmptyState';
 export * from './ErrorState';
 export * from './Field';
 export * from './Header';
+export * from './HeroScreen';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

@@ -4,6 +4,11 @@ export const ar = {
     introTitle: 'See it at full size',
     introMessage:
       'Sunplot uses the camera to stand the house on your plot. Nothing is recorded unless you take a photo or video.',
+    steps: {
+      scan: { title: 'Scan the ground', message: 'Stand well back, in daylight.' },
+      place: { title: 'Place the house', message: 'Tap the spot, then drag and turn it.' },
+      explore: { title: 'Walk around it', message: 'Follow the sun and add a pool.' },
+    },
     deniedTitle: 'The camera is turned off',
     deniedMessage:
       'Sunplot needs the camera to find the ground and show the house on it. You can allow it in your phone’s settings.',

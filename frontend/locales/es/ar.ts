@@ -6,6 +6,11 @@ export const ar: typeof english = {
     introTitle: 'Mírala a tamaño real',
     introMessage:
       'Sunplot usa la cámara para colocar la casa en tu terreno. No se graba nada, salvo que tomes una foto o un video.',
+    steps: {
+      scan: { title: 'Escanea el suelo', message: 'Con luz de día y a buena distancia.' },
+      place: { title: 'Coloca la casa', message: 'Toca el lugar; luego muévela y gírala.' },
+      explore: { title: 'Recórrela', message: 'Sigue el sol y agrega una piscina.' },
+    },
     deniedTitle: 'La cámara está desactivada',
     deniedMessage:
       'Sunplot necesita la cámara para encontrar el suelo y mostrar la casa sobre él. Puedes permitirla en los ajustes del teléfono.',
