@@ -6,7 +6,10 @@ const ROOT_DIRECTORY = '../..';
 export default defineConfig({
   ...testConfig,
   testDir: '.',
-  testMatch: '*.screens.ts',
+  projects: [
+    { name: 'screens', testMatch: '*.screens.ts' },
+    { name: 'readme', testMatch: 'readmeImage.ts', use: { deviceScaleFactor: 2 } },
+  ],
   globalSetup: '../support/buildPreview.ts',
   outputDir: `${ROOT_DIRECTORY}/test-results/screenshots`,
   timeout: 900_000,

@@ -37,7 +37,7 @@ export function SimulatorView({ ref, ...props }: ArViewProps): ReactElement {
   return (
     <>
       <canvas ref={attachCanvas} style={canvasStyle} aria-hidden />
-      <div style={legendStyle} aria-hidden>
+      <div style={legendStyle} data-testid="simulator-help" aria-hidden>
         Simulator · WASD to walk · arrows to look
       </div>
     </>

@@ -1,0 +1,58 @@
+import { statSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { aimAt, CASA_LENGA_ID, configureDevice, getButton, placeHouse } from '../support/ar';
+import { getModelCard, selectForComparison } from '../support/catalog';
+import { expect, test } from '../support/test';
+import { openTour } from '../support/tour';
+import { openApp, openScreen, waitForQueries } from './support/appStates';
+import { waitUntilSettled } from './support/capture';
+
+const OUTPUT_PATH = 'docs/images/screens.jpg';
+const MAX_SIZE_BYTES = 400_000;
+const MIRADOR_PEUMO_ID = 'd0000000-0000-4000-8000-000000000006';
+const ROW_STYLE = `
+  body { margin: 0 }
+  main { display: flex; gap: 28px; width: max-content; padding: 36px; background: #dbeafe }
+  img { width: 390px; border: 6px solid #0f172a; border-radius: 32px }`;
+
+async function captureImageTag(page: Page) {
+  await waitUntilSettled(page);
+  const screenshot = await page.screenshot({ style: '[data-testid=simulator-help] { display: none }' });
+  return `<img src="data:image/png;base64,${screenshot.toString('base64')}">`;
+}
+
+test('the row of screens in the README', async ({ page, browser }) => {
+  await page.clock.setFixedTime('2027-01-15T12:30:00-03:00');
+  await configureDevice(page);
+  await openApp(page);
+  await expect(getModelCard(page, 'Casa Lenga')).toBeVisible();
+  const catalog = await captureImageTag(page);
+
+  await selectForComparison(page, ['Casa Lenga', 'Casa Araucaria']);
+  await waitForQueries(page);
+  const compare = await captureImageTag(page);
+
+  await openScreen(page, 'ModelDetail', { modelId: MIRADOR_PEUMO_ID });
+  const model = await captureImageTag(page);
+
+  await openScreen(page, 'ArPlacement', { modelId: CASA_LENGA_ID });
+  await placeHouse(page);
+  await getButton(page, 'Pool').click();
+  await page.getByRole('radio', { name: /4\s×\s8/ }).click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Sun').click();
+  await aimAt(page, { x: 2.4, z: 11 }, { x: 7, z: 1 });
+  const ar = await captureImageTag(page);
+
+  await openTour(page);
+  await page.getByRole('radio', { name: 'Roof off' }).click();
+  const tour = await captureImageTag(page);
+
+  const rowPage = await browser.newPage({ deviceScaleFactor: 1, isMobile: false });
+  await rowPage.setContent(
+    `<style>${ROW_STYLE}</style><main>${catalog}${model}${ar}${tour}${compare}</main>`,
+  );
+  await rowPage.getByRole('main').screenshot({ path: OUTPUT_PATH, quality: 86 });
+  await rowPage.close();
+  expect(statSync(OUTPUT_PATH).size).toBeLessThan(MAX_SIZE_BYTES);
+});
