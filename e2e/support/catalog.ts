@@ -23,7 +23,7 @@ export function getModelCard(page: Page, name: string) {
 }
 
 export async function searchCatalog(page: Page, text: string) {
-  await page.getByRole('searchbox', { name: 'Search homes or builders' }).fill(text);
+  await page.getByRole('searchbox', { name: 'Search homes or companies' }).fill(text);
 }
 
 export async function selectForComparison(page: Page, names: string[]) {

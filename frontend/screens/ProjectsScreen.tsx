@@ -40,7 +40,7 @@ export function ProjectsScreen(): ReactElement {
           message={t('projects.emptyMessage')}
         >
           <Button
-            label={t('projects.browse')}
+            label={t('catalog.browse')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}
           />
         </EmptyState>

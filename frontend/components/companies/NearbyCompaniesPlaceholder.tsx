@@ -23,7 +23,7 @@ export function NearbyCompaniesPlaceholder({
       <SheetMessage icon="business-outline" title={t('nearby.emptyTitle')} message={t('nearby.emptyMessage')}>
         <Button
           variant="secondary"
-          label={t('projects.browse')}
+          label={t('catalog.browse')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Catalog' })}
         />
       </SheetMessage>

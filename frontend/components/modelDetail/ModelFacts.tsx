@@ -38,7 +38,7 @@ export function ModelFacts({ model }: { model: ModelDetail }): ReactElement {
           />
         </ListGroup>
       </Section>
-      <Section title={t('modelDetail.builder')}>
+      <Section title={t('modelDetail.company')}>
         <CompanyCard company={model.company} />
       </Section>
     </>

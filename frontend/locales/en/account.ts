@@ -12,7 +12,7 @@ export const account = {
     title: 'Sign in',
     welcome: {
       title: 'Welcome to Sunplot',
-      message: 'Ask builders for free quotes and keep your projects on every phone you use.',
+      message: 'Ask companies for free quotes and keep your projects on every phone you use.',
     },
     expired: {
       title: 'Sign in again',

@@ -77,8 +77,8 @@ export const ar = {
   swap: {
     title: 'Try another house',
     label: '{{name}}. Try another house',
-    search: 'Search houses',
-    empty: 'No houses match this search.',
+    search: 'Search homes',
+    empty: 'No homes match this search.',
     showMore: 'Show more',
   },
   download: {

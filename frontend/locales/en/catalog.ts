@@ -1,7 +1,7 @@
 export const catalog = {
   title: 'Find your home',
   subtitle: 'See it at full size on your own plot',
-  search: 'Search homes or builders',
+  search: 'Search homes or companies',
   browse: 'Browse the catalog',
   loadMore: 'Load more homes',
   resultCount_one: '{{total}} home',
@@ -18,7 +18,7 @@ export const catalog = {
   noMatchMessage: 'Try a wider range, or start again.',
   resetFilters: 'Reset filters',
   emptyTitle: 'No homes yet',
-  emptyMessage: 'Builders are preparing their models. Come back soon.',
+  emptyMessage: 'Companies are preparing their homes. Come back soon.',
   sortBy: 'Sort by',
   priceSortHint: 'Prices in different currencies are sorted separately.',
   sorts: {
@@ -52,7 +52,7 @@ export const catalog = {
     chip: 'Near me',
     title: 'Companies near me',
     reason:
-      'See only homes whose builder works at your plot. Your location is used for this search and is not stored.',
+      'See only homes from companies that build at your plot. Your location is used for this search and is not stored.',
     useLocation: 'Use my location',
     locationFailed: 'We can’t get your location. Search for the town or region of your plot.',
     anywhere: 'Show homes everywhere',
@@ -69,10 +69,10 @@ export const catalog = {
     emptyMessage: 'Tap the heart on a home to keep it here. You don’t need an account.',
   },
   company: {
-    title: 'Builder',
+    title: 'Company',
     serviceRegions: 'Builds in',
     noModels: 'No homes published yet',
-    notFoundTitle: 'This builder is no longer listed',
-    notFoundMessage: 'Find other builders and their homes in the catalog.',
+    notFoundTitle: 'This company is no longer listed',
+    notFoundMessage: 'Find other companies and their homes in the catalog.',
   },
 };

@@ -21,7 +21,7 @@ export const errors = {
   providerUnavailable: 'That sign-in service isn’t answering. Try again, or use your e-mail.',
   providerEmailMissing: 'That account shares no verified e-mail address. Use your e-mail instead.',
   unauthenticated: 'Your session has ended. Sign in and try again.',
-  modelUnavailable: 'This home is no longer in the catalog, so its builder can’t receive your request.',
+  modelUnavailable: 'This home is no longer in the catalog, so the company can’t receive your request.',
   tooManyQuotes: 'You’ve reached today’s limit of quote requests. Try again tomorrow.',
   quoteAlreadyHandled: 'The company has already answered this request.',
   validationFailed: 'Some of the details aren’t valid. Check them and try again.',

@@ -11,7 +11,7 @@ export const modelDetail = {
   fullScreen: 'Open full screen',
   scaleChecked: 'Scale checked',
   about: 'About this home',
-  builder: 'Builder',
+  company: 'Company',
   viewCompany: 'See profile and all homes',
   place: 'Place on my plot',
   requestQuote: 'Request quote',
@@ -33,6 +33,6 @@ export const modelDetail = {
   },
   roofTypes: { gable: 'Gable', hip: 'Hip', flat: 'Flat', shed: 'Shed' },
   notFoundTitle: 'This home is no longer in the catalog',
-  notFoundMessage: 'Its builder has withdrawn it. Projects that you saved with it still open.',
+  notFoundMessage: 'The company has withdrawn it. Projects that you saved with it still open.',
   removeFavorite: 'Remove from saved homes',
 };

@@ -13,6 +13,6 @@ export const onboarding = {
   },
   quote: {
     title: 'Ask for a free quote when ready',
-    message: 'Compare builders that work near you. Your details reach a company only when you say so.',
+    message: 'Compare companies that work near you. They get your details only when you say so.',
   },
 };

@@ -2,7 +2,6 @@ export const projects = {
   title: 'My projects',
   emptyTitle: 'Place a house to start your first project',
   emptyMessage: 'Choose a home, see it at full size on your plot, and save it to come back to the same spot.',
-  browse: 'Browse homes',
   unreadable_one:
     'One project can’t be opened by this version of Sunplot. It is still on this phone; update the app to try again.',
   unreadable_other:

@@ -64,9 +64,9 @@ export const quotes = {
   list: {
     title: 'My requests',
     signedOutTitle: 'Follow your quotes here',
-    signedOutMessage: 'Sign in to ask builders for a free quote and see when they get in touch.',
+    signedOutMessage: 'Sign in to ask companies for a free quote and see when they get in touch.',
     emptyTitle: 'No requests yet',
-    emptyMessage: 'Found a home you like? Ask its builder for a free quote and follow it here.',
+    emptyMessage: 'Found a home you like? Ask for a free quote and follow it here.',
     waitingHint: 'Saved on this phone. It goes out by itself as soon as Sunplot can connect.',
     details: 'Details',
     edit: 'Edit and resend',

@@ -20,11 +20,11 @@ export const articles = {
       },
       {
         heading: 'No hay señal en mi terreno',
-        text: 'Abre las casas que te gustan antes de ir: quedan en el teléfono. Colocar, ver el sol, añadir la piscina y guardar funcionan sin conexión, y las solicitudes se envían al reconectar.',
+        text: 'Abre las casas que te gustan antes de ir: quedan en el teléfono. Colocar, ver el sol, agregar la piscina y guardar funcionan sin conexión, y las solicitudes se envían al reconectar.',
       },
       {
         heading: '¿El precio es definitivo?',
-        text: 'No. Es una referencia a la fecha indicada. El terreno, el transporte y los permisos varían, así que cada empresa entrega su propio presupuesto. Pedirlo es gratis.',
+        text: 'No. Es una referencia a la fecha indicada. El terreno, el transporte y los permisos varían, así que cada empresa entrega su propia cotización. Pedirla es gratis.',
       },
     ],
   },

@@ -59,7 +59,7 @@ export const catalog = {
   },
   price: {
     asOf: 'Precio de referencia al {{date}}',
-    notice: 'Los precios son solo de referencia y pueden cambiar. Cada empresa entrega el presupuesto final.',
+    notice: 'Los precios son solo de referencia y pueden cambiar. Cada empresa entrega la cotización final.',
     outdated: 'Puede estar desactualizado',
   },
   priceScopes: { kit: 'Kit', assembled: 'Montada', turnkey: 'Llave en mano' },

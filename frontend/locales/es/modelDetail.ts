@@ -11,10 +11,10 @@ export const modelDetail = {
   fullScreen: 'Abrir en pantalla completa',
   scaleChecked: 'Escala verificada',
   about: 'Sobre esta casa',
-  builder: 'Empresa',
+  company: 'Empresa',
   viewCompany: 'Ver perfil y todas sus casas',
   place: 'Ver en mi terreno',
-  requestQuote: 'Pedir presupuesto',
+  requestQuote: 'Pedir cotización',
   pricePerM2: '{{price}} por m².',
   priceScopeDescriptions: {
     kit: 'Incluye las piezas de la casa, sin montaje.',

@@ -7,11 +7,11 @@ export const onboarding = {
     message: 'Elige una casa y colócala a tamaño real con la cámara. Gírala, rodéala y entra en ella.',
   },
   sun: {
-    title: 'Sigue el sol y añade una piscina',
+    title: 'Sigue el sol y agrega una piscina',
     message: 'Mira la luz de tu terraza a cualquier hora del año y encuentra la piscina que cabe.',
   },
   quote: {
-    title: 'Pide un presupuesto sin costo',
+    title: 'Pide una cotización sin costo',
     message: 'Compara empresas que construyen en tu zona. Tus datos solo llegan a una si tú lo aceptas.',
   },
 };

@@ -1,5 +1,5 @@
 export const pool = {
-  addHint: 'Elige un tamaño para añadir una piscina frente a la casa. Después podrás ajustarla y moverla.',
+  addHint: 'Elige un tamaño para agregar una piscina frente a la casa. Después podrás ajustarla y moverla.',
   presets: 'Tamaños de piscina',
   customSize: 'Tamaño a medida',
   dimensions: {

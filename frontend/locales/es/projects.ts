@@ -2,7 +2,6 @@ export const projects = {
   title: 'Mis proyectos',
   emptyTitle: 'Coloca una casa para empezar tu primer proyecto',
   emptyMessage: 'Elige una casa, mírala a tamaño real en tu terreno y guárdala para volver al mismo lugar.',
-  browse: 'Ver casas',
   unreadable_one:
     'Un proyecto no se puede abrir con esta versión de Sunplot. Sigue en este teléfono; actualiza la app para volver a intentarlo.',
   unreadable_other:
@@ -55,7 +54,7 @@ export const projects = {
   form: {
     name: 'Nombre del proyecto',
     plotLabel: 'Nombre del terreno (opcional)',
-    plotLabelPlaceholder: 'Parcela 12, junto al lago',
+    plotLabelPlaceholder: 'Lote 12, junto al lago',
     plotWidthM: 'Frente del terreno',
     plotDepthM: 'Fondo del terreno',
     nameRequired: 'Ponle un nombre al proyecto.',
