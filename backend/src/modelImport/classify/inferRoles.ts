@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from '../collections.ts';
 import {
-  extractPart,
+  extractParts,
   type Face,
   forEachFace,
   getSize,
@@ -84,7 +84,7 @@ function splitByFaceRole(part: Part, levels: Levels): Part[] {
   }
   return groups.map(([role, roleFaces]) => {
     const indices = roleFaces.flatMap(({ index }) => [...part.indices.subarray(index * 3, index * 3 + 3)]);
-    return { ...extractPart(part, indices), role };
+    return { ...extractParts(part, [indices])[0], role };
   });
 }
 

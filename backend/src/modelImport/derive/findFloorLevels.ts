@@ -34,17 +34,19 @@ interface Candidate extends FloorLevel {
 }
 
 function listStandingSamples(columns: SurfaceHit[][]): Sample[] {
-  return columns.flatMap((hits) =>
-    hits.flatMap((hit, index) => {
-      const headroomM = (hits.at(index + 1)?.heightM ?? Infinity) - hit.heightM;
+  const samples: Sample[] = [];
+  for (const hits of columns) {
+    hits.forEach(({ heightM, isLevel }, index) => {
+      const headroomM = (hits.at(index + 1)?.heightM ?? Infinity) - heightM;
+      if (!isLevel || headroomM < MIN_HEADROOM_M) return;
       // Coincident faces sort in any order, so the role of any of them counts.
-      const roles = hits
-        .filter(({ heightM }) => Math.abs(heightM - hit.heightM) < 0.03)
-        .map(({ role }) => role);
-      const role = WALKABLE_ROLES.find((walkableRole) => roles.includes(walkableRole));
-      return hit.isLevel && role && headroomM >= MIN_HEADROOM_M ? [{ ...hit, role, headroomM }] : [];
-    }),
-  );
+      const role = WALKABLE_ROLES.find((walkableRole) =>
+        hits.some((hit) => hit.role === walkableRole && Math.abs(hit.heightM - heightM) < 0.03),
+      );
+      if (role) samples.push({ heightM, isLevel, role, headroomM });
+    });
+  }
+  return samples;
 }
 
 /** Groups the samples around their most common heights, largest group first. */

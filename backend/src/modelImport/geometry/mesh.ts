@@ -72,42 +72,91 @@ export function getSize(bounds: Box3): Vector3 {
   return bounds.getSize(new Vector3());
 }
 
-/** Copies the given triangles and only the vertices that they use. */
-export function extractMesh(mesh: Mesh, sourceIndices: ArrayLike<number>): Mesh {
-  const indexBySourceIndex = new Map<number, number>();
-  const indices = new Uint32Array(sourceIndices.length);
-  for (let offset = 0; offset < indices.length; offset += 1) {
-    const index = indexBySourceIndex.get(sourceIndices[offset]) ?? indexBySourceIndex.size;
-    indexBySourceIndex.set(sourceIndices[offset], index);
-    indices[offset] = index;
+/** Fills `target` with the elements of `source` at `sourceIndices`. */
+export function gatherElements<Values extends Float32Array | Float64Array>(
+  source: ArrayLike<number>,
+  sourceIndices: number[],
+  target: Values,
+): Values {
+  const size = target.length / sourceIndices.length;
+  for (let index = 0; index < sourceIndices.length; index += 1) {
+    for (let axis = 0; axis < size; axis += 1)
+      target[index * size + axis] = source[sourceIndices[index] * size + axis];
   }
-  const vertexCount = indexBySourceIndex.size;
-  const gather = <Values extends Float32Array | Float64Array>(source: Values, target: Values): Values => {
-    const size = target.length / vertexCount;
-    indexBySourceIndex.forEach((index, sourceIndex) => {
-      for (let axis = 0; axis < size; axis += 1)
-        target[index * size + axis] = source[sourceIndex * size + axis];
-    });
-    return target;
+  return target;
+}
+
+/** New vertex indices from 0 upwards, and the source index of each new vertex. */
+interface Renumbering {
+  indices: Uint32Array;
+  sourceIndices: number[];
+}
+
+/** Returns a function that renumbers the vertices of an index list in the order of their first use. */
+export function createRenumberer(vertexCount: number): (indexList: ArrayLike<number>) => Renumbering {
+  const indexBySourceIndex = new Int32Array(vertexCount).fill(-1);
+  return (indexList) => {
+    const sourceIndices: number[] = [];
+    const indices = new Uint32Array(indexList.length);
+    for (let offset = 0; offset < indices.length; offset += 1) {
+      const sourceIndex = indexList[offset];
+      if (indexBySourceIndex[sourceIndex] < 0)
+        indexBySourceIndex[sourceIndex] = sourceIndices.push(sourceIndex) - 1;
+      indices[offset] = indexBySourceIndex[sourceIndex];
+    }
+    for (const sourceIndex of sourceIndices) indexBySourceIndex[sourceIndex] = -1;
+    return { indices, sourceIndices };
   };
+}
+
+export function gatherVertices(mesh: Mesh, { indices, sourceIndices }: Renumbering): Mesh {
+  const vertexCount = sourceIndices.length;
   return {
     indices,
-    positions: gather(mesh.positions, new Float64Array(vertexCount * 3)),
-    uvs: mesh.uvs && gather(mesh.uvs, new Float32Array(vertexCount * 2)),
-    colors: mesh.colors && gather(mesh.colors, new Float32Array(vertexCount * 3)),
+    positions: gatherElements(mesh.positions, sourceIndices, new Float64Array(vertexCount * 3)),
+    uvs: mesh.uvs && gatherElements(mesh.uvs, sourceIndices, new Float32Array(vertexCount * 2)),
+    colors: mesh.colors && gatherElements(mesh.colors, sourceIndices, new Float32Array(vertexCount * 3)),
   };
 }
 
-export function extractPart(part: Part, sourceIndices: ArrayLike<number>): Part {
-  const mesh = extractMesh(part, sourceIndices);
-  return { ...part, ...mesh, bounds: computeBounds(mesh) };
+/** For each list of triangles, copies them and only the vertices that they use. */
+function extractMeshes(mesh: Mesh, indexLists: ArrayLike<number>[]): Mesh[] {
+  const renumber = createRenumberer(mesh.positions.length / 3);
+  return indexLists.map((indexList) => gatherVertices(mesh, renumber(indexList)));
 }
 
-/** Transforms in place. A mirroring matrix also reverses the winding, so that faces keep their side. */
+export function extractMesh(mesh: Mesh, sourceIndices: ArrayLike<number>): Mesh {
+  return extractMeshes(mesh, [sourceIndices])[0];
+}
+
+export function extractParts(part: Part, indexLists: ArrayLike<number>[]): Part[] {
+  const { elementId, groupName, role, material } = part;
+  return extractMeshes(part, indexLists).map((mesh) => {
+    const { positions, indices, uvs, colors } = mesh;
+    return {
+      positions,
+      indices,
+      uvs,
+      colors,
+      elementId,
+      groupName,
+      role,
+      material,
+      bounds: computeBounds(mesh),
+    };
+  });
+}
+
+/** Applies an affine matrix in place. A mirroring matrix also reverses the winding, so that faces keep their side. */
 export function transformMesh({ positions, indices }: Mesh, matrix: Matrix4): void {
-  const point = new Vector3();
+  const { elements } = matrix;
   for (let offset = 0; offset < positions.length; offset += 3) {
-    point.fromArray(positions, offset).applyMatrix4(matrix).toArray(positions, offset);
+    const x = positions[offset];
+    const y = positions[offset + 1];
+    const z = positions[offset + 2];
+    for (let axis = 0; axis < 3; axis += 1)
+      positions[offset + axis] =
+        elements[axis] * x + elements[4 + axis] * y + elements[8 + axis] * z + elements[12 + axis];
   }
   if (matrix.determinant() < 0) indices.reverse();
 }

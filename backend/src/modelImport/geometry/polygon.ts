@@ -43,12 +43,12 @@ export function getPlanSize({ minX, minZ, maxX, maxZ }: PlanBounds): { widthM: n
 }
 
 export function projectVertices(meshes: Mesh[]): GroundPoint[] {
-  return meshes.flatMap(({ positions }) =>
-    Array.from({ length: positions.length / 3 }, (_, index) => ({
-      x: positions[index * 3],
-      z: positions[index * 3 + 2],
-    })),
-  );
+  const points: GroundPoint[] = [];
+  for (const { positions } of meshes) {
+    for (let offset = 0; offset < positions.length; offset += 3)
+      points.push({ x: positions[offset], z: positions[offset + 2] });
+  }
+  return points;
 }
 
 function buildHullChain(points: GroundPoint[]): GroundPoint[] {

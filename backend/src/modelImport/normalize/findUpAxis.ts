@@ -9,22 +9,39 @@ const MIN_PART_SIZE_RATIO = 0.01;
 const END_SLICE_RATIO = 0.12;
 
 function getAreaRatio(parts: Part[], getWeight: (face: Face) => number): number {
-  const totalArea = sumArea(parts, () => 1);
-  return totalArea > 0 ? sumArea(parts, getWeight) / totalArea : 0;
+  let totalArea = 0;
+  const weightedArea = sumArea(parts, (face) => {
+    totalArea += face.area;
+    return getWeight(face);
+  });
+  return totalArea > 0 ? weightedArea / totalArea : 0;
+}
+
+/** Expands `slice` by the vertices whose component at `axisIndex` is within `thickness` of `level`. */
+function expandBySlice(
+  slice: Box3,
+  positions: Float64Array,
+  axisIndex: number,
+  level: number,
+  thickness: number,
+): void {
+  const point = new Vector3();
+  for (let offset = 0; offset < positions.length; offset += 3) {
+    if (Math.abs(positions[offset + axisIndex] - level) <= thickness)
+      slice.expandByPoint(point.fromArray(positions, offset));
+  }
 }
 
 /** The share of the model's cross-section that its vertices near `level` on `axis` span. */
 function getSliceCoverage(parts: Part[], axis: UpAxis, level: 'min' | 'max'): number {
   const bounds = mergeBounds(parts);
   const size = getSize(bounds);
+  const levelValue = bounds[level][axis];
+  const thickness = END_SLICE_RATIO * size[axis];
   const slice = new Box3();
-  const point = new Vector3();
-  for (const { positions } of parts) {
-    for (let offset = 0; offset < positions.length; offset += 3) {
-      point.fromArray(positions, offset);
-      if (Math.abs(point[axis] - bounds[level][axis]) <= END_SLICE_RATIO * size[axis])
-        slice.expandByPoint(point);
-    }
+  for (const part of parts) {
+    if (Math.abs(part.bounds[level][axis] - levelValue) <= thickness)
+      expandBySlice(slice, part.positions, axis === 'y' ? 1 : 2, levelValue, thickness);
   }
   const otherAxis = axis === 'y' ? 'z' : 'y';
   const sliceSize = getSize(slice);
@@ -33,8 +50,9 @@ function getSliceCoverage(parts: Part[], axis: UpAxis, level: 'min' | 'max'): nu
 
 /** Sums independent signs that `axis` points up; each lies between 0 and 1 before its weight. */
 function scoreUpAxis(parts: Part[], axis: UpAxis): number {
-  const getAlignment = ({ normal }: Face): number => Number(Math.abs(normal[axis]) > 0.99);
-  const getUprightness = ({ normal }: Face): number => Number(Math.abs(normal[axis]) < 0.01);
+  const getComponent = ({ y, z }: Vector3): number => Math.abs(axis === 'y' ? y : z);
+  const getAlignment = ({ normal }: Face): number => Number(getComponent(normal) > 0.99);
+  const getUprightness = ({ normal }: Face): number => Number(getComponent(normal) < 0.01);
   const uprightParts = [...filterByRole(parts, 'wall', 'cladding', 'door'), ...parts.filter(isGlass)];
   const shell = parts.filter((part) => part.role !== 'furniture');
   const size = getSize(mergeBounds(parts));
@@ -43,7 +61,7 @@ function scoreUpAxis(parts: Part[], axis: UpAxis): number {
     2 * getAreaRatio(filterByRole(parts, 'floor', 'terrace', 'terrain'), getAlignment) +
     2 * getAreaRatio(uprightParts, getUprightness) +
     // Floors and ceilings make up more area than the walls that face any one direction.
-    getAreaRatio(shell, ({ normal }) => Math.abs(normal[axis])) +
+    getAreaRatio(shell, ({ normal }) => getComponent(normal)) +
     // However the plan is rotated, only the roof is neither level nor upright.
     getAreaRatio(shell, (face) => getAlignment(face) + getUprightness(face)) +
     // A house stands on a broad base, narrows towards a ridge, and is rarely taller than it is deep.

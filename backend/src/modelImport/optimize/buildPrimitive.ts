@@ -1,11 +1,10 @@
-import { MathUtils, Vector3, type Vector3Tuple } from 'three';
-import { forEachFace } from '../geometry/mesh.ts';
-import { createPositionRemap } from '../geometry/weld.ts';
+import { MathUtils, type Vector3Tuple } from 'three';
+import { sumBy } from '../collections.ts';
+import { createRenumberer, forEachFace, gatherElements, gatherVertices } from '../geometry/mesh.ts';
+import { createPositionRemap, createVertexRemap, findFirstEqual, refineRemap } from '../geometry/weld.ts';
 import type { Mesh } from '../sourceModel.ts';
-import { POSITION_STEPS_PER_METRE } from './simplifyPart.ts';
+import { computeCornerNormals } from './computeNormals.ts';
 
-const CREASE_COSINE = Math.cos(MathUtils.degToRad(35));
-const NORMAL_STEPS = 64;
 const COLOR_STEPS = 1024;
 /** Charcoal. Pure black shows no shading, so a black roof would look like a hole. */
 const MIN_ALBEDO = 0.02;
@@ -15,93 +14,79 @@ export interface ColoredMesh extends Mesh {
   color: Vector3Tuple;
 }
 
-export interface PrimitiveData {
-  positions: number[];
-  normals: number[];
-  colors: number[];
-  uvs: number[];
-  indices: number[];
+export interface PrimitiveData extends Mesh {
+  normals: Float32Array;
 }
 
-interface FaceNormal {
-  offset: number;
-  normal: Vector3;
-  area: number;
-}
-
-/** Lists the faces, and for each vertex the faces that meet at its position. */
-function indexFaces(mesh: Mesh): { faces: FaceNormal[]; getFacesAt: (vertexIndex: number) => FaceNormal[] } {
-  const remap = createPositionRemap(mesh);
-  const facesByPosition = Array.from(remap, (): FaceNormal[] => []);
-  const faces: FaceNormal[] = [];
-  forEachFace(mesh, ({ index, normal, area }) => {
-    const face = { offset: index * 3, normal: normal.clone(), area };
-    faces.push(face);
-    for (let corner = 0; corner < 3; corner += 1)
-      facesByPosition[remap[mesh.indices[face.offset + corner]]].push(face);
-  });
-  return { faces, getFacesAt: (vertexIndex) => facesByPosition[remap[vertexIndex]] };
-}
-
-/** Averages the faces within the crease angle. Rounding leaves few distinct normals, which compress well. */
-function computeCornerNormal(face: FaceNormal, neighbors: FaceNormal[]): Vector3 {
-  const sum = new Vector3();
-  for (const { normal, area } of neighbors) {
-    if (normal.dot(face.normal) >= CREASE_COSINE) sum.addScaledVector(normal, area);
-  }
-  return sum.setLength(NORMAL_STEPS).round().addScalar(0);
-}
-
-/** Grid steps are integers, which format much faster than fractions. */
-function createPositionKey({ positions }: Mesh, vertexIndex: number): string {
-  return [0, 1, 2]
-    .map((axis) => Math.round(positions[vertexIndex * 3 + axis] * POSITION_STEPS_PER_METRE))
-    .join();
-}
-
-function getVertexColor({ color, colors }: ColoredMesh, vertexIndex: number): number[] {
-  return color.map((factor, channel) => {
-    const value = MathUtils.clamp(factor * (colors?.[vertexIndex * 3 + channel] ?? 1) || 0, MIN_ALBEDO, 1);
+function computeVertexColors({ positions, color, colors }: ColoredMesh): Float32Array {
+  return new Float32Array(positions.length).map((_, offset) => {
+    const value = MathUtils.clamp(color[offset % 3] * (colors?.[offset] ?? 1) || 0, MIN_ALBEDO, 1);
     return Math.round(value * COLOR_STEPS) / COLOR_STEPS;
   });
 }
 
-/**
- * Merges meshes into one indexed primitive. Normals are computed from the winding, which makes a double-sided
- * face lit from both sides whichever way the source wound it.
- */
-export function buildPrimitive(meshes: ColoredMesh[]): PrimitiveData {
-  const data: PrimitiveData = { positions: [], normals: [], colors: [], uvs: [], indices: [] };
-  const triangleKeys = new Set<string>();
-  for (const mesh of meshes) {
-    const { faces, getFacesAt } = indexFaces(mesh);
-    const positionKeys = Array.from({ length: mesh.positions.length / 3 }, (_, index) =>
-      createPositionKey(mesh, index),
+/** Concatenates the meshes, which all have UVs or all lack them. `meshIndices` gives each vertex's source. */
+function mergeMeshes(meshes: ColoredMesh[]): Mesh & { meshIndices: Uint32Array } {
+  const vertexCount = sumBy(meshes, ({ positions }) => positions.length / 3);
+  const merged = {
+    positions: new Float64Array(vertexCount * 3),
+    indices: new Uint32Array(sumBy(meshes, ({ indices }) => indices.length)),
+    uvs: meshes[0].uvs && new Float32Array(vertexCount * 2),
+    colors: new Float32Array(vertexCount * 3),
+    meshIndices: new Uint32Array(vertexCount),
+  };
+  let [firstVertex, firstCorner] = [0, 0];
+  for (const [meshIndex, mesh] of meshes.entries()) {
+    const endVertex = firstVertex + mesh.positions.length / 3;
+    merged.positions.set(mesh.positions, firstVertex * 3);
+    merged.indices.set(
+      mesh.indices.map((index) => firstVertex + index),
+      firstCorner,
     );
-    const indexByKey = new Map<string, number>();
-    for (const face of faces) {
-      const corners = [...mesh.indices.subarray(face.offset, face.offset + 3)];
-      // Some exporters write each face twice, once per side; double-sided materials would make them flicker.
-      const triangleKey = corners
-        .map((vertexIndex) => positionKeys[vertexIndex])
-        .sort()
-        .join(' ');
-      if (triangleKeys.has(triangleKey)) continue;
-      triangleKeys.add(triangleKey);
-
-      for (const vertexIndex of corners) {
-        const normal = computeCornerNormal(face, getFacesAt(vertexIndex));
-        const key = `${vertexIndex} ${normal.x} ${normal.y} ${normal.z}`;
-        const index = indexByKey.get(key) ?? data.positions.length / 3;
-        data.indices.push(index);
-        if (indexByKey.has(key)) continue;
-        indexByKey.set(key, index);
-        data.positions.push(...mesh.positions.subarray(vertexIndex * 3, vertexIndex * 3 + 3));
-        data.normals.push(...normal.normalize().toArray());
-        data.colors.push(...getVertexColor(mesh, vertexIndex));
-        if (mesh.uvs) data.uvs.push(...mesh.uvs.subarray(vertexIndex * 2, vertexIndex * 2 + 2));
-      }
-    }
+    merged.uvs?.set(mesh.uvs ?? [], firstVertex * 2);
+    merged.colors.set(computeVertexColors(mesh), firstVertex * 3);
+    merged.meshIndices.fill(meshIndex, firstVertex, endVertex);
+    [firstVertex, firstCorner] = [endVertex, firstCorner + mesh.indices.length];
   }
-  return data;
+  return merged;
+}
+
+/**
+ * Lists the offsets into `mesh.indices` of the faces that have an area and repeat no earlier face.
+ * Some exporters write each face twice, once per side; double-sided materials would make them flicker.
+ */
+function listDistinctCorners(mesh: Mesh, positionIds: Uint32Array): number[] {
+  const keys = new Float32Array(mesh.indices.length);
+  for (let offset = 0; offset < keys.length; offset += 3) {
+    const a = positionIds[mesh.indices[offset]];
+    const b = positionIds[mesh.indices[offset + 1]];
+    const c = positionIds[mesh.indices[offset + 2]];
+    const [min, max] = [Math.min(a, b, c), Math.max(a, b, c)];
+    keys.set([min, a + b + c - min - max, max], offset);
+  }
+  const firstFaces = findFirstEqual(keys);
+  const offsets: number[] = [];
+  forEachFace(mesh, ({ index }) => {
+    if (firstFaces[index] === index) offsets.push(index * 3, index * 3 + 1, index * 3 + 2);
+  });
+  return offsets;
+}
+
+/** Merges meshes into one indexed primitive, in which corners that are equal in every attribute share a vertex. */
+export function buildPrimitive(meshes: ColoredMesh[]): PrimitiveData {
+  const merged = mergeMeshes(meshes);
+  const positionIds = createPositionRemap(merged);
+  // Separate objects that touch are not smoothed into each other.
+  const normals = computeCornerNormals(merged, refineRemap(positionIds, merged.meshIndices));
+  const vertexIds = createVertexRemap(merged);
+  const cornerIds = refineRemap(
+    merged.indices.map((index) => vertexIds[index]),
+    findFirstEqual(normals),
+  );
+  const keptCorners = listDistinctCorners(merged, positionIds).map((offset) => cornerIds[offset]);
+  const { indices, sourceIndices: corners } = createRenumberer(cornerIds.length)(keptCorners);
+  return {
+    ...gatherVertices(merged, { indices, sourceIndices: corners.map((offset) => merged.indices[offset]) }),
+    normals: gatherElements(normals, corners, new Float32Array(corners.length * 3)),
+  };
 }

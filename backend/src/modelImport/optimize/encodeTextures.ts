@@ -45,10 +45,13 @@ function fitSide(sidePx: number): number {
 
 /** The factor that brings a texture down to the useful density on the surfaces that it covers. */
 function getDensityScale({ widthPx, heightPx }: SourceTexture, parts: StagedPart[]): number {
+  const [a, b, c] = [new Vector2(), new Vector2(), new Vector2()];
   const tileCount = sumBy(parts, ({ uvs = [], indices }) => {
     let doubleArea = 0;
     for (let offset = 0; offset < indices.length; offset += 3) {
-      const [a, b, c] = [0, 1, 2].map((corner) => new Vector2().fromArray(uvs, indices[offset + corner] * 2));
+      a.fromArray(uvs, indices[offset] * 2);
+      b.fromArray(uvs, indices[offset + 1] * 2);
+      c.fromArray(uvs, indices[offset + 2] * 2);
       doubleArea += Math.abs(b.sub(a).cross(c.sub(a)));
     }
     return doubleArea / 2;

@@ -21,6 +21,8 @@ const QUALITY_LEVELS = [
   { detailErrorM: 0.016, textureMemoryRatio: 0.25 },
   { detailErrorM: 0.03, textureMemoryRatio: 0.1 },
 ];
+/** A low `memLevel` makes short blocks, whose Huffman codes follow the rising high bytes of the indices. */
+const GZIP_OPTIONS = { level: 7, memLevel: 3 };
 const EXACT_ROLES: Role[] = ['wall', 'cladding', 'floor', 'foundation'];
 
 type Textures = Map<SourceTexture, EncodedTexture | null>;
@@ -111,7 +113,7 @@ export async function optimizeModel(parts: StagedPart[]): Promise<OptimizedModel
       glbs.push(['glass.glb', await writeGlb(glassBatches, getGlassOpacity(glassParts))]);
     const gzips = glbs.map(([name, bytes]): [string, Uint8Array] => [
       `${name}.gz`,
-      gzipSync(bytes, { level: 9 }),
+      gzipSync(bytes, GZIP_OPTIONS),
     ]);
     if (sumBy(gzips, ([, bytes]) => bytes.length) > MAX_GZIP_BYTES) continue;
     return {

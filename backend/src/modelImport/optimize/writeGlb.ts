@@ -40,8 +40,8 @@ function createMaterial(document: Document, image: EncodedImage | null, opacity:
 }
 
 function createPrimitive(document: Document, data: PrimitiveData): Primitive {
-  const createAttribute = (type: 'VEC2' | 'VEC3', values: number[]): Accessor | null =>
-    values.length > 0 ? document.createAccessor().setType(type).setArray(new Float32Array(values)) : null;
+  const createAttribute = (type: 'VEC2' | 'VEC3', values?: ArrayLike<number>): Accessor | null =>
+    values ? document.createAccessor().setType(type).setArray(new Float32Array(values)) : null;
   const indices =
     data.positions.length / 3 <= MAX_16_BIT_VERTEX_COUNT
       ? new Uint16Array(data.indices)
@@ -54,7 +54,7 @@ function createPrimitive(document: Document, data: PrimitiveData): Primitive {
     .setAttribute('TEXCOORD_0', createAttribute('VEC2', data.uvs))
     .setAttribute(
       'COLOR_0',
-      createAttribute('VEC3', data.colors.some((value) => value < 1) ? data.colors : []),
+      createAttribute('VEC3', data.colors?.some((value) => value < 1) ? data.colors : undefined),
     );
 }
 

@@ -1,6 +1,12 @@
 import { groupBy } from '../collections.ts';
-import { forEachFace, getSize, isLevel } from '../geometry/mesh.ts';
-import { fitRectangle, getConvexHull, getRectangleCorners, projectVertices } from '../geometry/polygon.ts';
+import { forEachFace, getProjectedArea, getSize, isLevel } from '../geometry/mesh.ts';
+import {
+  fitRectangle,
+  getConvexHull,
+  getRectangleCorners,
+  getSignedArea,
+  projectVertices,
+} from '../geometry/polygon.ts';
 import { projectFaces, type Region, simplifyRegion, uniteRegions } from '../geometry/region.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
 
@@ -8,6 +14,7 @@ const MIN_FIXTURE_SIZE_M = 0.22;
 /** Anything that starts higher hangs from a wall or ceiling and is not drawn. */
 const MAX_FIXTURE_BASE_M = 1.1;
 const MAX_RAIL_WIDTH_M = 0.2;
+const CONVEX_AREA_TOLERANCE_M2 = 0.001;
 const MAX_TRACED_TRIANGLE_COUNT = 200;
 
 export interface Fixture {
@@ -16,12 +23,12 @@ export interface Fixture {
 }
 
 function traceFurniture(part: Part): Fixture {
+  const hull = getConvexHull(projectVertices([part]));
+  // The top and the bottom of a convex solid each cover its hull once.
+  const isConvex = Math.abs(getProjectedArea([part]) / 2 - getSignedArea(hull)) < CONVEX_AREA_TOLERANCE_M2;
   // Tracing keeps the inner corner of an L-shaped counter, but is too slow for a detailed mesh.
-  const region =
-    part.indices.length / 3 <= MAX_TRACED_TRIANGLE_COUNT
-      ? simplifyRegion(projectFaces([part]), 0.004)
-      : [getConvexHull(projectVertices([part]))];
-  return { region, topM: part.bounds.max.y };
+  const isTraced = !isConvex && part.indices.length / 3 <= MAX_TRACED_TRIANGLE_COUNT;
+  return { region: isTraced ? simplifyRegion(projectFaces([part]), 0.004) : [hull], topM: part.bounds.max.y };
 }
 
 function traceTreads(part: Part): Fixture[] {

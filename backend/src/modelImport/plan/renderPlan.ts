@@ -1,7 +1,13 @@
 import sharp from 'sharp';
 import { measureFootprint } from '../derive/cutWalls.ts';
 import { getSize } from '../geometry/mesh.ts';
-import { getPlanBounds, getPlanSize, getRectangleCorners, type Polygon } from '../geometry/polygon.ts';
+import {
+  getConvexHull,
+  getPlanBounds,
+  getPlanSize,
+  getRectangleCorners,
+  type Polygon,
+} from '../geometry/polygon.ts';
 import {
   intersectRegions,
   offsetRegion,
@@ -9,7 +15,7 @@ import {
   strokeLines,
   uniteRegions,
 } from '../geometry/region.ts';
-import { cutSolid } from '../geometry/section.ts';
+import { cutSegments, spansHeight } from '../geometry/section.ts';
 import type { ModelManifest } from '../manifestSchema.ts';
 import type { House, Storey } from '../normalize/normalizeModel.ts';
 import { filterByRole, type Part } from '../sourceModel.ts';
@@ -29,6 +35,12 @@ const WALL_STROKE_PX = 2;
 function isPost({ bounds }: Part): boolean {
   const size = getSize(bounds);
   return Math.max(size.x, size.z) <= MAX_POST_WIDTH_M;
+}
+
+function cutPosts(parts: Part[], heightM: number): Region {
+  return filterByRole(parts, 'framing')
+    .filter((part) => isPost(part) && spansHeight(part, heightM))
+    .map((post) => getConvexHull(cutSegments([post], heightM).flat()));
 }
 
 function drawTerrace(polygon: Polygon, pixelM: number): string {
@@ -65,7 +77,7 @@ function drawFloor(house: House, manifest: ModelManifest, floorIndex: number, pi
   const drawnArea = offsetRegion(uniteRegions(storey.outline, terracePolygon ? [terracePolygon] : []), 0.2);
   const fixtures = listFixtures(house.parts, storey.elevationM);
   const railings = traceRailings(house.parts, storey.elevationM);
-  const posts = cutSolid(filterByRole(house.parts, 'framing').filter(isPost), storey.elevationM + 1.2);
+  const posts = cutPosts(house.parts, storey.elevationM + 1.2);
   return [
     terracePolygon ? drawTerrace(terracePolygon, pixelM) : '',
     drawRegion(storey.outline, { ...hairline, fill: COLORS.floor }),

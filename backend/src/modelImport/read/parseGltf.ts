@@ -1,7 +1,6 @@
 import { unescape } from 'node:querystring';
 import { type Document, GLB_BUFFER, type GLTF, type JSONDocument, Logger, WebIO } from '@gltf-transform/core';
 import { ALL_EXTENSIONS } from '@gltf-transform/extensions';
-import draco from 'draco3dgltf';
 import { MeshoptDecoder } from 'meshoptimizer';
 import { ModelImportError } from '../ModelImportError.ts';
 import { assertTriangleCount } from './limits.ts';
@@ -92,7 +91,7 @@ export async function parseGltf(bytes: Uint8Array, isBinary: boolean, findFile: 
     .setLogger(new Logger(Logger.Verbosity.SILENT))
     .registerExtensions(ALL_EXTENSIONS)
     .registerDependencies({
-      'draco3d.decoder': usesDraco ? await draco.createDecoderModule() : null,
+      'draco3d.decoder': usesDraco ? await (await import('draco3dgltf')).createDecoderModule() : null,
       'meshopt.decoder': MeshoptDecoder,
     })
     .readJSON({ json, resources });

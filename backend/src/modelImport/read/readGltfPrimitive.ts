@@ -2,6 +2,7 @@ import { type Accessor, Primitive } from '@gltf-transform/core';
 import type { Transform } from '@gltf-transform/extensions';
 import { Matrix3, Vector2 } from 'three';
 import { extractMesh } from '../geometry/mesh.ts';
+import { weldIndices } from '../geometry/weld.ts';
 import type { Mesh } from '../sourceModel.ts';
 import { getBaseColor } from './readGltfMaterials.ts';
 
@@ -9,6 +10,8 @@ const { TRIANGLES, TRIANGLE_STRIP, TRIANGLE_FAN } = Primitive.Mode;
 
 /** Copies the first `size` components of each element, decoding normalized integers. */
 function readAccessor(accessor: Accessor, size: number): Float32Array {
+  const source = accessor.getArray();
+  if (source instanceof Float32Array && accessor.getElementSize() === size) return source.slice();
   const values = new Float32Array(accessor.getCount() * size);
   const element: number[] = [];
   for (let index = 0; index < accessor.getCount(); index += 1) {
@@ -19,7 +22,8 @@ function readAccessor(accessor: Accessor, size: number): Float32Array {
 }
 
 function readTriangleIndices(primitive: Primitive, vertexCount: number): Uint32Array {
-  const indices = Uint32Array.from(primitive.getIndices()?.getArray() ?? Array(vertexCount).keys());
+  const source = primitive.getIndices()?.getArray();
+  const indices = source ? new Uint32Array(source) : new Uint32Array(vertexCount).map((_, index) => index);
   if (indices.some((index) => index >= vertexCount))
     throw new Error(`an index exceeds vertexCount ${vertexCount}`);
   if (primitive.getMode() === TRIANGLES) return indices.subarray(0, indices.length - (indices.length % 3));
@@ -67,5 +71,6 @@ export function readGltfPrimitive(primitive: Primitive): Mesh | null {
     colors: colors ? readAccessor(colors, 3) : undefined,
   };
   // Primitives may share one vertex buffer, whose other vertices would distort the bounds.
-  return mesh.indices.length > 0 ? extractMesh(mesh, mesh.indices) : null;
+  // Without normals most vertices are repeats, which every later step would pay for.
+  return mesh.indices.length > 0 ? extractMesh(mesh, weldIndices(mesh)) : null;
 }
