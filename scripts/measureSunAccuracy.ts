@@ -1,3 +1,4 @@
+// Usage: tsx measureSunAccuracy.ts <referenceFile>. Run by `npm run bench -- sun`.
 import { readFileSync } from 'node:fs';
 import { getAngleDifference } from '../frontend/geometry/angles';
 import { getSunPosition, type PlotLocation, type SunPosition } from '../frontend/geometry/sunPosition';
@@ -11,10 +12,6 @@ interface ReferenceRow extends PlotLocation, SunPosition {
 const MAX_ERROR_DEG = 0.1;
 
 const [referencePath] = process.argv.slice(2);
-if (!referencePath) {
-  console.error('Usage: npm run bench:sun -- <referenceFile>');
-  process.exit(2);
-}
 
 const rows: ReferenceRow[] = JSON.parse(readFileSync(referencePath, 'utf8'));
 const azimuthErrorDeg = Math.max(
