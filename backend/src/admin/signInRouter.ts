@@ -53,8 +53,8 @@ export function createSignInRouter(dependencies: Dependencies): Router {
         language: 'en',
         ipAddress: request.ip,
       }).catch((error: unknown) => {
-        const isRateLimited = error instanceof ApiError && error.status === 429;
-        if (!isRateLimited) throw error;
+        // A rate limit or a mail failure would otherwise identify the address as an admin's.
+        if (!(error instanceof ApiError)) throw error;
       });
     }
     renderPage(response, 'admin/signInCode', { email });

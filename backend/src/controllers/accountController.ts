@@ -1,19 +1,18 @@
 import type { Dependencies } from '../dependencies.ts';
 import { deleteFilesJob } from '../jobs/deleteFilesJob.ts';
 import { revokeAppleTokenJob } from '../jobs/revokeAppleTokenJob.ts';
+import { lockCompany } from '../repositories/console/consoleCompanyRepository.ts';
 import { listIdentities } from '../repositories/identityRepository.ts';
 import { eraseQuotesOfUser, listQuotes } from '../repositories/quoteRepository.ts';
-import {
-  deleteUser,
-  lockUser,
-  suspendCompanyWithoutMembers,
-  updateUser,
-} from '../repositories/userRepository.ts';
+import { deleteUser, lockUser, updateUser } from '../repositories/userRepository.ts';
 import { listSearchEventsOfUser } from '../repositories/searchEventRepository.ts';
 import type { AccountExport } from '../schemas/accountExportSchema.ts';
 import type { User, UserChanges } from '../schemas/accountSchemas.ts';
+import { closeCompanyWithoutMembers } from '../services/console/closeCompany.ts';
+import { getUserDirectoryKey } from '../services/projectAccess.ts';
 import { exportProjects } from '../services/projectViews.ts';
 import { toQuoteView } from '../services/quoteViews.ts';
+import { runInTransaction } from '../services/runInTransaction.ts';
 
 export async function getAccount({ caller }: { caller: User }): Promise<User> {
   return caller;
@@ -42,19 +41,20 @@ export async function exportAccount(
 }
 
 /** Sessions, identities, projects and media rows follow the user through their foreign keys. */
-export function deleteAccount(
-  { caller }: { caller: User },
-  { database, clock, jobQueue }: Dependencies,
-): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, caller.id);
-    for (const { encryptedRefreshToken } of await listIdentities(transaction, caller.id)) {
+export function deleteAccount({ caller }: { caller: User }, dependencies: Dependencies): Promise<void> {
+  return runInTransaction(dependencies, async (scoped) => {
+    const { database, clock, jobQueue } = scoped;
+    // The company before the user, which is the order in which the removal of a member locks them.
+    if (caller.companyId) await lockCompany(database, caller.companyId);
+    await lockUser(database, caller.id);
+
+    for (const { encryptedRefreshToken } of await listIdentities(database, caller.id)) {
       if (encryptedRefreshToken)
-        await jobQueue.enqueue(transaction, revokeAppleTokenJob, { encryptedRefreshToken });
+        await jobQueue.enqueue(database, revokeAppleTokenJob, { encryptedRefreshToken });
     }
-    await jobQueue.enqueue(transaction, deleteFilesJob, { directoryKeys: [`users/${caller.id}`] });
-    await eraseQuotesOfUser(transaction, caller.id, clock.now());
-    await deleteUser(transaction, caller.id);
-    if (caller.companyId) await suspendCompanyWithoutMembers(transaction, caller.companyId);
+    await jobQueue.enqueue(database, deleteFilesJob, { directoryKeys: [getUserDirectoryKey(caller.id)] });
+    await eraseQuotesOfUser(database, caller.id, clock.now());
+    await deleteUser(database, caller.id);
+    if (caller.companyId) await closeCompanyWithoutMembers(scoped, caller.companyId);
   });
 }

@@ -5,7 +5,7 @@ import { ApiError } from '../http/apiError.ts';
 import { insertPairing, takePairing } from '../repositories/castPairingRepository.ts';
 import { PAIRING_CODE_LENGTH } from '../rules/cast.ts';
 import type { CastChannel, CastPairing } from '../schemas/castSchemas.ts';
-import { consumeRateLimit, type RateLimit } from '../services/consumeRateLimit.ts';
+import { consumeIpRateLimit, type RateLimit } from '../services/consumeRateLimit.ts';
 
 const CODE_LIFETIME_S = 5 * 60;
 /** An idle TV asks for one code per lifetime, so this allows a showroom of them behind one address. */
@@ -16,7 +16,7 @@ export async function createPairing(
   { request }: { request: Request },
   dependencies: Dependencies,
 ): Promise<CastPairing> {
-  await consumeRateLimit(dependencies, CREATE_LIMIT, request);
+  await consumeIpRateLimit(dependencies, CREATE_LIMIT, request);
   const expiresAt = new Date(dependencies.clock.now().getTime() + CODE_LIFETIME_S * 1000);
   for (;;) {
     const code = String(randomInt(10 ** PAIRING_CODE_LENGTH)).padStart(PAIRING_CODE_LENGTH, '0');
@@ -29,7 +29,7 @@ export async function claimPairing(
   { request, body }: { request: Request; body: { code: string } },
   dependencies: Dependencies,
 ): Promise<CastChannel> {
-  await consumeRateLimit(dependencies, CLAIM_LIMIT, request);
+  await consumeIpRateLimit(dependencies, CLAIM_LIMIT, request);
   const channelId = await takePairing(dependencies.database, body.code, dependencies.clock.now());
   if (!channelId) throw new ApiError(422, 'pairingCodeInvalid', 'code is unknown, expired or already used');
   return { channelId };

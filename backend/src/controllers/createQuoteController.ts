@@ -3,13 +3,13 @@ import type { Dependencies } from '../dependencies.ts';
 import { ApiError, createValidationError } from '../http/apiError.ts';
 import { sendMailJob } from '../jobs/sendMailJob.ts';
 import { createQuoteNotificationMail } from '../mail/quoteNotificationMail.ts';
-import { createUnauthenticatedError } from '../middleware/permissions.ts';
 import { findQuotableModel, wasPricePublished } from '../repositories/quotableModelRepository.ts';
 import { countQuotesSince, insertQuote, lockQuote } from '../repositories/quoteRepository.ts';
-import { listCompanyUsers, lockUser } from '../repositories/userRepository.ts';
+import { listCompanyUsers } from '../repositories/userRepository.ts';
 import type { User } from '../schemas/accountSchemas.ts';
 import type { NewQuote, Quote } from '../schemas/quoteSchemas.ts';
 import { getQuoteView } from '../services/quoteViews.ts';
+import { runWithUserLock } from '../services/runWithUserLock.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -18,9 +18,7 @@ export function createQuote(
   { caller, body }: { caller: User; body: NewQuote },
   dependencies: Dependencies,
 ): Promise<Quote> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    // Orders this call with its own retries, the daily limit and the deletion of the account.
-    if (!(await lockUser(transaction, caller.id))) throw createUnauthenticatedError();
+  return runWithUserLock(dependencies.database, caller.id, async (transaction) => {
     if (!(await lockQuote(transaction, body.id)))
       await storeQuote(transaction, caller.id, body, dependencies);
     return getQuoteView(transaction, { userId: caller.id, id: body.id });

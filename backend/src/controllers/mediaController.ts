@@ -15,13 +15,13 @@ import {
   type MediaRow,
 } from '../repositories/mediaRepository.ts';
 import { hasTombstone, insertTombstone } from '../repositories/tombstoneRepository.ts';
-import { lockUser } from '../repositories/userRepository.ts';
 import type { User } from '../schemas/accountSchemas.ts';
 import type { IdParams } from '../schemas/commonSchemas.ts';
 import type { Media, MediaInput } from '../schemas/projectSchemas.ts';
 import { prepareMediaFile } from '../services/prepareMediaFile.ts';
 import { getOwnProject, getProjectDirectoryKey, isMediaCurrent } from '../services/projectAccess.ts';
 import { toMediaView } from '../services/projectViews.ts';
+import { runWithUserLock } from '../services/runWithUserLock.ts';
 
 const MEDIA_QUOTA = { fileCount: 5000, sizeBytes: 5_000_000_000 };
 const ABANDONED_UPLOAD_DELAY_S = 3600;
@@ -77,9 +77,8 @@ export async function uploadMedia(
   );
   await objectStore.put(getContentKey(directoryKey), content);
 
-  const media = await database.transaction().execute(async (transaction) => {
+  const media = await runWithUserLock(database, caller.id, async (transaction) => {
     // The project may have been deleted while the file was being stored.
-    await lockUser(transaction, caller.id);
     return (
       (await checkUpload(transaction, caller.id, body, properties.sizeBytes)) ??
       insertMedia(transaction, { ...body, ...properties, ownerId: caller.id, directoryKey })
@@ -111,8 +110,7 @@ export function deleteMedia(
   { caller, params: { id } }: { caller: User; params: IdParams },
   { database, jobQueue }: Dependencies,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, caller.id);
+  return runWithUserLock(database, caller.id, async (transaction) => {
     const media = await findOwnMedia(transaction, caller.id, id);
     await insertTombstone(transaction, caller.id, id);
     if (!media) return;

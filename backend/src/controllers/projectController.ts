@@ -14,7 +14,6 @@ import {
   type ProjectRow,
 } from '../repositories/projectRepository.ts';
 import { insertTombstone } from '../repositories/tombstoneRepository.ts';
-import { lockUser } from '../repositories/userRepository.ts';
 import { doesPoolOverlapHouse } from '../rules/pool.ts';
 import type { User } from '../schemas/accountSchemas.ts';
 import type { IdParams, PageQuery } from '../schemas/commonSchemas.ts';
@@ -27,6 +26,7 @@ import {
   isMediaCurrent,
 } from '../services/projectAccess.ts';
 import { loadProjectView } from '../services/projectViews.ts';
+import { runWithUserLock } from '../services/runWithUserLock.ts';
 
 export const MAX_PROJECT_COUNT = 200;
 
@@ -75,9 +75,7 @@ export async function saveProject(
   await validateLayout(database, body);
   const { model, baseRevision, ...fields } = body;
 
-  return database.transaction().execute(async (transaction) => {
-    // Every change to a user's projects and media takes this lock, so that checks and writes cannot interleave.
-    await lockUser(transaction, caller.id);
+  return runWithUserLock(database, caller.id, async (transaction) => {
     await assertProjectNotDeleted(transaction, caller.id, id);
     const current = await findOwnProject(transaction, caller.id, id);
 
@@ -116,8 +114,7 @@ export function deleteProject(
   { caller, params: { id } }: { caller: User; params: IdParams },
   { database, jobQueue }: Dependencies,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, caller.id);
+  return runWithUserLock(database, caller.id, async (transaction) => {
     const project = await findOwnProject(transaction, caller.id, id);
     await insertTombstone(transaction, caller.id, id);
     if (!project) return;

@@ -13,6 +13,10 @@ export class ApiError extends Error {
   }
 }
 
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, 'unauthenticated', 'The Authorization header must hold an active session token');
+}
+
 export function createNotFoundError(resourceName: string): ApiError {
   return new ApiError(404, 'notFound', `${resourceName} not found`);
 }

@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import { ApiError } from '../http/apiError.ts';
+import { ApiError, createUnauthenticatedError } from '../http/apiError.ts';
 import type { Permission } from '../http/defineRoute.ts';
 import type { User } from '../schemas/accountSchemas.ts';
 import { findSessionUser } from '../services/sessions.ts';
@@ -8,10 +8,6 @@ export type CompanyMember = User & { companyId: string };
 
 export function getBearerToken(request: Request): string {
   return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
-}
-
-export function createUnauthenticatedError(): ApiError {
-  return new ApiError(401, 'unauthenticated', 'The Authorization header must hold an active session token');
 }
 
 /** A missing or expired token makes the caller null. */

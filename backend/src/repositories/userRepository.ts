@@ -70,23 +70,3 @@ export async function lockUser(transaction: Database, id: string): Promise<boole
 export async function deleteUser(database: Database, id: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', id).execute();
 }
-
-/** An active company without members would collect requests that nobody can read. */
-export async function suspendCompanyWithoutMembers(transaction: Database, companyId: string): Promise<void> {
-  // The lock makes the second of two members who leave at once see the departure of the first.
-  await transaction
-    .selectFrom('companies')
-    .select('id')
-    .where('id', '=', companyId)
-    .forNoKeyUpdate()
-    .execute();
-  await transaction
-    .updateTable('companies')
-    .set({ publishStatus: 'suspended' })
-    .where('id', '=', companyId)
-    .where('publishStatus', '=', 'active')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('users').select('users.id').where('users.companyId', '=', companyId))),
-    )
-    .execute();
-}

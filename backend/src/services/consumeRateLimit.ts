@@ -1,9 +1,8 @@
 import type { Request } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/apiError.ts';
-import { createKeyedHash } from './authSecret.ts';
+import { hashIpAddress } from './authSecret.ts';
 
 export interface RateLimit {
   name: string;
@@ -11,12 +10,8 @@ export interface RateLimit {
   windowS: number;
 }
 
-/** Counts a request against `limit` for the caller's IP address, across all processes. Throws a 429 past it. */
-export async function consumeRateLimit(
-  { pool, config }: Dependencies,
-  limit: RateLimit,
-  request: Request,
-): Promise<void> {
+/** Counts a request against `limit` for `key`, across all processes. Throws a 429 past the limit. */
+export async function consumeRateLimit({ pool }: Dependencies, limit: RateLimit, key: string): Promise<void> {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -29,10 +24,18 @@ export async function consumeRateLimit(
     duration: limit.windowS,
   });
   try {
-    await limiter.consume(createKeyedHash(config, ['ip', ipKeyGenerator(request.ip ?? '')]).toString('hex'));
+    await limiter.consume(key);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const message = `At most ${limit.maxRequestCount} ${limit.name} requests in ${limit.windowS} s are accepted`;
     throw new ApiError(429, 'rateLimited', message);
   }
+}
+
+export function consumeIpRateLimit(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  request: Request,
+): Promise<void> {
+  return consumeRateLimit(dependencies, limit, hashIpAddress(dependencies.config, request.ip));
 }

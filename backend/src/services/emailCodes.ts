@@ -1,5 +1,4 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { ipKeyGenerator } from 'express-rate-limit';
 import type { Config } from '../config.ts';
 import type { Database } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -22,7 +21,7 @@ import {
   type Language,
 } from '../rules/account.ts';
 import type { EmailChallenge } from '../schemas/accountSchemas.ts';
-import { createKeyedHash } from './authSecret.ts';
+import { createKeyedHash, hashIpAddress } from './authSecret.ts';
 
 export const EMAIL_CODE_LIMIT_WINDOW_MS = 60 * 60_000;
 const MAX_UNUSED_CODES_PER_ADDRESS = 5;
@@ -43,7 +42,7 @@ export async function sendEmailCode(
 ): Promise<EmailChallenge> {
   const code = createRandomText('0123456789', EMAIL_CODE_LENGTH);
   const reference = createRandomText(REFERENCE_ALPHABET, REFERENCE_LENGTH);
-  const ipHash = createKeyedHash(config, ['ip', ipKeyGenerator(ipAddress ?? '')]).toString('hex');
+  const ipHash = hashIpAddress(config, ipAddress);
 
   const codeId = await database.transaction().execute(async (transaction) => {
     await lockEmailCodeKeys(transaction, target.email, ipHash);
@@ -57,7 +56,7 @@ export async function sendEmailCode(
   try {
     await mailer.sendMail(createEmailCodeMail(language, { to: target.email, code, reference }));
   } catch (error) {
-    logger.error({ smtpErrorCode: (error as NodeJS.ErrnoException).code }, 'Sending an e-mail code failed');
+    logger.error({ err: error }, 'Sending an e-mail code failed');
     await deleteUnattemptedCode(database, codeId);
     throw new ApiError(503, 'mailUnavailable', 'The mail server did not accept the message');
   }

@@ -14,6 +14,13 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
+type SmtpError = NodeJS.ErrnoException & { responseCode?: number };
+
+/** Nodemailer's errors quote the recipient's address, which must not reach the log. */
+function redactSmtpError({ code, responseCode }: SmtpError): Error {
+  return new Error(`SMTP delivery failed with code ${code} and response code ${responseCode ?? 'none'}`);
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -24,7 +31,11 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async sendMail({ to, subject, text }) {
       // An address object is never parsed as a list of recipients.
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .catch((error: SmtpError) => {
+          throw redactSmtpError(error);
+        });
     },
   };
 }

@@ -4,9 +4,13 @@ import type { MediaRow } from '../repositories/mediaRepository.ts';
 import { findProject, type ProjectRow } from '../repositories/projectRepository.ts';
 import { hasTombstone } from '../repositories/tombstoneRepository.ts';
 
-/** Deleting an account deletes everything under `users/<ownerId>`. */
+/** Holds all of a user's files, and is deleted with the account. */
+export function getUserDirectoryKey(userId: string): string {
+  return `users/${userId}`;
+}
+
 export function getProjectDirectoryKey(ownerId: string, projectId: string): string {
-  return `users/${ownerId}/projects/${projectId}`;
+  return `${getUserDirectoryKey(ownerId)}/projects/${projectId}`;
 }
 
 /** Throws 404 for another user's project. Returns undefined for an id that is free. */

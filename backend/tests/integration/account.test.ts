@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { deleteExpiredCredentialsJob } from '../../src/jobs/deleteExpiredCredentialsJob.ts';
 import { createSession } from '../../src/services/sessions.ts';
+import { storeImage } from '../../src/services/storeImage.ts';
 import { createMember, createUser, type TestUser } from '../support/accountBuilders.ts';
-import { createModel } from '../support/builders.ts';
+import { createCompany, createModel } from '../support/builders.ts';
+import { createRotatedJpegWithGps } from '../support/imageFixtures.ts';
+import { countStoredFiles } from '../support/projectBuilders.ts';
 import { sendQuote } from '../support/quoteBuilders.ts';
 import { runQueuedJobs, useTestServer } from '../support/testServer.ts';
 
@@ -155,6 +158,21 @@ describe('deleting the account', () => {
     await deleteAccount(member);
 
     expect(await getPublishStatus(member.companyId)).toBe('active');
+  });
+
+  test("deletes the last member's application, with its contact details and files", async () => {
+    const company = await createCompany(server, {
+      publishStatus: 'pending',
+      contactPhone: '+56 9 5555 0101',
+    });
+    const member = await createMember(server, { companyId: company.id });
+    await storeImage(server, { source: await createRotatedJpegWithGps(), companyId: company.id });
+
+    await deleteAccount(member);
+    await runQueuedJobs(server);
+
+    expect(await server.database.selectFrom('companies').select('id').execute()).toEqual([]);
+    expect(await countStoredFiles(server)).toBe(0);
   });
 
   test('suspends a company whose last two members leave at once', async () => {

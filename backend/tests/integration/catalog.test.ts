@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { sql } from 'kysely';
 import { seedLargeCatalog } from '../../benchmarks/catalog/seedLargeCatalog.ts';
 import { replaceServiceRegions } from '../../src/repositories/serviceRegionRepository.ts';
 import { createUser } from '../support/accountBuilders.ts';
 import { createCompany, createModel } from '../support/builders.ts';
 import { useTestServer } from '../support/testServer.ts';
+import { waitForBlockedQuery } from '../support/waitForBlockedQuery.ts';
 
 const server = useTestServer();
 const TEMUCO = { lat: -38.74, lng: -72.6 };
@@ -62,17 +62,7 @@ describe('visibility', () => {
     await suspension.updateTable('companies').set({ publishStatus: 'suspended' }).execute();
 
     const publication = server.database.updateTable('houseModels').set({ status: 'published' }).execute();
-    await expect
-      .poll(
-        async () =>
-          (
-            await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
-              server.database,
-            )
-          ).rows.length,
-        { timeout: 20_000 },
-      )
-      .toBe(1);
+    await waitForBlockedQuery(server);
     await suspension.commit().execute();
     await publication;
 

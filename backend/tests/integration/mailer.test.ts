@@ -1,6 +1,10 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { inspect } from 'node:util';
 import express from 'express';
+import { SMTPServer } from 'smtp-server';
 import supertest from 'supertest';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startMailSink, type MailSink } from '../../dev/mailSink.ts';
 import { createQuoteNotificationMail } from '../../src/mail/quoteNotificationMail.ts';
 import { createSmtpMailer, type Mailer } from '../../src/services/mailer.ts';
@@ -41,6 +45,25 @@ test('rejects when the SMTP server is down', async () => {
   await expect(
     mailer.sendMail({ to: 'member@example.com', subject: 'Hello', text: 'Hello' }),
   ).rejects.toThrow();
+});
+
+test('the error for a refused recipient omits the address, because it is logged', async () => {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}> is unknown`)),
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  onTestFinished(() => smtpServer.close());
+  await once(listener, 'listening');
+  const smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+
+  const error = await createSmtpMailer(smtpUrl, 'hello@sunplot.example')
+    .sendMail({ to: 'ana@example.com', subject: 'Hello', text: 'Hello' })
+    .catch((error: Error) => error);
+
+  expect(inspect(error)).toContain('550');
+  expect(inspect(error)).not.toContain('ana@example.com');
 });
 
 test("the dev mailbox lists one recipient's messages, newest first", async () => {

@@ -3,23 +3,22 @@ import { ApiError } from '../../http/apiError.ts';
 import type { UploadedFile } from '../../http/upload.ts';
 import { deleteFilesJob } from '../../jobs/deleteFilesJob.ts';
 import type { CompanyMember } from '../../middleware/permissions.ts';
-import {
-  deleteCompany,
-  insertCompany,
-  listCompanyFileIds,
-  updateCompany,
-} from '../../repositories/console/consoleCompanyRepository.ts';
+import { insertCompany, updateCompany } from '../../repositories/console/consoleCompanyRepository.ts';
 import { deleteImages } from '../../repositories/console/editorModelRepository.ts';
 import { listInvitations } from '../../repositories/console/teamRepository.ts';
 import type { User } from '../../schemas/accountSchemas.ts';
 import type { CompanyInput, ConsoleCompany, Membership } from '../../schemas/consoleCompanySchemas.ts';
-import { getImageDirectoryKey, getVersionDirectoryKey } from '../../services/catalogFiles.ts';
+import { getImageDirectoryKey } from '../../services/catalogFiles.ts';
 import { changeCompany, getCompanyRecord, type CompanyRecord } from '../../services/console/changeCompany.ts';
+import { deleteApplication } from '../../services/console/closeCompany.ts';
 import { requestReview } from '../../services/console/companyNotifications.ts';
-import { getSourceDirectoryKey } from '../../services/console/sourceFiles.ts';
+import { consumeRateLimit, type RateLimit } from '../../services/consumeRateLimit.ts';
 import { runInTransaction } from '../../services/runInTransaction.ts';
 import { storeImage } from '../../services/storeImage.ts';
 import { joinCompany } from './teamController.ts';
+
+/** Each application is mailed to the admins. */
+const APPLICATION_LIMIT: RateLimit = { name: 'applyForCompany', maxRequestCount: 5, windowS: 24 * 60 * 60 };
 
 export async function getMembership(
   { caller }: { caller: User },
@@ -32,10 +31,11 @@ export async function getMembership(
   };
 }
 
-export function applyForCompany(
+export async function applyForCompany(
   { caller, body }: { caller: User; body: CompanyInput },
   dependencies: Dependencies,
 ): Promise<ConsoleCompany> {
+  await consumeRateLimit(dependencies, APPLICATION_LIMIT, caller.id);
   return runInTransaction(dependencies, async (scoped) => {
     const id = await insertCompany(scoped.database, body);
     await joinCompany(scoped, caller.id, id);
@@ -48,7 +48,7 @@ export function withdrawApplication(
   { caller }: { caller: CompanyMember },
   dependencies: Dependencies,
 ): Promise<void> {
-  return changeCompany(dependencies, caller.companyId, async (company, { database, jobQueue }) => {
+  return changeCompany(dependencies, caller.companyId, async (company, scoped) => {
     if (company.publishStatus !== 'pending') {
       throw new ApiError(
         409,
@@ -56,15 +56,7 @@ export function withdrawApplication(
         `publishStatus must be pending; it is ${company.publishStatus}`,
       );
     }
-    const { imageIds, imports } = await listCompanyFileIds(database, company.id);
-    const importKeys = imports.flatMap(({ id, sourceId }) => [
-      getVersionDirectoryKey(id),
-      getSourceDirectoryKey(sourceId),
-    ]);
-    await jobQueue.enqueue(database, deleteFilesJob, {
-      directoryKeys: [...imageIds.map(getImageDirectoryKey), ...importKeys],
-    });
-    await deleteCompany(database, company.id);
+    await deleteApplication(scoped, company.id);
   });
 }
 

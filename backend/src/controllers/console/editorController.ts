@@ -14,6 +14,7 @@ import { MAX_MODEL_COUNT } from '../../rules/console.ts';
 import type { IdParams } from '../../schemas/commonSchemas.ts';
 import type { ConsoleModelSummary, EditorModel, ModelSpecs } from '../../schemas/consoleModelSchemas.ts';
 import { getImageUrl } from '../../services/catalogFiles.ts';
+import { changeCompany } from '../../services/console/changeCompany.ts';
 import { changeModel, editDraft } from '../../services/console/changeModel.ts';
 import { getEditorModel } from '../../services/console/getEditorModel.ts';
 import { getPublishedContent, getWorkingContent } from '../../services/console/modelContent.ts';
@@ -63,21 +64,24 @@ export async function listCompanyModels(
 }
 
 /** The draft starts with the currency of the company's newest model. */
-export async function createDraft(
+export function createDraft(
   { caller: { companyId } }: { caller: CompanyMember },
   dependencies: Dependencies,
 ): Promise<EditorModel> {
-  const models = await listEditorModels(dependencies.database, companyId);
-  const staleBefore = new Date(dependencies.clock.now().getTime() - UNTOUCHED_DRAFT_LIFETIME_MS);
-  const staleModels = models.filter((model) => isUntouched(model) && model.createdAt < staleBefore);
-  for (const { id } of staleModels) await deleteModel(dependencies.database, id);
+  return changeCompany(dependencies, companyId, async (_company, scoped) => {
+    const { database, clock } = scoped;
+    const models = await listEditorModels(database, companyId);
+    const staleBefore = new Date(clock.now().getTime() - UNTOUCHED_DRAFT_LIFETIME_MS);
+    const staleModels = models.filter((model) => isUntouched(model) && model.createdAt < staleBefore);
+    for (const { id } of staleModels) await deleteModel(database, id);
 
-  if (models.length - staleModels.length >= MAX_MODEL_COUNT) {
-    throw new ApiError(409, 'tooManyModels', `A company can have at most ${MAX_MODEL_COUNT} models`);
-  }
-  const currency = models.find((model) => model.currency !== null)?.currency ?? null;
-  const modelId = await insertEmptyModel(dependencies.database, companyId, currency);
-  return getEditorModel(dependencies, { companyId, modelId });
+    if (models.length - staleModels.length >= MAX_MODEL_COUNT) {
+      throw new ApiError(409, 'tooManyModels', `A company can have at most ${MAX_MODEL_COUNT} models`);
+    }
+    const currency = models.find((model) => model.currency !== null)?.currency ?? null;
+    const modelId = await insertEmptyModel(database, companyId, currency);
+    return getEditorModel(scoped, { companyId, modelId });
+  });
 }
 
 export function readEditorModel(request: ModelRequest, dependencies: Dependencies): Promise<EditorModel> {

@@ -17,11 +17,11 @@ import type { User } from '../../schemas/accountSchemas.ts';
 import type { IdParams } from '../../schemas/commonSchemas.ts';
 import type { Team } from '../../schemas/consoleCompanySchemas.ts';
 import { changeCompany } from '../../services/console/changeCompany.ts';
-import { consumeRateLimit } from '../../services/consumeRateLimit.ts';
+import { consumeIpRateLimit, type RateLimit } from '../../services/consumeRateLimit.ts';
 import { runInTransaction } from '../../services/runInTransaction.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
-const INVITATION_RATE_LIMIT = { name: 'invitations', maxRequestCount: 30, windowS: 60 * 60 };
+const INVITATION_LIMIT: RateLimit = { name: 'inviteColleague', maxRequestCount: 30, windowS: 60 * 60 };
 
 export async function joinCompany(
   { database }: Dependencies,
@@ -52,7 +52,7 @@ export async function inviteColleague(
   { caller, request, body: { email } }: { caller: CompanyMember; request: Request; body: { email: string } },
   dependencies: Dependencies,
 ): Promise<void> {
-  await consumeRateLimit(dependencies, INVITATION_RATE_LIMIT, request);
+  await consumeIpRateLimit(dependencies, INVITATION_LIMIT, request);
   await changeCompany(dependencies, caller.companyId, async (company, { database, clock, jobQueue }) => {
     const members = await listCompanyUsers(database, company.id);
     if (members.some((member) => member.email === email)) {

@@ -44,7 +44,7 @@ export function findConsoleCompany(
     .executeTakeFirst();
 }
 
-/** Serializes changes to a company's status, members and regions until the transaction ends. */
+/** Serializes changes to a company's status, members, regions and number of models until the transaction ends. */
 export async function lockCompany(transaction: Database, companyId: string): Promise<void> {
   await transaction
     .selectFrom('companies')

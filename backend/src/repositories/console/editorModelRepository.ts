@@ -31,14 +31,17 @@ export function listEditorModels(
     .execute();
 }
 
-/** A statement of its own: a join would return the draft as it was before the wait for the lock. */
+/**
+ * A statement of its own: a join would return the draft as it was before the wait for the lock.
+ * FOR UPDATE would deadlock with a change to the company, whose trigger inserts a row that refers to the model.
+ */
 export async function lockModel(transaction: Database, { companyId, modelId }: ModelKey): Promise<void> {
   await transaction
     .selectFrom('houseModels')
     .select('id')
     .where('id', '=', modelId)
     .where('companyId', '=', companyId)
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
 }
 

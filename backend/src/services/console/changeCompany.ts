@@ -20,13 +20,13 @@ export async function getCompanyRecord(
 }
 
 /** Runs `change` in a transaction that holds the company's lock. */
-export function changeCompany(
+export function changeCompany<Result>(
   dependencies: Dependencies,
   companyId: string,
-  change: (company: CompanyRecord, scoped: Dependencies) => Promise<void>,
-): Promise<void> {
+  change: (company: CompanyRecord, scoped: Dependencies) => Promise<Result>,
+): Promise<Result> {
   return runInTransaction(dependencies, async (scoped) => {
     await lockCompany(scoped.database, companyId);
-    await change(await getCompanyRecord(scoped, companyId), scoped);
+    return change(await getCompanyRecord(scoped, companyId), scoped);
   });
 }

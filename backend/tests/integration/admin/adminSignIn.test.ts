@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createUser, getEmailCode } from '../../support/accountBuilders.ts';
 import { ADMIN_EMAIL, createAdminBrowser, signInAdmin } from '../../support/adminBrowser.ts';
 import { createCompany } from '../../support/builders.ts';
@@ -26,6 +26,15 @@ test('another address gets the code page and no code', async () => {
 
   expect(text).toContain('Check your e-mail');
   expect(server.sentMail).toEqual([]);
+});
+
+test("a mail failure does not reveal an admin's address", async () => {
+  server.logger.level = 'silent';
+  vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('ECONNREFUSED'));
+
+  const { text } = await createAdminBrowser(server).submitForm('/sign-in', { email: ADMIN_EMAIL });
+
+  expect(text).toContain('Check your e-mail');
 });
 
 test("a code for the app's sign-in does not open the back office", async () => {

@@ -52,6 +52,17 @@ describe('applying', () => {
     expect(body).toMatchObject({ standing: 'pending', statusNote: null });
   });
 
+  test('is limited to five times a day, because each application is mailed to the admins', async () => {
+    const user = await createUser(server);
+    const submitApplication = () => callApi(server, user, 'post', '/company').send(COMPANY_PROFILE);
+    for (let index = 0; index < 5; index++) {
+      await submitApplication().expect(201);
+      await callApi(server, user, 'delete', '/company').expect(204);
+    }
+
+    expect((await submitApplication()).body.code).toBe('rateLimited');
+  });
+
   test('withdrawing frees the applicant', async () => {
     const user = await createUser(server);
     await callApi(server, user, 'post', '/company').send(COMPANY_PROFILE);
