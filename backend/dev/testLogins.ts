@@ -2,7 +2,7 @@ import type { Database } from '../src/db/database.ts';
 import { demoCompanies } from './demoHouses/demoCompanies.ts';
 
 /** "Lark & Lintel" becomes member@lark-lintel.example. */
-export function getMemberEmail(companyName: string): string {
+function getMemberEmail(companyName: string): string {
   const words =
     companyName
       .normalize('NFD')

@@ -2,10 +2,11 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { Dependencies } from './dependencies.ts';
 import { attachCastRelay } from './sockets/castRelay.ts';
+import { MINUTE_MS } from './time.ts';
 
 const STOP_TIMEOUT_MS = 10_000;
 /** A 200 MB upload takes 27 minutes at 1 Mbit/s; Node's default is 5 minutes. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Returns a function that waits for open requests and stops the server. */
 export async function startServer(

@@ -3,10 +3,11 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Logger } from 'pino';
+import { HOUR_MS } from './time.ts';
 
 const NAME_PREFIX = 'sunplot-temporary-';
 /** Longer than any request or import, so that processes can share a temporary directory. */
-const STALE_AGE_MS = 60 * 60_000;
+const STALE_AGE_MS = HOUR_MS;
 const CLEANUP_INTERVAL_MS = 15 * 60_000;
 
 /** A name for a file or directory in the system's temporary directory that the cleanup recognizes. */

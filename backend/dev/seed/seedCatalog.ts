@@ -5,19 +5,19 @@ import sharp from 'sharp';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { importModel } from '../../src/modelImport/importModel.ts';
 import { type ModelManifest, STAGES } from '../../src/modelImport/manifestSchema.ts';
-import { toIsoDate } from '../../src/repositories/listedCompany.ts';
-import { replaceServiceRegions } from '../../src/repositories/serviceRegionRepository.ts';
+import { hasAnyCompany } from '../../src/repositories/cleanupRepository.ts';
 import { storeImage } from '../../src/services/storeImage.ts';
 import { storeModelVersion } from '../../src/services/storeModelVersion.ts';
+import { DAY_MS, toIsoDate } from '../../src/time.ts';
 import { demoCompanies, type DemoCompany } from '../demoHouses/demoCompanies.ts';
 import { demoHouses, getPicturePath, PICTURE_VIEWS } from '../demoHouses/demoHouses.ts';
 import { type DemoModel, demoModels } from '../demoHouses/demoModels.ts';
 import { countRooms, measureAreaM2 } from '../demoHouses/generator/houseDesign.ts';
 import { writeHouseGlb } from '../demoHouses/generator/writeHouseGlb.ts';
+import { replaceServiceRegions } from './replaceServiceRegions.ts';
 
 type SeedDependencies = Pick<Dependencies, 'database' | 'objectStore' | 'clock'>;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const STAGE_NAMES = {
   en: { foundation: 'Foundation', structure: 'Structure', roof: 'Roof', finishes: 'Finishes' },
   es: { foundation: 'Cimientos', structure: 'Estructura', roof: 'Cubierta', finishes: 'Acabados' },
@@ -117,7 +117,7 @@ async function seedModel(dependencies: SeedDependencies, model: DemoModel, ageDa
 
 /** Fills a database that has no company. One transaction, so that an interrupted seed leaves no rows. */
 export async function seedCatalog(dependencies: SeedDependencies): Promise<void> {
-  if (await dependencies.database.selectFrom('companies').select('id').limit(1).executeTakeFirst()) return;
+  if (await hasAnyCompany(dependencies.database)) return;
   console.log('Seeding the demo catalog; this happens once for each database.');
   await dependencies.database.transaction().execute(async (database) => {
     const transactional = { ...dependencies, database };

@@ -8,7 +8,7 @@ import {
   countCompanies,
   listCompanies,
 } from '../repositories/admin/companyListRepository.ts';
-import { listRegions } from '../repositories/console/consoleRegionRepository.ts';
+import { listServiceRegions } from '../repositories/serviceRegionRepository.ts';
 import { listEditorModels } from '../repositories/console/editorModelRepository.ts';
 import { listCompanyUsers } from '../repositories/userRepository.ts';
 import { idParamsSchema } from '../schemas/commonSchemas.ts';
@@ -62,7 +62,7 @@ export function createCompaniesRouter(dependencies: Dependencies): Router {
     renderPage(response, 'admin/company', {
       company: await getCompanyRecord(dependencies, id),
       members: await listCompanyUsers(database, id),
-      regionNames: (await listRegions(database, id)).map(({ adminName }) => adminName),
+      regionNames: (await listServiceRegions(database, id)).map(({ adminName }) => adminName),
       models: models
         .filter(({ status }) => status !== 'draft')
         .map((model) => ({ ...model, thumbnailUrl: getImageUrl(model.imageIds[0], 'thumbnail') })),

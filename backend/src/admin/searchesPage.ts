@@ -8,8 +8,7 @@ import {
   listTopSearches,
   type SearchGroup,
 } from '../repositories/admin/searchSummaryRepository.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '../time.ts';
 
 const querySchema = z.object({ days: z.coerce.number().int().min(1).max(365).default(30) });
 

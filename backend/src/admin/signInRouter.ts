@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { Router, type RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError, parseInput } from '../http/apiError.ts';
@@ -10,10 +9,11 @@ import {
 } from '../repositories/admin/adminSessionRepository.ts';
 import { emailCodeSchema, emailSchema } from '../schemas/accountSchemas.ts';
 import { sendEmailCode, verifyEmailCode } from '../services/emailCodes.ts';
-import { hashToken } from '../services/sessions.ts';
+import { createToken, hashToken } from '../services/tokens.ts';
+import { HOUR_MS } from '../time.ts';
 import { getSessionCookie, getSessionToken } from './adminCookies.ts';
 
-const SESSION_LIFETIME_MS = 12 * 60 * 60_000;
+const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 /** The address list is checked on every request, so removing an admin also ends their session. */
 export function createAdminGuard({ config, database, clock }: Dependencies): RequestHandler {
@@ -75,9 +75,9 @@ export function createSignInRouter(dependencies: Dependencies): Router {
         error: 'This code is wrong or has expired. Use the newest message, or ask for a new code.',
       });
     }
-    const token = randomBytes(32).toString('base64url');
+    const token = createToken();
     const expiresAt = new Date(clock.now().getTime() + SESSION_LIFETIME_MS);
-    await insertAdminSession(database, { tokenHash: hashToken(token), email, expiresAt }, clock.now());
+    await insertAdminSession(database, { tokenHash: hashToken(token), email, expiresAt });
     response
       .cookie(cookie.name, token, { ...cookie.options, maxAge: SESSION_LIFETIME_MS })
       .redirect(303, '/admin/companies');

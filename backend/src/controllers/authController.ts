@@ -1,10 +1,11 @@
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/apiError.ts';
+import { getRequestLanguage } from '../http/getRequestLanguage.ts';
 import { getBearerToken } from '../middleware/permissions.ts';
 import { findUserByIdentity, upsertIdentity } from '../repositories/identityRepository.ts';
 import { upsertUser } from '../repositories/userRepository.ts';
-import { LANGUAGES, MAX_PERSON_NAME_LENGTH, type Language } from '../rules/account.ts';
+import { MAX_PERSON_NAME_LENGTH, type Language } from '../rules/account.ts';
 import type {
   AppleSignIn,
   EmailChallenge,
@@ -146,5 +147,5 @@ async function callProvider<Provider, Result>(
 }
 
 function getLanguage({ body, request }: AuthInput<{ language?: Language }>): Language {
-  return body.language ?? ((request.acceptsLanguages(...LANGUAGES) || 'en') as Language);
+  return body.language ?? getRequestLanguage(request);
 }

@@ -10,8 +10,7 @@ import type { User } from '../schemas/accountSchemas.ts';
 import type { NewQuote, Quote } from '../schemas/quoteSchemas.ts';
 import { getQuoteView } from '../services/quoteViews.ts';
 import { runWithUserLock } from '../services/runWithUserLock.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '../time.ts';
 
 /** A repeated id returns the stored request, also when its model has left the catalog since. */
 export function createQuote(

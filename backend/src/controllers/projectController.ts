@@ -19,7 +19,7 @@ import type { User } from '../schemas/accountSchemas.ts';
 import type { IdParams, PageQuery } from '../schemas/commonSchemas.ts';
 import type { Project, ProjectInput, ProjectRevision } from '../schemas/projectSchemas.ts';
 import {
-  assertProjectNotDeleted,
+  checkProjectNotDeleted,
   findOwnProject,
   getOwnProject,
   getProjectDirectoryKey,
@@ -44,7 +44,7 @@ export async function getProject(
   return loadProjectView(database, await getOwnProject(database, caller.id, params.id));
 }
 
-async function validateLayout(database: Database, input: ProjectInput): Promise<void> {
+async function checkLayout(database: Database, input: ProjectInput): Promise<void> {
   const version = await findModelVersion(database, input.modelVersionId);
   if (!version?.isPublic || version.modelId !== input.model.id) {
     throw createValidationError('modelVersionId must be a published version of model', {
@@ -72,11 +72,11 @@ export async function saveProject(
   { caller, params: { id }, body }: { caller: User; params: IdParams; body: ProjectInput },
   { database, jobQueue }: Dependencies,
 ): Promise<Project> {
-  await validateLayout(database, body);
+  await checkLayout(database, body);
   const { model, baseRevision, ...fields } = body;
 
   return runWithUserLock(database, caller.id, async (transaction) => {
-    await assertProjectNotDeleted(transaction, caller.id, id);
+    await checkProjectNotDeleted(transaction, caller.id, id);
     const current = await findOwnProject(transaction, caller.id, id);
 
     if (!current) {

@@ -7,7 +7,7 @@ export function getPolygons(geometry: RegionGeometry): Ring[][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-export function getRingBox(ring: Ring): BoundingBox {
+function getRingBox(ring: Ring): BoundingBox {
   const longitudes = ring.map(([lng]) => lng);
   const latitudes = ring.map(([, lat]) => lat);
   return [Math.min(...longitudes), Math.min(...latitudes), Math.max(...longitudes), Math.max(...latitudes)];

@@ -1,6 +1,5 @@
-import { deleteExpiredCredentialsJob } from './deleteExpiredCredentialsJob.ts';
-import { deleteExpiredPairingsJob } from './deleteExpiredPairingsJob.ts';
 import { deleteAbandonedUploadJob } from './deleteAbandonedUploadJob.ts';
+import { deleteExpiredRowsJob } from './deleteExpiredRowsJob.ts';
 import { deleteFilesJob } from './deleteFilesJob.ts';
 import { deleteOrphanedFilesJob } from './deleteOrphanedFilesJob.ts';
 import { importModelJob } from './importModelJob.ts';
@@ -8,10 +7,8 @@ import type { Job } from './jobQueue.ts';
 import { revokeAppleTokenJob } from './revokeAppleTokenJob.ts';
 import { sendMailJob } from './sendMailJob.ts';
 
-// prettier-ignore
 export const allJobs: Job[] = [
-  deleteExpiredCredentialsJob,
-  deleteExpiredPairingsJob,
+  deleteExpiredRowsJob,
   deleteAbandonedUploadJob,
   deleteFilesJob,
   deleteOrphanedFilesJob,

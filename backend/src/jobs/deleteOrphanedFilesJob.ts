@@ -6,10 +6,11 @@ import {
   listReferencedVersionIds,
 } from '../repositories/cleanupRepository.ts';
 import { idSchema } from '../schemas/commonSchemas.ts';
+import { DAY_MS } from '../time.ts';
 import type { Job } from './jobQueue.ts';
 
 /** Files are stored before their row commits. No request or job lasts nearly this long. */
-export const MIN_ORPHAN_AGE_MS = 24 * 60 * 60_000;
+export const MIN_ORPHAN_AGE_MS = DAY_MS;
 const BATCH_SIZE = 1000;
 
 /** Keys have the form `<rootKey>/<id>/<file name>`. deleteAbandonedUploadJob covers the root `users`. */

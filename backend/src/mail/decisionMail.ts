@@ -11,8 +11,7 @@ export interface Decision {
 
 export function createDecisionMail(
   language: Language,
-  to: string,
-  { type, name, reason }: Decision,
+  { to, type, name, reason }: Decision & { to: string },
 ): MailMessage {
   const { subjects, reasonLabel, instructions } = {
     en: {

@@ -16,7 +16,11 @@ export async function insertPairing(
 }
 
 /** Deletes the pairing and returns its channel's id. Of concurrent callers, only one receives it. */
-export async function takePairing(database: Database, code: string, now: Date): Promise<string | undefined> {
+export async function deletePairing(
+  database: Database,
+  code: string,
+  now: Date,
+): Promise<string | undefined> {
   const row = await database
     .deleteFrom('castPairings')
     .where('code', '=', code)
@@ -24,8 +28,4 @@ export async function takePairing(database: Database, code: string, now: Date): 
     .returning('channelId')
     .executeTakeFirst();
   return row?.channelId;
-}
-
-export async function deleteExpiredPairings(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('castPairings').where('expiresAt', '<=', now).execute();
 }

@@ -5,7 +5,7 @@ import type { CatalogEntries, DB } from '../db/schema.generated.ts';
 import { createPage, decodeCursor, type Page } from '../http/paging.ts';
 import { currencySchema } from '../schemas/commonSchemas.ts';
 import type { CatalogCurrency, ModelPage, ModelQuery, ModelSort } from '../schemas/modelSchemas.ts';
-import { toIsoDate } from './listedCompany.ts';
+import { toIsoDate } from '../time.ts';
 
 const MAX_RESULT_COUNT = 1000;
 

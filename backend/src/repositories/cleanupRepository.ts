@@ -1,10 +1,17 @@
 import type { Database } from '../db/database.ts';
 
-/** Deletes the back-office sessions, upload links and invitations that have expired. */
-export async function deleteExpiredGrants(database: Database, now: Date): Promise<void> {
-  for (const table of ['adminSessions', 'uploadLinks', 'companyInvitations'] as const) {
+const TABLES_WITH_EXPIRY = [
+  'sessions',
+  'adminSessions',
+  'uploadLinks',
+  'companyInvitations',
+  'castPairings',
+] as const;
+
+export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
+  for (const table of TABLES_WITH_EXPIRY)
     await database.deleteFrom(table).where('expiresAt', '<=', now).execute();
-  }
+  await database.deleteFrom('rateLimits').where('expire', '<', String(now.getTime())).execute();
 }
 
 export async function hasAnyCompany(database: Database): Promise<boolean> {

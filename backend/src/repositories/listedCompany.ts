@@ -1,10 +1,6 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { DB } from '../db/schema.generated.ts';
-
-/** The calendar day in UTC, which is what `paidUntil` is compared with. */
-export function toIsoDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
-}
+import { toIsoDate } from '../time.ts';
 
 /** Usage: `.where((eb) => isCompanyListed(eb, clock.now()))` in a query that includes `companies`. */
 export function isCompanyListed(eb: ExpressionBuilder<DB, 'companies'>, now: Date): Expression<SqlBool> {

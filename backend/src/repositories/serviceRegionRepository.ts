@@ -1,48 +1,24 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../db/database.ts';
-import { getGeometryBox } from '../geo/boundingBox.ts';
-import type {
-  BoundingBox,
-  Coordinates,
-  Region,
-  RegionGeometry,
-  RegionName,
-} from '../schemas/placeSchemas.ts';
+import type { ServiceRegions } from '../db/schema.generated.ts';
+import type { Coordinates, RegionName } from '../schemas/placeSchemas.ts';
 
-/** With neither `polygon` nor `bbox`, the two names must be those of a region in the bundled list. */
-export interface ServiceRegionInput extends RegionName {
-  bbox?: BoundingBox | null;
-  polygon?: RegionGeometry | null;
-}
-
-/** The caller passes a transaction. */
-export async function replaceServiceRegions(
-  database: Database,
-  companyId: string,
-  regions: ServiceRegionInput[],
-): Promise<void> {
-  await database.deleteFrom('serviceRegions').where('companyId', '=', companyId).execute();
-  if (regions.length === 0) return;
-
-  const rows = regions.map(({ countryCode, adminName, bbox, polygon }, position) => ({
-    companyId,
-    position,
-    countryCode,
-    adminName,
-    polygon,
-    bbox: polygon ? getGeometryBox(polygon) : bbox,
-  }));
-  await database.insertInto('serviceRegions').values(rows).execute();
-}
-
-export type ServiceRegionRow = Region & { companyId: string; polygon: RegionGeometry | null };
+export type ServiceRegionRow = Pick<Selectable<ServiceRegions>, (typeof REGION_COLUMNS)[number]>;
 
 /** A point, and the bundled region that it lies in. */
 export interface PointInRegion extends Coordinates {
   region: RegionName | undefined;
 }
 
-const REGION_COLUMNS = ['companyId', 'countryCode', 'adminName', 'bbox', 'polygon'] as const;
+const REGION_COLUMNS = [
+  'id',
+  'companyId',
+  'position',
+  'countryCode',
+  'adminName',
+  'bbox',
+  'polygon',
+] as const;
 
 /** A service region matches by its polygon if it has one, else by its box, else by its name. */
 function containsPoint({ lat, lng, region }: PointInRegion): RawBuilder<boolean> {
@@ -87,4 +63,25 @@ export function listServiceRegions(database: Database, companyId: string): Promi
     .where('companyId', '=', companyId)
     .orderBy('position')
     .execute();
+}
+
+export type RegionValues = Pick<Insertable<ServiceRegions>, 'countryCode' | 'adminName' | 'bbox' | 'polygon'>;
+
+export async function insertServiceRegion(
+  database: Database,
+  region: Insertable<ServiceRegions>,
+): Promise<void> {
+  await database.insertInto('serviceRegions').values(region).execute();
+}
+
+export async function updateServiceRegion(
+  database: Database,
+  regionId: string,
+  values: RegionValues,
+): Promise<void> {
+  await database.updateTable('serviceRegions').set(values).where('id', '=', regionId).execute();
+}
+
+export async function deleteServiceRegion(database: Database, regionId: string): Promise<void> {
+  await database.deleteFrom('serviceRegions').where('id', '=', regionId).execute();
 }

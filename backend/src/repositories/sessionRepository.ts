@@ -31,7 +31,3 @@ export async function extendSession(database: Database, tokenHash: string, expir
 export async function deleteSession(database: Database, tokenHash: string): Promise<void> {
   await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
-
-export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
-}

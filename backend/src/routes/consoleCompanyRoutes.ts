@@ -8,7 +8,7 @@ import {
 } from '../controllers/console/companyProfileController.ts';
 import {
   addServiceRegion,
-  listServiceRegions,
+  listCompanyRegions,
   redrawServiceRegion,
   removeServiceRegion,
 } from '../controllers/console/serviceRegionController.ts';
@@ -100,7 +100,7 @@ export const consoleCompanyRoutes = [
     path: '/company/regions',
     permission: companyMember,
     response: consoleRegionListSchema,
-    handle: listServiceRegions,
+    handle: listCompanyRegions,
   }),
   defineRoute({
     operationId: 'addServiceRegion',

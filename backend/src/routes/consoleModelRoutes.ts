@@ -3,7 +3,6 @@ import {
   deleteDraftModel,
   discardChanges,
   listCompanyModels,
-  readEditorModel,
   updateSpecs,
 } from '../controllers/console/editorController.ts';
 import {
@@ -19,6 +18,7 @@ import {
   setCoverImage,
   uploadPlan,
 } from '../controllers/console/modelImageController.ts';
+import { readEditorModel } from '../controllers/console/modelRequest.ts';
 import { archiveModel, confirmPrice, publishModel } from '../controllers/console/publishingController.ts';
 import { defineRoute } from '../http/defineRoute.ts';
 import { companyMember } from '../middleware/permissions.ts';

@@ -1,6 +1,7 @@
 import { Router, type Request } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { createNotFoundError } from '../http/apiError.ts';
+import { getRequestLanguage } from '../http/getRequestLanguage.ts';
 import { withUploadedFile } from '../http/upload.ts';
 import { renderPage } from '../pages/renderPage.ts';
 import { uploadPageText } from '../pages/uploadPageText.ts';
@@ -17,7 +18,7 @@ export function createUploadPageRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   router.get('/', async (request, response) => {
-    const language = request.acceptsLanguages('en', 'es') === 'es' ? 'es' : 'en';
+    const language = getRequestLanguage(request);
     const page = { language, text: uploadPageText[language] };
     const code = getCode(request);
     const target = await resolveUploadCode(dependencies, code);

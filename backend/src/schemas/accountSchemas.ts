@@ -10,7 +10,7 @@ import {
   normalizeEmailCode,
 } from '../rules/account.ts';
 
-export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
 export const emailSchema = z.string().overwrite(normalizeEmail).max(MAX_EMAIL_LENGTH).check(z.email());
 export const personNameSchema = z.string().trim().min(1).max(MAX_PERSON_NAME_LENGTH);
 export const phoneSchema = z.string().trim().max(MAX_PHONE_LENGTH).refine(isPhoneNumber, 'invalid');

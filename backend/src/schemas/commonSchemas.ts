@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DESCRIPTION_LENGTH, type NumberRange } from '../rules/console.ts';
 
 export const errorSchema = z
   .object({
@@ -31,6 +32,20 @@ export const currencySchema = z
   .string()
   .regex(/^[A-Z]{3}$/)
   .describe("ISO 4217; Chile's UF is CLF");
+
+/** An input's length limit can cut an emoji in half, and jsonb refuses the half that is left. */
+const wellFormedTextSchema = z.string().overwrite((text) => text.replace(/\p{Surrogate}/gu, ''));
+
+export const descriptionSchema = wellFormedTextSchema.trim().max(MAX_DESCRIPTION_LENGTH);
+
+/** Line breaks become spaces, because names appear in mail subjects and in the consent text. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  return wellFormedTextSchema.overwrite((text) => text.replace(/\s+/g, ' ').trim()).max(maxLength);
+}
+
+export function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
+  return (isInteger ? z.int() : z.number()).min(min).max(max);
+}
 
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,

@@ -16,7 +16,7 @@ export const companyProfileSchema = companySchema
   .extend({ outlines: z.array(regionOutlineSchema).describe('The service regions that can be drawn') })
   .meta({ id: 'CompanyProfile' });
 
-export const nearbyCompanySchema = companySchema
+const nearbyCompanySchema = companySchema
   .extend({
     modelCount: z.int(),
     outlineIndex: z.int().describe("The index in the page's `outlines` of the region that holds the point"),

@@ -3,28 +3,18 @@ import {
   COMPANY_STANDINGS,
   isWebsiteAddress,
   MAX_COMPANY_NAME_LENGTH,
-  MAX_DESCRIPTION_LENGTH,
   MAX_REGION_NAME_LENGTH,
   MAX_WEBSITE_LENGTH,
 } from '../rules/console.ts';
 import { MAX_REGION_VERTEX_COUNT } from '../rules/polygonValidity.ts';
 import { emailSchema, phoneSchema } from './accountSchemas.ts';
+import { createNameSchema, descriptionSchema } from './commonSchemas.ts';
 import {
   coordinatesSchema,
   countryCodeSchema,
   regionNameSchema,
   regionOutlineSchema,
 } from './placeSchemas.ts';
-
-/** An input's length limit can cut an emoji in half, and jsonb refuses the half that is left. */
-const wellFormedTextSchema = z.string().overwrite((text) => text.replace(/\p{Surrogate}/gu, ''));
-
-export const descriptionSchema = wellFormedTextSchema.trim().max(MAX_DESCRIPTION_LENGTH);
-
-/** Line breaks become spaces, because names appear in mail subjects and in the consent text. */
-export function createNameSchema(maxLength: number): z.ZodString {
-  return wellFormedTextSchema.overwrite((text) => text.replace(/\s+/g, ' ').trim()).max(maxLength);
-}
 
 export const companyInputSchema = z
   .object({

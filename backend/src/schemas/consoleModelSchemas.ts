@@ -10,17 +10,11 @@ import {
   MAX_MODEL_NAME_LENGTH,
   MAX_STAGE_NAME_LENGTH,
   SPEC_RANGES,
-  type NumberRange,
 } from '../rules/console.ts';
 import { findPolygonProblem } from '../rules/polygonValidity.ts';
 import { PUBLISHING_PROBLEMS } from '../rules/publishing.ts';
-import { currencySchema } from './commonSchemas.ts';
-import { createNameSchema, descriptionSchema } from './consoleCompanySchemas.ts';
+import { createNameSchema, createRangeSchema, currencySchema, descriptionSchema } from './commonSchemas.ts';
 import { modelImageSchema, modelVersionSchema, priceScopeSchema, roofTypeSchema } from './modelSchemas.ts';
-
-function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
-  return (isInteger ? z.int() : z.number()).min(min).max(max);
-}
 
 export const modelSpecsSchema = z
   .object({

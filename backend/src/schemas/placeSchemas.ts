@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { pageQuerySchema } from './commonSchemas.ts';
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 export const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/);
 
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

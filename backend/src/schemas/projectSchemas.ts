@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { POOL_LIMITS } from '../rules/pool.ts';
 import { PLOT_LABEL_MAX_LENGTH, PLOT_SIDE_LIMITS_M, PROJECT_NAME_MAX_LENGTH } from '../rules/project.ts';
-import { createPageSchema, idSchema, timestampSchema } from './commonSchemas.ts';
+import { createPageSchema, createRangeSchema, idSchema, timestampSchema } from './commonSchemas.ts';
 import { modelDetailSchema } from './modelSchemas.ts';
 import { coordinatesSchema } from './placeSchemas.ts';
 
@@ -10,10 +10,6 @@ const MAX_ANCHOR_JSON_LENGTH = 20_000;
 /** JSON.stringify overflows the stack on a value that is nested thousands of levels deep. */
 const MAX_ANCHOR_DEPTH = 20;
 const MAX_SNAPSHOT_JSON_LENGTH = 100_000;
-
-function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {
-  return z.number().min(min).max(max);
-}
 
 function isTimeZone(timeZone: string): boolean {
   try {

@@ -17,7 +17,7 @@ export async function consumeRateLimit({ pool }: Dependencies, limit: RateLimit,
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
-    // deleteExpiredPairingsJob removes the expired rows.
+    // deleteExpiredRowsJob removes the expired rows.
     clearExpiredByTimeout: false,
     keyPrefix: limit.name,
     points: limit.maxRequestCount,

@@ -1,4 +1,4 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import type { Config } from '../config.ts';
 import type { Database } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -21,9 +21,11 @@ import {
   type Language,
 } from '../rules/account.ts';
 import type { EmailChallenge } from '../schemas/accountSchemas.ts';
+import { HOUR_MS, MINUTE_MS } from '../time.ts';
 import { createKeyedHash, hashIpAddress } from './authSecret.ts';
+import { createRandomDigits, createRandomText } from './tokens.ts';
 
-export const EMAIL_CODE_LIMIT_WINDOW_MS = 60 * 60_000;
+export const EMAIL_CODE_LIMIT_WINDOW_MS = HOUR_MS;
 const MAX_UNUSED_CODES_PER_ADDRESS = 5;
 /** No digits, so that a reference is never taken for the code, and no vowels, so that it spells no word. */
 const REFERENCE_ALPHABET = 'BCDFGHJKLMNPQRSTVWXZ';
@@ -40,7 +42,7 @@ export async function sendEmailCode(
   { config, clock, database, mailer, logger }: Dependencies,
   { language, ipAddress, ...target }: CodeTarget & { language: Language; ipAddress: string | undefined },
 ): Promise<EmailChallenge> {
-  const code = createRandomText('0123456789', EMAIL_CODE_LENGTH);
+  const code = createRandomDigits(EMAIL_CODE_LENGTH);
   const reference = createRandomText(REFERENCE_ALPHABET, REFERENCE_LENGTH);
   const ipHash = hashIpAddress(config, ipAddress);
 
@@ -68,7 +70,7 @@ export async function verifyEmailCode(
   { config, clock, database }: Dependencies,
   { code, ...target }: CodeTarget & { code: string },
 ): Promise<void> {
-  const validSince = new Date(clock.now().getTime() - EMAIL_CODE_LIFETIME_MINUTES * 60_000);
+  const validSince = new Date(clock.now().getTime() - EMAIL_CODE_LIFETIME_MINUTES * MINUTE_MS);
   const [newestCode] = await listCodesOfAddress(database, target, validSince);
   const attemptCount = newestCode && (await recordAttempt(database, newestCode.id, EMAIL_CODE_MAX_ATTEMPTS));
   if (!attemptCount) throw createCodeExpiredError();
@@ -113,10 +115,6 @@ async function checkSendLimits(
 
 function hashCode(config: Config, { purpose, email }: CodeTarget, code: string): Buffer {
   return createKeyedHash(config, ['emailCode', purpose, email, code]);
-}
-
-function createRandomText(alphabet: string, length: number): string {
-  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
 }
 
 function createCodeExpiredError(): ApiError {

@@ -24,11 +24,7 @@ export async function findOwnProject(
   return project;
 }
 
-export async function assertProjectNotDeleted(
-  database: Database,
-  ownerId: string,
-  id: string,
-): Promise<void> {
+export async function checkProjectNotDeleted(database: Database, ownerId: string, id: string): Promise<void> {
   if (await hasTombstone(database, ownerId, id))
     throw new ApiError(410, 'projectDeleted', 'The project was deleted');
 }
@@ -36,7 +32,7 @@ export async function assertProjectNotDeleted(
 export async function getOwnProject(database: Database, ownerId: string, id: string): Promise<ProjectRow> {
   const project = await findOwnProject(database, ownerId, id);
   if (project) return project;
-  await assertProjectNotDeleted(database, ownerId, id);
+  await checkProjectNotDeleted(database, ownerId, id);
   throw createNotFoundError('Project');
 }
 

@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Dependencies } from '../dependencies.ts';
 import {
   deleteSession,
@@ -7,8 +6,9 @@ import {
   insertSession,
 } from '../repositories/sessionRepository.ts';
 import type { User } from '../schemas/accountSchemas.ts';
+import { DAY_MS } from '../time.ts';
+import { createToken, hashToken } from './tokens.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** A session ends after this long without use. */
 const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
 
@@ -19,8 +19,12 @@ export async function createSession(
   { database, clock }: SessionDependencies,
   userId: string,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  await insertSession(database, { tokenHash: hashToken(token), userId, expiresAt: getExpiry(clock.now()) });
+  const token = createToken();
+  await insertSession(database, {
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: getExpiryTime(clock.now()),
+  });
   return token;
 }
 
@@ -33,7 +37,7 @@ export async function findSessionUser(
   if (!session) return null;
 
   // Extending at most once a day keeps other requests free of writes.
-  const expiresAt = getExpiry(clock.now());
+  const expiresAt = getExpiryTime(clock.now());
   if (expiresAt.getTime() - session.expiresAt.getTime() > DAY_MS) {
     await extendSession(database, tokenHash, expiresAt);
   }
@@ -44,10 +48,6 @@ export async function revokeSession({ database }: SessionDependencies, token: st
   await deleteSession(database, hashToken(token));
 }
 
-export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
-
-function getExpiry(now: Date): Date {
+function getExpiryTime(now: Date): Date {
   return new Date(now.getTime() + SESSION_IDLE_LIFETIME_MS);
 }

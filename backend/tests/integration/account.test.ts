@@ -1,15 +1,15 @@
 import { describe, expect, test } from 'vitest';
-import { deleteExpiredCredentialsJob } from '../../src/jobs/deleteExpiredCredentialsJob.ts';
+import { deleteExpiredRowsJob } from '../../src/jobs/deleteExpiredRowsJob.ts';
 import { createSession } from '../../src/services/sessions.ts';
 import { storeImage } from '../../src/services/storeImage.ts';
+import { DAY_MS } from '../../src/time.ts';
 import { createMember, createUser, type TestUser } from '../support/accountBuilders.ts';
 import { createCompany, createModel } from '../support/builders.ts';
 import { createRotatedJpegWithGps } from '../support/imageFixtures.ts';
-import { countStoredFiles } from '../support/projectBuilders.ts';
 import { sendQuote } from '../support/quoteBuilders.ts';
+import { countStoredFiles } from '../support/storedFiles.ts';
 import { runQueuedJobs, useTestServer } from '../support/testServer.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
 const server = useTestServer();
 
 const getAccount = ({ token }: { token: string }) =>
@@ -52,14 +52,14 @@ describe('sessions', () => {
     expect((await getAccount(user)).status).toBe(200);
   });
 
-  test('the cleanup job deletes expired sessions and codes, and keeps current ones', async () => {
+  test('the hourly job deletes expired sessions and codes, and keeps current ones', async () => {
     await createUser(server);
     await server.api.post('/api/v1/auth/email/start').send({ email: 'old@example.com' });
     server.advanceClock(91 * DAY_MS);
     const { id: userId } = await createUser(server);
     await server.api.post('/api/v1/auth/email/start').send({ email: 'new@example.com' });
 
-    await deleteExpiredCredentialsJob.handle({}, server);
+    await deleteExpiredRowsJob.handle({}, server);
 
     expect(await server.database.selectFrom('sessions').select('userId').execute()).toEqual([{ userId }]);
     expect(await server.database.selectFrom('emailCodes').select('email').execute()).toEqual([

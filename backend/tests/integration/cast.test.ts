@@ -7,6 +7,7 @@ import { io, type Socket } from 'socket.io-client';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { CAST_SOCKET_PATH, type CastFrame } from '../../src/rules/cast.ts';
 import { attachCastRelay } from '../../src/sockets/castRelay.ts';
+import { MINUTE_MS } from '../../src/time.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer({
@@ -35,7 +36,7 @@ describe('pairing', () => {
 
   test('refuses a code after five minutes', async () => {
     const { code } = await createPairing();
-    server.advanceClock(5 * 60_000);
+    server.advanceClock(5 * MINUTE_MS);
     expect((await claimCode(code).expect(422)).body.code).toBe('pairingCodeInvalid');
   });
 

@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { seedLargeCatalog } from '../../benchmarks/catalog/seedLargeCatalog.ts';
-import { replaceServiceRegions } from '../../src/repositories/serviceRegionRepository.ts';
+import { replaceServiceRegions } from '../../dev/seed/replaceServiceRegions.ts';
+import { DAY_MS } from '../../src/time.ts';
 import { createUser } from '../support/accountBuilders.ts';
 import { createCompany, createModel } from '../support/builders.ts';
+import { TEMUCO } from '../support/placeFixtures.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { waitForBlockedQuery } from '../support/waitForBlockedQuery.ts';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries.ts';
 
 const server = useTestServer();
-const TEMUCO = { lat: -38.74, lng: -72.6 };
-const DAY_MS = 86_400_000;
 
 async function getPage(query = {}) {
   return (await server.api.get('/api/v1/models').query(query).expect(200)).body;
@@ -62,7 +62,7 @@ describe('visibility', () => {
     await suspension.updateTable('companies').set({ publishStatus: 'suspended' }).execute();
 
     const publication = server.database.updateTable('houseModels').set({ status: 'published' }).execute();
-    await waitForBlockedQuery(server);
+    await waitForBlockedQueries(server, 1);
     await suspension.commit().execute();
     await publication;
 
@@ -109,11 +109,16 @@ describe('filters', () => {
     expect(await listNames({ companyId })).toEqual(['Own']);
   });
 
-  test('lists models by id, and none for an empty list', async () => {
+  test('lists models by id', async () => {
     const favourite = await createModel(server, { name: 'Favourite' });
     await createModel(server);
 
     expect(await listNames({ ids: favourite.id })).toEqual(['Favourite']);
+  });
+
+  test('lists no model for an empty list of ids', async () => {
+    await createModel(server);
+
     expect(await listNames({ ids: '' })).toEqual([]);
   });
 

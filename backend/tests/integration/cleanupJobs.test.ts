@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { deleteExpiredCredentialsJob } from '../../src/jobs/deleteExpiredCredentialsJob.ts';
+import { deleteExpiredRowsJob } from '../../src/jobs/deleteExpiredRowsJob.ts';
 import { deleteOrphanedFilesJob, MIN_ORPHAN_AGE_MS } from '../../src/jobs/deleteOrphanedFilesJob.ts';
 import { getImageDirectoryKey, getVersionDirectoryKey } from '../../src/services/catalogFiles.ts';
 import { getSourceDirectoryKey } from '../../src/services/console/sourceFiles.ts';
+import { DAY_MS } from '../../src/time.ts';
 import { createCompany } from '../support/builders.ts';
-import { callApi, createDraftEditor } from '../support/consoleBuilders.ts';
+import { callApi } from '../support/callApi.ts';
+import { createDraftEditor } from '../support/consoleBuilders.ts';
 import { createHouseFile } from '../support/createHouseFile.ts';
 import { createRotatedJpegWithGps } from '../support/imageFixtures.ts';
-import { countStoredFiles } from '../support/projectBuilders.ts';
+import { countStoredFiles } from '../support/storedFiles.ts';
 import { runQueuedJobs, useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();
-const DAY_MS = 24 * 60 * 60_000;
 
 describe('orphaned files', () => {
   const storeFile = (directoryKey: string) =>
@@ -86,29 +87,34 @@ describe('orphaned files', () => {
   });
 });
 
-describe.each(['sessions', 'emailCodes', 'uploadLinks', 'companyInvitations', 'adminSessions'] as const)(
-  'a row of %s',
-  (table) => {
-    async function countRowsAfter(durationMs: number) {
-      const editor = await createDraftEditor(server);
-      const email = 'colleague@example.com';
-      await editor.call('post', '/upload-link').expect(201);
-      await callApi(server, editor.member, 'post', '/company/invitations').send({ email }).expect(204);
-      await server.api.post('/api/v1/auth/email/start').send({ email }).expect(200);
-      const adminSession = { email, tokenHash: 'hash', expiresAt: new Date(Date.now() + DAY_MS) };
-      await server.database.insertInto('adminSessions').values(adminSession).execute();
+describe.each([
+  'sessions',
+  'emailCodes',
+  'uploadLinks',
+  'companyInvitations',
+  'adminSessions',
+  'castPairings',
+] as const)('a row of %s', (table) => {
+  async function countRowsAfter(durationMs: number) {
+    const editor = await createDraftEditor(server);
+    const email = 'colleague@example.com';
+    await editor.call('post', '/upload-link').expect(201);
+    await callApi(server, editor.member, 'post', '/company/invitations').send({ email }).expect(204);
+    await server.api.post('/api/v1/auth/email/start').send({ email }).expect(200);
+    await server.api.post('/api/v1/cast/pairings').expect(201);
+    const adminSession = { email, tokenHash: 'hash', expiresAt: new Date(Date.now() + DAY_MS) };
+    await server.database.insertInto('adminSessions').values(adminSession).execute();
 
-      server.advanceClock(durationMs);
-      await deleteExpiredCredentialsJob.handle({}, server);
-      return (await server.database.selectFrom(table).selectAll().execute()).length;
-    }
+    server.advanceClock(durationMs);
+    await deleteExpiredRowsJob.handle({}, server);
+    return (await server.database.selectFrom(table).selectAll().execute()).length;
+  }
 
-    test('is kept while it is valid', async () => {
-      expect(await countRowsAfter(0)).toBe(1);
-    });
+  test('is kept while it is valid', async () => {
+    expect(await countRowsAfter(0)).toBe(1);
+  });
 
-    test('is deleted after it expires', async () => {
-      expect(await countRowsAfter(1000 * DAY_MS)).toBe(0);
-    });
-  },
-);
+  test('is deleted after it expires', async () => {
+    expect(await countRowsAfter(1000 * DAY_MS)).toBe(0);
+  });
+});

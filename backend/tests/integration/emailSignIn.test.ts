@@ -4,11 +4,11 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { createDependencies } from '../../src/dependencies.ts';
 import { verifyEmailCode } from '../../src/services/emailCodes.ts';
+import { MINUTE_MS } from '../../src/time.ts';
 import { createUser, getEmailCode } from '../support/accountBuilders.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const EMAIL = 'name@example.com';
-const MINUTE_MS = 60_000;
 const IP_LIMIT = 8;
 
 const server = useTestServer({ environment: { EMAIL_CODES_PER_IP_PER_HOUR: String(IP_LIMIT) } });

@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Test } from 'supertest';
 import { expect, test } from 'vitest';
 import type { Database } from '../../src/db/database.ts';
 import { lockCompany, updateCompany } from '../../src/repositories/console/consoleCompanyRepository.ts';
 import { deleteMembership } from '../../src/repositories/console/teamRepository.ts';
 import { deleteUser, lockUser } from '../../src/repositories/userRepository.ts';
+import { MAX_MODEL_COUNT } from '../../src/rules/console.ts';
 import { createMember, createUser } from '../support/accountBuilders.ts';
 import { createModel } from '../support/builders.ts';
-import { callApi, createPublishedEditor } from '../support/consoleBuilders.ts';
+import { callApi } from '../support/callApi.ts';
+import { createPublishedEditor } from '../support/consoleBuilders.ts';
 import { createProjectBody } from '../support/projectBuilders.ts';
 import { useTestServer } from '../support/testServer.ts';
-import { waitForBlockedQuery } from '../support/waitForBlockedQuery.ts';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries.ts';
 
 const server = useTestServer();
 
@@ -24,7 +27,7 @@ async function getStatusDuring({ takeLock, write }: ConcurrentTransaction, reque
   const { pendingStatus } = await server.database.transaction().execute(async (transaction) => {
     await takeLock(transaction);
     const pendingStatus = request.then(({ status }) => status);
-    await waitForBlockedQuery(server);
+    await waitForBlockedQueries(server, 1);
     await write(transaction);
     return { pendingStatus };
   });
@@ -64,4 +67,22 @@ test('a project that is saved while its account is deleted gets status 401', asy
   const request = callApi(server, user, 'put', `/projects/${randomUUID()}`).send(body);
 
   expect(await getStatusDuring(deletion, request)).toBe(401);
+});
+
+test('of two concurrent drafts at the model limit, one is refused', async () => {
+  const member = await createMember(server);
+  const models = Array(MAX_MODEL_COUNT - 1).fill({ companyId: member.companyId, name: 'Lenga' });
+  await server.database.insertInto('houseModels').values(models).execute();
+
+  // The table lock delays each insert until both requests have started.
+  const pendingStatuses = await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table house_models in share mode`.execute(transaction);
+    const statuses = [1, 2].map(
+      async () => (await callApi(server, member, 'post', '/company/models')).status,
+    );
+    await waitForBlockedQueries(server, 2);
+    return statuses;
+  });
+
+  expect((await Promise.all(pendingStatuses)).sort()).toEqual([201, 409]);
 });

@@ -6,12 +6,8 @@ import { MAX_IMAGE_SIZE_BYTES } from '../../src/services/decodeImage.ts';
 import { createUser, type TestUser } from '../support/accountBuilders.ts';
 import { createModel } from '../support/builders.ts';
 import { createRotatedJpegWithGps, SVG_IMAGE } from '../support/imageFixtures.ts';
-import {
-  countStoredFiles,
-  createMediaFields,
-  createProject,
-  uploadMedia,
-} from '../support/projectBuilders.ts';
+import { createMediaFields, createProject, uploadMedia } from '../support/projectBuilders.ts';
+import { countStoredFiles } from '../support/storedFiles.ts';
 import { runQueuedJobs, useTestServer } from '../support/testServer.ts';
 import { createVideo, VIDEO_FRAMES, VIDEO_LOCATION } from '../support/videoFixtures.ts';
 

@@ -4,12 +4,12 @@ import { MAX_PROJECT_COUNT } from '../../src/controllers/projectController.ts';
 import { createUser, type TestUser } from '../support/accountBuilders.ts';
 import { createModel } from '../support/builders.ts';
 import {
-  countStoredFiles,
   createMediaFields,
   createProject,
   createProjectBody,
   uploadMedia,
 } from '../support/projectBuilders.ts';
+import { countStoredFiles } from '../support/storedFiles.ts';
 import { runQueuedJobs, useTestServer } from '../support/testServer.ts';
 
 const server = useTestServer();

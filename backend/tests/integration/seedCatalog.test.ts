@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { seedCatalog } from '../../dev/seed/seedCatalog.ts';
 import { createCompany } from '../support/builders.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -6,7 +6,7 @@ import { useTestServer } from '../support/testServer.ts';
 const server = useTestServer();
 
 describe('seedCatalog', () => {
-  it('leaves a database that has a company unchanged', async () => {
+  test('leaves a database that has a company unchanged', async () => {
     const company = await createCompany(server);
 
     await seedCatalog(server);

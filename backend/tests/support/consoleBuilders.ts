@@ -1,26 +1,12 @@
-import { replaceServiceRegions } from '../../src/repositories/serviceRegionRepository.ts';
+import { replaceServiceRegions } from '../../dev/seed/replaceServiceRegions.ts';
 import type { EditorModel } from '../../src/schemas/consoleModelSchemas.ts';
 import { createMember, type TestUser } from './accountBuilders.ts';
 import { createModel } from './builders.ts';
+import { callApi } from './callApi.ts';
+import { ARAUCANIA } from './placeFixtures.ts';
 import type { TestServer } from './testServer.ts';
 
 export const COMPANY_PROFILE = { name: 'Casas Ñirre', description: '', contactPhone: null, website: null };
-export const ARAUCANIA = { countryCode: 'CL', adminName: 'La Araucanía' };
-export const SQUARE_AROUND_PUCON = [
-  { lat: -39, lng: -72.3 },
-  { lat: -39, lng: -71.7 },
-  { lat: -39.5, lng: -71.7 },
-  { lat: -39.5, lng: -72.3 },
-];
-
-export function callApi(
-  server: TestServer,
-  user: TestUser,
-  method: 'get' | 'post' | 'put' | 'patch' | 'delete',
-  path: string,
-) {
-  return server.api[method](`/api/v1${path}`).set(user.headers);
-}
 
 /** Calls the operations under one model's path as one member. */
 export function createEditor(server: TestServer, member: TestUser, modelId: string) {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import type { TestUser } from './accountBuilders.ts';
 import { createRotatedJpegWithGps } from './imageFixtures.ts';
 import type { TestServer } from './testServer.ts';
@@ -53,9 +52,4 @@ export async function uploadMedia(
 ) {
   const file = content ?? (await createRotatedJpegWithGps());
   return server.api.post('/api/v1/media').set(owner.headers).field(fields).attach('file', file, 'upload.jpg');
-}
-
-export async function countStoredFiles(server: TestServer) {
-  const entries = await readdir(server.config.STORAGE_DIRECTORY, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
 }

@@ -1,7 +1,7 @@
 export const VIDEO_LOCATION = '-38.7400-072.6000/';
 export const VIDEO_FRAMES = 'encoded frames';
 
-export function createBox(type: string, ...payloads: (Buffer | string)[]): Buffer {
+function createBox(type: string, ...payloads: (Buffer | string)[]): Buffer {
   const box = Buffer.concat([
     Buffer.from(`size${type}`, 'latin1'),
     ...payloads.map((payload) => Buffer.from(payload)),

@@ -10,7 +10,7 @@ import type { MeshBuilder } from './meshBuilder.ts';
 import { containsPoint, divideRange, expandRectangle, getCenter, hasOverlap } from './rectangles.ts';
 import { getSideStrip, layOutWalls } from './wallLayout.ts';
 
-export const TERRACE_ELEVATION_M = GROUND_FLOOR_ELEVATION_M - 0.02;
+const TERRACE_ELEVATION_M = GROUND_FLOOR_ELEVATION_M - 0.02;
 const POST_TOP_M = GROUND_FLOOR_ELEVATION_M + CEILING_HEIGHT_M;
 
 /** The landing in front of the entrance door. */

@@ -4,7 +4,7 @@ import type { TriangleSet } from './triangleSet.ts';
 /** Writes homogeneous pixel coordinates to x, y and z, and to w a value such that w / z grows towards the viewer. */
 export type Project = (position: Vector3, target: Vector4) => void;
 
-export class VisibilityBuffer {
+class VisibilityBuffer {
   /** Greater is nearer. */
   readonly nearness: Float32Array;
   /** The index into the drawn sets times SET_STRIDE, plus the triangle index; -1 where nothing is drawn. */

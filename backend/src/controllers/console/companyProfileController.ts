@@ -4,18 +4,18 @@ import type { UploadedFile } from '../../http/upload.ts';
 import { deleteFilesJob } from '../../jobs/deleteFilesJob.ts';
 import type { CompanyMember } from '../../middleware/permissions.ts';
 import { insertCompany, updateCompany } from '../../repositories/console/consoleCompanyRepository.ts';
-import { deleteImages } from '../../repositories/console/editorModelRepository.ts';
 import { listInvitations } from '../../repositories/console/teamRepository.ts';
+import { deleteImages } from '../../repositories/imageRepository.ts';
 import type { User } from '../../schemas/accountSchemas.ts';
 import type { CompanyInput, ConsoleCompany, Membership } from '../../schemas/consoleCompanySchemas.ts';
 import { getImageDirectoryKey } from '../../services/catalogFiles.ts';
 import { changeCompany, getCompanyRecord, type CompanyRecord } from '../../services/console/changeCompany.ts';
 import { deleteApplication } from '../../services/console/closeCompany.ts';
 import { requestReview } from '../../services/console/companyNotifications.ts';
+import { joinCompany } from '../../services/console/joinCompany.ts';
 import { consumeRateLimit, type RateLimit } from '../../services/consumeRateLimit.ts';
 import { runInTransaction } from '../../services/runInTransaction.ts';
 import { storeImage } from '../../services/storeImage.ts';
-import { joinCompany } from './teamController.ts';
 
 /** Each application is mailed to the admins. */
 const APPLICATION_LIMIT: RateLimit = { name: 'applyForCompany', maxRequestCount: 5, windowS: 24 * 60 * 60 };

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError, createValidationError } from '../../http/apiError.ts';
+import { ApiError } from '../../http/apiError.ts';
 import type { CompanyMember } from '../../middleware/permissions.ts';
 import {
   deleteDraft,
@@ -7,40 +7,20 @@ import {
   insertEmptyModel,
   isUntouched,
   listEditorModels,
-  type ModelKey,
 } from '../../repositories/console/editorModelRepository.ts';
-import { toIsoDate } from '../../repositories/listedCompany.ts';
 import { MAX_MODEL_COUNT } from '../../rules/console.ts';
-import type { IdParams } from '../../schemas/commonSchemas.ts';
 import type { ConsoleModelSummary, EditorModel, ModelSpecs } from '../../schemas/consoleModelSchemas.ts';
 import { getImageUrl } from '../../services/catalogFiles.ts';
 import { changeCompany } from '../../services/console/changeCompany.ts';
 import { changeModel, editDraft } from '../../services/console/changeModel.ts';
+import { checkPriceDate } from '../../services/console/checkPriceDate.ts';
 import { getEditorModel } from '../../services/console/getEditorModel.ts';
 import { getPublishedContent, getWorkingContent } from '../../services/console/modelContent.ts';
 import { runInTransaction } from '../../services/runInTransaction.ts';
+import { DAY_MS } from '../../time.ts';
+import { getModelKey, readEditorModel, type ModelRequest } from './modelRequest.ts';
 
-/** The offset of the earliest time zone, where the next calendar day starts first. */
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60_000;
-const UNTOUCHED_DRAFT_LIFETIME_MS = 24 * 60 * 60_000;
-const MIN_PRICE_DATE = '2000-01-01';
-
-export interface ModelRequest {
-  caller: CompanyMember;
-  params: IdParams;
-}
-
-export function getModelKey({ caller, params }: ModelRequest): ModelKey {
-  return { companyId: caller.companyId, modelId: params.id };
-}
-
-export function checkPriceDate(priceDate: string, now: Date): void {
-  const maxDate = toIsoDate(new Date(now.getTime() + MAX_UTC_OFFSET_MS));
-  if (priceDate < MIN_PRICE_DATE || priceDate > maxDate) {
-    const message = `priceDate must be between ${MIN_PRICE_DATE} and ${maxDate}; received ${priceDate}`;
-    throw createValidationError(message, { priceDate: 'invalid' });
-  }
-}
+const UNTOUCHED_DRAFT_LIFETIME_MS = DAY_MS;
 
 export async function listCompanyModels(
   { caller }: { caller: CompanyMember },
@@ -82,10 +62,6 @@ export function createDraft(
     const modelId = await insertEmptyModel(database, companyId, currency);
     return getEditorModel(scoped, { companyId, modelId });
   });
-}
-
-export function readEditorModel(request: ModelRequest, dependencies: Dependencies): Promise<EditorModel> {
-  return getEditorModel(dependencies, getModelKey(request));
 }
 
 export async function updateSpecs(

@@ -6,7 +6,7 @@ import type { EditorModel, ModelAdjustments, UploadLink } from '../../schemas/co
 import { editDraft } from '../../services/console/changeModel.ts';
 import { importUploadedFile, queueImport } from '../../services/console/queueImport.ts';
 import { issueUploadLink } from '../../services/console/uploadLinks.ts';
-import { getModelKey, readEditorModel, type ModelRequest } from './editorController.ts';
+import { getModelKey, readEditorModel, type ModelRequest } from './modelRequest.ts';
 
 export async function uploadModelFile(
   request: ModelRequest & { file: UploadedFile; body: { fileName?: string } },

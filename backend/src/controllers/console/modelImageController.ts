@@ -5,7 +5,7 @@ import { MAX_MODEL_IMAGE_COUNT } from '../../rules/console.ts';
 import type { EditorModel } from '../../schemas/consoleModelSchemas.ts';
 import { editDraft } from '../../services/console/changeModel.ts';
 import { storeImage } from '../../services/storeImage.ts';
-import { getModelKey, readEditorModel, type ModelRequest } from './editorController.ts';
+import { getModelKey, readEditorModel, type ModelRequest } from './modelRequest.ts';
 
 type UploadRequest = ModelRequest & { file: UploadedFile };
 type ImageRequest = ModelRequest & { params: { imageId: string } };

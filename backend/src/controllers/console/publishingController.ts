@@ -9,8 +9,9 @@ import {
 } from '../../repositories/console/editorModelRepository.ts';
 import type { EditorModel } from '../../schemas/consoleModelSchemas.ts';
 import { changeModel } from '../../services/console/changeModel.ts';
+import { checkPriceDate } from '../../services/console/checkPriceDate.ts';
 import { getWorkingContent, toPublishedColumns } from '../../services/console/modelContent.ts';
-import { checkPriceDate, getModelKey, readEditorModel, type ModelRequest } from './editorController.ts';
+import { getModelKey, readEditorModel, type ModelRequest } from './modelRequest.ts';
 
 function checkWasPublished({ status }: EditorModelRow): void {
   if (status === 'draft') throw new ApiError(409, 'modelNotPublished', 'The model has never been published');

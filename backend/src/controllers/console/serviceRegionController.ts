@@ -1,17 +1,17 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { getGeometryBox, getPolygons } from '../../geo/boundingBox.ts';
+import { getBoxCenter, getGeometryBox, getPolygons } from '../../geo/boundingBox.ts';
 import { findRegionAt, findRegionByName, findRegionsInBox } from '../../geo/regionIndex.ts';
 import { getServiceRegionOutline } from '../../geo/regionOutline.ts';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
 import type { CompanyMember } from '../../middleware/permissions.ts';
 import {
-  deleteRegion,
-  insertRegion,
-  listRegions,
-  updateRegion,
-  type RegionRow,
+  deleteServiceRegion,
+  insertServiceRegion,
+  listServiceRegions,
+  updateServiceRegion,
+  type ServiceRegionRow,
   type RegionValues,
-} from '../../repositories/console/consoleRegionRepository.ts';
+} from '../../repositories/serviceRegionRepository.ts';
 import { MAX_REGION_COUNT } from '../../rules/console.ts';
 import { findPolygonProblem } from '../../rules/polygonValidity.ts';
 import type { IdParams } from '../../schemas/commonSchemas.ts';
@@ -19,7 +19,7 @@ import type { ConsoleRegion, DrawnRegionInput, RegionInput } from '../../schemas
 import type { RegionGeometry } from '../../schemas/placeSchemas.ts';
 import { changeCompany } from '../../services/console/changeCompany.ts';
 
-function toConsoleRegion(row: RegionRow): ConsoleRegion {
+function toConsoleRegion(row: ServiceRegionRow): ConsoleRegion {
   const outerRing = row.polygon && getPolygons(row.polygon)[0][0];
   const vertices = outerRing && outerRing.slice(0, -1).map(([lng, lat]) => ({ lat, lng }));
   return { ...row, vertices, outline: getServiceRegionOutline(row) ?? null };
@@ -38,12 +38,11 @@ function toDrawnRegion({ name, vertices }: DrawnRegionInput): RegionValues {
   }
   const polygon: RegionGeometry = { type: 'Polygon', coordinates: [[...ring, ring[0]]] };
   const bbox = getGeometryBox(polygon);
-  const [west, south, east, north] = bbox;
+  const [west, , east] = bbox;
   if (east - west > 180)
     throw new ApiError(422, 'polygonTooWide', 'vertices must span at most 180 degrees of longitude');
 
-  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const region = findRegionAt(center) ?? findRegionsInBox(bbox).at(0);
+  const region = findRegionAt(getBoxCenter(bbox)) ?? findRegionsInBox(bbox).at(0);
   if (!region) throw new ApiError(422, 'polygonOnWater', 'vertices must enclose land of a known country');
   return { countryCode: region.countryCode, adminName: name, polygon, bbox };
 }
@@ -60,17 +59,17 @@ function changeRegion(
   change: (scoped: Dependencies) => Promise<void>,
 ): Promise<void> {
   return changeCompany(dependencies, caller.companyId, async (company, scoped) => {
-    const regions = await listRegions(scoped.database, company.id);
+    const regions = await listServiceRegions(scoped.database, company.id);
     if (!regions.some(({ id }) => id === params.id)) throw createNotFoundError('Region');
     await change(scoped);
   });
 }
 
-export async function listServiceRegions(
+export async function listCompanyRegions(
   { caller }: { caller: CompanyMember },
   { database }: Dependencies,
 ): Promise<{ items: ConsoleRegion[] }> {
-  return { items: (await listRegions(database, caller.companyId)).map(toConsoleRegion) };
+  return { items: (await listServiceRegions(database, caller.companyId)).map(toConsoleRegion) };
 }
 
 export function addServiceRegion(
@@ -79,7 +78,7 @@ export function addServiceRegion(
 ): Promise<void> {
   const values = toRegionValues(body);
   return changeCompany(dependencies, caller.companyId, async (company, { database }) => {
-    const regions = await listRegions(database, company.id);
+    const regions = await listServiceRegions(database, company.id);
     const isDuplicate = regions.some(
       ({ countryCode, adminName, polygon }) =>
         !polygon && !values.polygon && countryCode === values.countryCode && adminName === values.adminName,
@@ -88,7 +87,7 @@ export function addServiceRegion(
     if (regions.length >= MAX_REGION_COUNT) {
       throw new ApiError(409, 'tooManyRegions', `A company can have at most ${MAX_REGION_COUNT} regions`);
     }
-    await insertRegion(database, {
+    await insertServiceRegion(database, {
       ...values,
       companyId: company.id,
       position: (regions.at(-1)?.position ?? -1) + 1,
@@ -102,7 +101,7 @@ export function redrawServiceRegion(
 ): Promise<void> {
   const values = toDrawnRegion(request.body);
   return changeRegion(request, dependencies, ({ database }) =>
-    updateRegion(database, request.params.id, values),
+    updateServiceRegion(database, request.params.id, values),
   );
 }
 
@@ -110,5 +109,7 @@ export function removeServiceRegion(
   request: { caller: CompanyMember; params: IdParams },
   dependencies: Dependencies,
 ): Promise<void> {
-  return changeRegion(request, dependencies, ({ database }) => deleteRegion(database, request.params.id));
+  return changeRegion(request, dependencies, ({ database }) =>
+    deleteServiceRegion(database, request.params.id),
+  );
 }

@@ -5,7 +5,6 @@ import { sendMailJob } from '../../jobs/sendMailJob.ts';
 import { createInvitationMail } from '../../mail/invitationMail.ts';
 import type { CompanyMember } from '../../middleware/permissions.ts';
 import {
-  addMember,
   deleteInvitation,
   deleteMembership,
   listInvitations,
@@ -17,21 +16,12 @@ import type { User } from '../../schemas/accountSchemas.ts';
 import type { IdParams } from '../../schemas/commonSchemas.ts';
 import type { Team } from '../../schemas/consoleCompanySchemas.ts';
 import { changeCompany } from '../../services/console/changeCompany.ts';
+import { joinCompany } from '../../services/console/joinCompany.ts';
 import { consumeIpRateLimit, type RateLimit } from '../../services/consumeRateLimit.ts';
 import { runInTransaction } from '../../services/runInTransaction.ts';
+import { DAY_MS } from '../../time.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
 const INVITATION_LIMIT: RateLimit = { name: 'inviteColleague', maxRequestCount: 30, windowS: 60 * 60 };
-
-export async function joinCompany(
-  { database }: Dependencies,
-  userId: string,
-  companyId: string,
-): Promise<void> {
-  if (!(await addMember(database, userId, companyId))) {
-    throw new ApiError(409, 'alreadyInCompany', 'The user already belongs to a company');
-  }
-}
 
 export async function getTeam(
   { caller }: { caller: CompanyMember },

@@ -5,9 +5,7 @@ import type { AdminSessions } from '../../db/schema.generated.ts';
 export async function insertAdminSession(
   database: Database,
   session: Insertable<AdminSessions>,
-  now: Date,
 ): Promise<void> {
-  await database.deleteFrom('adminSessions').where('expiresAt', '<=', now).execute();
   await database.insertInto('adminSessions').values(session).execute();
 }
 

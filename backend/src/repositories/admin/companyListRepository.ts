@@ -16,7 +16,7 @@ interface CompanyListQuery {
 
 type CompanyListRow = Selectable<Companies> & { standing: CompanyStanding; publishedModelCount: number };
 
-function matchFilter(
+function matchesFilter(
   eb: ExpressionBuilder<DB, 'companies'>,
   filter: CompanyFilter,
   now: Date,
@@ -41,7 +41,7 @@ export function listCompanies(
         select count(*)::integer from house_models where company_id = companies.id and status = 'published'
       )`.as('publishedModelCount'),
     )
-    .where((eb) => matchFilter(eb, filter, now))
+    .where((eb) => matchesFilter(eb, filter, now))
     .where(sql<boolean>`strpos(lower(name), lower(${searchText})) > 0`)
     .orderBy('createdAt', 'desc')
     .orderBy('id')
@@ -55,7 +55,7 @@ export function countCompanies(database: Database, now: Date): Promise<Record<Co
     .selectFrom('companies')
     .select((eb) =>
       COMPANY_FILTERS.map((filter) =>
-        sql<number>`(count(*) filter (where ${matchFilter(eb, filter, now)}))::integer`.as(filter),
+        sql<number>`(count(*) filter (where ${matchesFilter(eb, filter, now)}))::integer`.as(filter),
       ),
     )
     .executeTakeFirstOrThrow();

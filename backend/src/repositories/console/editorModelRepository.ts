@@ -102,21 +102,3 @@ export async function replaceModelImages(
     .values(imageIds.map((imageId, position) => ({ modelId, imageId, position })))
     .execute();
 }
-
-export function listImages(
-  database: Database,
-  imageIds: string[],
-): Promise<{ id: string; blurhash: string }[]> {
-  return database
-    .selectFrom('images')
-    .select(['id', 'blurhash'])
-    .where(sql<boolean>`id = any(${imageIds})`)
-    .execute();
-}
-
-export async function deleteImages(database: Database, imageIds: string[]): Promise<void> {
-  await database
-    .deleteFrom('images')
-    .where(sql<boolean>`id = any(${imageIds})`)
-    .execute();
-}

@@ -2,7 +2,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import { deleteFilesJob } from '../../jobs/deleteFilesJob.ts';
 import {
-  deleteImages,
   listEditorModels,
   lockModel,
   saveDraft,
@@ -10,6 +9,7 @@ import {
   type ModelKey,
 } from '../../repositories/console/editorModelRepository.ts';
 import { deleteUnusedImports, listImports } from '../../repositories/console/modelImportRepository.ts';
+import { deleteImages } from '../../repositories/imageRepository.ts';
 import type { ModelContent } from '../../schemas/consoleModelSchemas.ts';
 import { getImageDirectoryKey, getVersionDirectoryKey } from '../catalogFiles.ts';
 import { runInTransaction } from '../runInTransaction.ts';

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { sendMailJob } from '../../jobs/sendMailJob.ts';
 import { createDecisionMail, type Decision } from '../../mail/decisionMail.ts';
+import { createReviewRequestMail } from '../../mail/reviewRequestMail.ts';
 import { listCompanyUsers } from '../../repositories/userRepository.ts';
 
 export async function notifyMembers(
@@ -9,7 +10,7 @@ export async function notifyMembers(
   decision: Decision,
 ): Promise<void> {
   for (const { email, language } of await listCompanyUsers(database, companyId)) {
-    await jobQueue.enqueue(database, sendMailJob, createDecisionMail(language, email, decision));
+    await jobQueue.enqueue(database, sendMailJob, createDecisionMail(language, { ...decision, to: email }));
   }
 }
 
@@ -18,12 +19,9 @@ export async function requestReview(
   { config, database, jobQueue }: Dependencies,
   company: { id: string; name: string },
 ): Promise<void> {
-  const pageUrl = new URL(`/admin/companies/${company.id}`, config.PUBLIC_URL);
+  const pageUrl = new URL(`/admin/companies/${company.id}`, config.PUBLIC_URL).href;
   for (const to of config.ADMIN_EMAILS) {
-    await jobQueue.enqueue(database, sendMailJob, {
-      to,
-      subject: `${company.name} is waiting for review`,
-      text: `Review it in the Sunplot back office:\n\n${pageUrl}`,
-    });
+    const message = createReviewRequestMail({ to, companyName: company.name, pageUrl });
+    await jobQueue.enqueue(database, sendMailJob, message);
   }
 }

@@ -1,7 +1,8 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { findConsoleCompany } from '../../repositories/console/consoleCompanyRepository.ts';
-import { listImages, type ModelKey } from '../../repositories/console/editorModelRepository.ts';
+import { type ModelKey } from '../../repositories/console/editorModelRepository.ts';
 import { findImport } from '../../repositories/console/modelImportRepository.ts';
+import { listImages } from '../../repositories/imageRepository.ts';
 import { findModelVersion } from '../../repositories/modelVersionRepository.ts';
 import { listPublishingProblems } from '../../rules/publishing.ts';
 import type { EditorModel } from '../../schemas/consoleModelSchemas.ts';
@@ -10,7 +11,7 @@ import { runInTransaction } from '../runInTransaction.ts';
 import { getModelRow } from './changeModel.ts';
 import { getWorkingContent, listImageIds } from './modelContent.ts';
 
-async function readEditorModel(dependencies: Dependencies, key: ModelKey): Promise<EditorModel> {
+async function loadEditorModel(dependencies: Dependencies, key: ModelKey): Promise<EditorModel> {
   const { database, clock } = dependencies;
   const model = await getModelRow(dependencies, key);
   const content = getWorkingContent(model);
@@ -44,5 +45,5 @@ async function readEditorModel(dependencies: Dependencies, key: ModelKey): Promi
 
 /** Reads one snapshot, so that an import is never reported as finished without its version. */
 export function getEditorModel(dependencies: Dependencies, key: ModelKey): Promise<EditorModel> {
-  return runInTransaction(dependencies, (scoped) => readEditorModel(scoped, key), 'repeatable read');
+  return runInTransaction(dependencies, (scoped) => loadEditorModel(scoped, key), 'repeatable read');
 }

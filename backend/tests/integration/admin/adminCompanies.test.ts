@@ -1,14 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { toIsoDate } from '../../../src/repositories/listedCompany.ts';
+import { DAY_MS, toIsoDate } from '../../../src/time.ts';
 import { createMember, createUser, type TestUser } from '../../support/accountBuilders.ts';
 import { signInAdmin } from '../../support/adminBrowser.ts';
 import { createCompany } from '../../support/builders.ts';
-import {
-  callApi,
-  COMPANY_PROFILE,
-  createPublishedEditor,
-  listCatalogNames,
-} from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
+import { COMPANY_PROFILE, createPublishedEditor, listCatalogNames } from '../../support/consoleBuilders.ts';
 import { sendQuote } from '../../support/quoteBuilders.ts';
 import { runQueuedJobs, useTestServer } from '../../support/testServer.ts';
 
@@ -110,7 +106,6 @@ describe('a suspended company', () => {
 
 test('a company leaves the catalog the day after its paid-until date', async () => {
   const { member } = await createPublishedEditor(server);
-  const DAY_MS = 24 * 60 * 60_000;
   await submitAction(member, 'payment', { paidUntil: toIsoDate(new Date(Date.now() + DAY_MS)) });
   expect(await listCatalogNames(server)).toEqual(['Lenga']);
 

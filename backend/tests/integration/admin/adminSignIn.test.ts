@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { HOUR_MS } from '../../../src/time.ts';
 import { createUser, getEmailCode } from '../../support/accountBuilders.ts';
 import { ADMIN_EMAIL, createAdminBrowser, signInAdmin } from '../../support/adminBrowser.ts';
 import { createCompany } from '../../support/builders.ts';
@@ -59,7 +60,7 @@ test('signing out revokes the session', async () => {
 
 test('a session ends after 12 hours', async () => {
   const browser = await signInAdmin(server);
-  server.advanceClock(12 * 60 * 60_000);
+  server.advanceClock(12 * HOUR_MS);
 
   await expectSignedOut(browser);
 });

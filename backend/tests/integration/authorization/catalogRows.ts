@@ -1,6 +1,5 @@
+import { TEMUCO } from '../../support/placeFixtures.ts';
 import { allowAnyone, type AuthorizationRow } from './authorizationRow.ts';
-
-const TEMUCO = { lat: -38.74, lng: -72.6 };
 
 export const catalogRows: AuthorizationRow[] = [
   { operationId: 'listModels', expected: allowAnyone() },

@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { replaceServiceRegions } from '../../../src/repositories/serviceRegionRepository.ts';
+import { replaceServiceRegions } from '../../../dev/seed/replaceServiceRegions.ts';
 import { createMember } from '../../support/accountBuilders.ts';
-import {
-  ARAUCANIA,
-  callApi,
-  COMPANY_PROFILE,
-  createEditor,
-  SQUARE_AROUND_PUCON,
-} from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
+import { COMPANY_PROFILE, createEditor } from '../../support/consoleBuilders.ts';
 import { createRotatedJpegWithGps } from '../../support/imageFixtures.ts';
+import { ARAUCANIA, SQUARE_AROUND_PUCON } from '../../support/placeFixtures.ts';
 import {
   allowAnyMember,
   allowMember,

@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { createMember, createUser } from '../../support/accountBuilders.ts';
 import { ADMIN_EMAIL } from '../../support/adminBrowser.ts';
 import { createCompany } from '../../support/builders.ts';
-import { callApi, COMPANY_PROFILE } from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
+import { COMPANY_PROFILE } from '../../support/consoleBuilders.ts';
 import { createRotatedJpegWithGps, SVG_IMAGE } from '../../support/imageFixtures.ts';
 import { runQueuedJobs, useTestServer } from '../../support/testServer.ts';
 

@@ -1,26 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { devEnvironment } from '../../../dev/devEnvironment.ts';
 import { importModelJob, MAX_IMPORT_ATTEMPT_COUNT } from '../../../src/jobs/importModelJob.ts';
 import { createDraftEditor, createPublishedEditor } from '../../support/consoleBuilders.ts';
 import { createHouseFile } from '../../support/createHouseFile.ts';
+import { listStoredFiles } from '../../support/storedFiles.ts';
 import { runQueuedJobs, useTestServer } from '../../support/testServer.ts';
 
 const server = useTestServer();
 const houseFile = await createHouseFile();
 
 const listVersions = () => server.database.selectFrom('modelVersions').select('id').execute();
-
-async function listStoredFiles() {
-  const entries = await readdir(server.config.STORAGE_DIRECTORY, { recursive: true, withFileTypes: true });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map(({ name }) => name)
-    .sort();
-}
 
 /** A draft whose import is queued and has not run. */
 async function uploadHouse() {
@@ -82,7 +74,7 @@ test('an adjustment replaces the version and keeps one source file', async () =>
   await runQueuedJobs(server);
 
   expect((await editor.getModel()).version?.manifest.footprintWidthM).toBeCloseTo(8, 1);
-  expect(await listStoredFiles()).toEqual(['model.glb.gz', 'plan-0.png', 'shade.json.gz', 'source']);
+  expect(await listStoredFiles(server)).toEqual(['model.glb.gz', 'plan-0.png', 'shade.json.gz', 'source']);
 });
 
 test('a self-crossing terrace is refused', async () => {
@@ -157,5 +149,5 @@ test('deleting a draft deletes its stored files', async () => {
   await editor.call('delete').expect(204);
   await runQueuedJobs(server);
 
-  expect(await listStoredFiles()).toEqual([]);
+  expect(await listStoredFiles(server)).toEqual([]);
 });

@@ -1,13 +1,11 @@
 import { expect, test } from 'vitest';
-import type { TestUser } from '../../support/accountBuilders.ts';
-import { createMember } from '../../support/accountBuilders.ts';
+import { createMember, type TestUser } from '../../support/accountBuilders.ts';
 import { createModel } from '../../support/builders.ts';
-import { ARAUCANIA, callApi, SQUARE_AROUND_PUCON } from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
+import { ARAUCANIA, PUCON, SQUARE_AROUND_PUCON, TEMUCO } from '../../support/placeFixtures.ts';
 import { useTestServer } from '../../support/testServer.ts';
 
 const server = useTestServer();
-const PUCON = { lat: -39.28, lng: -71.95 };
-const TEMUCO = { lat: -38.74, lng: -72.59 };
 
 const addRegion = (member: TestUser, body: object) =>
   callApi(server, member, 'post', '/company/regions').send(body);

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { INVITATION_LIFETIME_DAYS } from '../../../src/rules/console.ts';
+import { DAY_MS } from '../../../src/time.ts';
 import { createMember, createUser, type TestUser } from '../../support/accountBuilders.ts';
-import { callApi } from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
 import { runQueuedJobs, useTestServer } from '../../support/testServer.ts';
 
 const server = useTestServer();
@@ -35,7 +36,7 @@ test('accepting an invitation joins the company', async () => {
 test('an expired invitation cannot be accepted', async () => {
   const invitee = await createUser(server);
   const path = await inviteUser(await createMember(server), invitee);
-  server.advanceClock(INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000);
+  server.advanceClock(INVITATION_LIFETIME_DAYS * DAY_MS);
 
   expect((await callApi(server, invitee, 'post', path)).status).toBe(404);
 });

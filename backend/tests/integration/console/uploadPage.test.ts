@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { UPLOAD_LINK_LIFETIME_MINUTES } from '../../../src/rules/console.ts';
+import { MINUTE_MS } from '../../../src/time.ts';
 import { createMember } from '../../support/accountBuilders.ts';
-import { callApi, createDraftEditor } from '../../support/consoleBuilders.ts';
+import { callApi } from '../../support/callApi.ts';
+import { createDraftEditor } from '../../support/consoleBuilders.ts';
 import { useTestServer } from '../../support/testServer.ts';
 
 const server = useTestServer();
@@ -33,7 +35,7 @@ test('a code can be typed in lower case with spaces', async () => {
 
 test('a link expires', async () => {
   const { code } = await createLink();
-  server.advanceClock(UPLOAD_LINK_LIFETIME_MINUTES * 60_000);
+  server.advanceClock(UPLOAD_LINK_LIFETIME_MINUTES * MINUTE_MS);
 
   expect((await dropFile(code)).status).toBe(404);
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { demoHouses } from '../../../dev/demoHouses/demoHouses.ts';
 import { buildHouse } from '../../../dev/demoHouses/generator/buildHouse.ts';
 import { getEntranceBounds } from '../../../dev/demoHouses/generator/buildTerrace.ts';
@@ -63,20 +63,20 @@ function listUnreachableRooms(design: HouseDesign, floorIndex: number) {
 }
 
 describe.each(Object.entries(demoHouses))('demo house %s', (_name, design) => {
-  it('lets a walker reach every room past the furniture', () => {
+  test('lets a walker reach every room past the furniture', () => {
     expect(design.floors.flatMap((_rooms, floorIndex) => listUnreachableRooms(design, floorIndex))).toEqual(
       [],
     );
   });
 
-  it('has no overlapping rooms', () => {
+  test('has no overlapping rooms', () => {
     const overlapping = design.floors.flatMap((rooms) =>
       rooms.filter((room) => rooms.some((other) => other !== room && hasOverlap(room.bounds, other.bounds))),
     );
     expect(overlapping).toEqual([]);
   });
 
-  it('has its entrance on the front façade', () => {
+  test('has its entrance on the front façade', () => {
     const spans = layOutWalls(design.floors[0]).filter(({ openings }) =>
       openings.some(({ kind }) => kind === 'entrance'),
     );
@@ -85,11 +85,11 @@ describe.each(Object.entries(demoHouses))('demo house %s', (_name, design) => {
 });
 
 describe('the demo house generator', () => {
-  it('excludes the stairwell from the area', () => {
+  test('excludes the stairwell from the area', () => {
     expect(measureAreaM2(demoHouses.araucaria)).toBe(Math.round(2 * 8.4 * 9.4 - 1.1 * 3.8));
   });
 
-  it('refuses a room that no doorway can reach', () => {
+  test('refuses a room that no doorway can reach', () => {
     expect(() => layOutWalls([{ kind: 'bedroom', bounds: [0, 0, 3, 3] }])).toThrow(
       'No wall of the bedroom at [0, 0, 3, 3] can hold a doorway',
     );

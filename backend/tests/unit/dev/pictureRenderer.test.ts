@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addHorizontalQuad } from '../../../dev/demoHouses/landscape/terrain.ts';
 import { BoundingVolumeHierarchy } from '../../../dev/demoHouses/renderer/boundingVolumeHierarchy.ts';
 import { Camera } from '../../../dev/demoHouses/renderer/camera.ts';
@@ -20,7 +20,7 @@ function createSteps() {
 }
 
 describe('the picture renderer', () => {
-  it('rasterizes the triangle that a ray through each pixel hits', () => {
+  test('rasterizes the triangle that a ray through each pixel hits', () => {
     const sets = [createSteps()];
     const view = { position: EYE, target: new Vector3(), focalRatio: 1, horizonRatio: 0.31, exposure: 1 };
     const camera = new Camera(view, 30, 20);
@@ -28,13 +28,21 @@ describe('the picture renderer', () => {
 
     const { ids } = rasterize(sets, camera.projectPoint, 30, 20);
 
-    const tracedIds = ids.map((_id, pixel) => hierarchy.findNearestHit(EYE, camera.getRayDirection(pixel, new Vector3())));
+    const tracedIds = ids.map((_id, pixel) =>
+      hierarchy.findNearestHit(EYE, camera.getRayDirection(pixel, new Vector3())),
+    );
     expect(new Set(ids).size).toBeGreaterThan(8);
     expect(ids).toEqual(tracedIds);
   });
 
-  it('turns the normal of a surface towards a ray from behind it', () => {
-    const point = new SurfacePoint().resolveHit([createSteps()], 0, new Vector3(20, -1, 20), new Vector3(0, 1, 0), 0);
+  test('turns the normal of a surface towards a ray from behind it', () => {
+    const point = new SurfacePoint().resolveHit(
+      [createSteps()],
+      0,
+      new Vector3(20, -1, 20),
+      new Vector3(0, 1, 0),
+      0,
+    );
     expect(point.normal.y).toBe(-1);
   });
 });

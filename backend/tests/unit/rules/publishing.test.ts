@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { listPublishingProblems, type PublishingCandidate } from '../../../src/rules/publishing.ts';
 
@@ -32,35 +32,35 @@ const listProblems = (overrides: Partial<PublishingCandidate>) =>
   });
 
 describe('listPublishingProblems', () => {
-  it('finds nothing in a complete model', () => {
+  test('finds nothing in a complete model', () => {
     expect(listProblems({})).toEqual([]);
   });
 
-  it('lists every missing part at once', () => {
+  test('lists every missing part at once', () => {
     expect(
       listProblems({ manifest: null, imageCount: 0, specs: { ...specs, name: '', price: null } }),
     ).toEqual(['fileMissing', 'nameMissing', 'imageMissing', 'priceMissing']);
   });
 
-  it('accepts zero bedrooms and zero eave depth as stated values', () => {
+  test('accepts zero bedrooms and zero eave depth as stated values', () => {
     expect(listProblems({ specs: { ...specs, bedrooms: 0, eaveDepthM: 0 } })).toEqual([]);
   });
 
-  it('refuses a model without a roof', () => {
+  test('refuses a model without a roof', () => {
     expect(listProblems({ manifest: { ...manifest, warnings: [{ code: 'roofMissing' }] } })).toEqual([
       'roofMissing',
     ]);
   });
 
-  it.each([12.6, 11.4])('accepts a measured width of %d m, exactly 5%% from 12 m', (footprintWidthM) => {
+  test.each([12.6, 11.4])('accepts a measured width of %d m, exactly 5%% from 12 m', (footprintWidthM) => {
     expect(listProblems({ manifest: { ...manifest, footprintWidthM } })).toEqual([]);
   });
 
-  it.each([10.51, 9.49])('refuses a measured depth of %d m, more than 5%% from 10 m', (footprintDepthM) => {
+  test.each([10.51, 9.49])('refuses a measured depth of %d m, more than 5%% from 10 m', (footprintDepthM) => {
     expect(listProblems({ manifest: { ...manifest, footprintDepthM } })).toEqual(['footprintMismatch']);
   });
 
-  it('accepts width and depth declared in the other order', () => {
+  test('accepts width and depth declared in the other order', () => {
     expect(listProblems({ specs: { ...specs, footprintWidthM: 10, footprintDepthM: 12 } })).toEqual([]);
   });
 });
