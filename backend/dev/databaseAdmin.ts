@@ -27,16 +27,18 @@ async function queryMaintenanceDatabase(
   }
 }
 
+async function doesDatabaseExist(databaseUrl: string): Promise<boolean> {
+  const text = 'select from pg_database where datname = $1';
+  return (await queryMaintenanceDatabase(databaseUrl, text, [getDatabaseName(databaseUrl)])).rowCount === 1;
+}
+
 /** Returns whether the database had to be created. */
 export async function createDatabaseIfMissing(
   databaseUrl: string,
   templateName = 'template1',
 ): Promise<boolean> {
   const name = getDatabaseName(databaseUrl);
-  const existing = await queryMaintenanceDatabase(databaseUrl, 'select from pg_database where datname = $1', [
-    name,
-  ]);
-  if (existing.rowCount) return false;
+  if (await doesDatabaseExist(databaseUrl)) return false;
 
   await queryMaintenanceDatabase(
     databaseUrl,
@@ -45,7 +47,17 @@ export async function createDatabaseIfMissing(
   return true;
 }
 
+/** Ends the clients' connections itself: WITH (FORCE) needs a superuser whenever autovacuum is connected. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await queryMaintenanceDatabase(databaseUrl, `drop database if exists ${name} with (force)`);
+  if (!(await doesDatabaseExist(databaseUrl))) return;
+
+  const name = getDatabaseName(databaseUrl);
+  const identifier = pg.escapeIdentifier(name);
+  await queryMaintenanceDatabase(databaseUrl, `alter database ${identifier} allow_connections false`);
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and backend_type = 'client backend'`,
+    [name],
+  );
+  await queryMaintenanceDatabase(databaseUrl, `drop database ${identifier}`);
 }

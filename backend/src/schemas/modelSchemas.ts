@@ -109,8 +109,6 @@ export const catalogCurrencySchema = z
   .object({ currency: currencySchema, minPrice: z.number(), maxPrice: z.number() })
   .meta({ id: 'CatalogCurrency' });
 
-export type RoofType = z.infer<typeof roofTypeSchema>;
-export type PriceScope = z.infer<typeof priceScopeSchema>;
 export type ModelImage = z.infer<typeof modelImageSchema>;
 export type ModelStage = z.infer<typeof modelStageSchema>;
 export type ModelVersion = z.infer<typeof modelVersionSchema>;
