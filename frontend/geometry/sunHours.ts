@@ -25,12 +25,14 @@ export interface HeadingSun {
 }
 
 /** A surface counts as in the sun while at least this share of its area is lit. */
-export const MIN_SUNLIT_FRACTION = 0.5;
+const MIN_SUNLIT_FRACTION = 0.5;
 export const HEADINGS_DEG = Array.from({ length: 360 / SNAP_STEP_DEG }, (_, index) => index * SNAP_STEP_DEG);
 
 /** Consecutive Fibonacci numbers, which give an even lattice that is symmetric about the pool's centre. */
-const POOL_SAMPLE_COUNT = 21;
-const POOL_LATTICE_STRIDE = 13;
+const COARSE_LATTICE = { sampleCount: 13, stride: 8 };
+const FINE_LATTICE = { sampleCount: 89, stride: 55 };
+/** The fine lattice is used only where the coarse result is this close to `MIN_SUNLIT_FRACTION`. */
+const REFINEMENT_MARGIN = 0.25;
 
 /** `fractions` holds the lit share of a surface at each sample of `track`, and is linear between samples. */
 export function findSunHours(track: SunTrack, fractions: number[]): SunHours {
@@ -75,11 +77,15 @@ export function getTerraceSunHours(sky: SkyTable, track: SunTrack, headingDeg: n
 }
 
 /** Points on the water, in the model frame. */
-function samplePool(pool: Pool, placement: HousePlacement): Vector3[] {
+function samplePool(
+  pool: Pool,
+  placement: HousePlacement,
+  { sampleCount, stride }: typeof FINE_LATTICE,
+): Vector3[] {
   const poolToModel = composeTransforms(invertTransform(getModelToPlot(placement)), getPoolToPlot(pool));
-  return Array.from({ length: POOL_SAMPLE_COUNT }, (_, index) => {
-    const alongFraction = (index + 0.5) / POOL_SAMPLE_COUNT - 0.5;
-    const acrossTurns = alongFraction * POOL_LATTICE_STRIDE;
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const alongFraction = (index + 0.5) / sampleCount - 0.5;
+    const acrossTurns = alongFraction * stride;
     const acrossFraction = acrossTurns - Math.round(acrossTurns);
     return transformPoint(poolToModel, {
       x: acrossFraction * pool.widthM,
@@ -89,19 +95,26 @@ function samplePool(pool: Pool, placement: HousePlacement): Vector3[] {
   });
 }
 
+function measureLitFraction(heightMap: HeightMap, samples: Vector3[], direction: Vector3): number {
+  return samples.filter((sample) => !isRayBlocked(heightMap, sample, direction)).length / samples.length;
+}
+
 export function getPoolSunHours(
   heightMap: HeightMap,
   track: SunTrack,
   placement: HousePlacement,
   pool: Pool,
 ): SunHours {
-  const samples = samplePool(pool, placement);
+  const coarseSamples = samplePool(pool, placement, COARSE_LATTICE);
+  const fineSamples = samplePool(pool, placement, FINE_LATTICE);
   const fractions = track.map(({ azimuthDeg, altitudeDeg }) => {
     const direction = getSunDirection({
       azimuthDeg: getModelAzimuth(azimuthDeg, placement.headingDeg),
       altitudeDeg,
     });
-    return samples.filter((sample) => !isRayBlocked(heightMap, sample, direction)).length / samples.length;
+    const fraction = measureLitFraction(heightMap, coarseSamples, direction);
+    const isNearThreshold = Math.abs(fraction - MIN_SUNLIT_FRACTION) < REFINEMENT_MARGIN;
+    return isNearThreshold ? measureLitFraction(heightMap, fineSamples, direction) : fraction;
   });
   return findSunHours(track, fractions);
 }

@@ -9,7 +9,7 @@ export interface SunSample extends SunPosition {
 /** The sun from sunrise to sunset, in order of time. Empty in the polar night. */
 export type SunTrack = SunSample[];
 
-export const TRACK_STEP_MINUTES = 10;
+const TRACK_STEP_MINUTES = 10;
 const DAY_MINUTES = 24 * 60;
 const NOON_MINUTE = DAY_MINUTES / 2;
 const MINUTES_PER_LONGITUDE_DEG = DAY_MINUTES / 360;

@@ -14,7 +14,7 @@ import { ArPanel } from './ArPanel';
 import { ArSunHours } from './ArSunHours';
 
 /** A taller panel scrolls, so that the house stays visible. */
-const MAX_HEIGHT_FRACTION = 0.55;
+const MAX_HEIGHT_FRACTION = 0.54;
 
 export function ArSunPanel({ version }: { version: ModelVersion }): ReactElement | null {
   const { t } = useTranslation();

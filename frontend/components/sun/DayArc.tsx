@@ -6,9 +6,9 @@ import type { SunTime } from '../../geometry/plotTime';
 import { getSunPath, type PlotLocation, SUN_MINUTE_RANGE } from '../../geometry/sunPosition';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '../ui';
 
-const HEIGHT = 64;
-const HORIZON_Y = 56;
-const ZENITH_Y = 10;
+const HEIGHT = 44;
+const HORIZON_Y = 40;
+const ZENITH_Y = 12;
 const SUN_RADIUS = 7;
 const HALO_RADIUS = 12;
 const SAMPLE_STEP_MINUTES = 10;

@@ -14,7 +14,7 @@ import { SERIES_COLORS, type SunStudy } from './sunStudy';
 
 /** The ring's share of the window's height, which leaves the house visible on a small phone. */
 const RING_HEIGHT_FRACTION = 0.235;
-const MAX_RING_SIZE = 196;
+const MAX_RING_SIZE = 180;
 
 interface BestOrientationProps {
   sky: SkyTable;
@@ -41,7 +41,7 @@ export function BestOrientation({ sky, study, onHeadingChange }: BestOrientation
 
   return (
     <View style={styles.container}>
-      <Row gap="lg">
+      <Row gap="md">
         <OrientationRing
           size={ringSize}
           label={t('sunHours.orientation.chart', {

@@ -11,9 +11,9 @@ import { SERIES_COLORS } from './sunStudy';
 // Radii are in the units of the view box.
 const VIEW_RADIUS = 100;
 const INNER_RADIUS = 27;
-const OUTER_RADIUS = 80;
-const DISC_RADIUS = 84;
-const LETTER_RADIUS = 93;
+const OUTER_RADIUS = 78;
+const DISC_RADIUS = 82;
+const LETTER_RADIUS = 92;
 const SUMMER_WIDTH_DEG = 12.5;
 const WINTER_WIDTH_DEG = 6.5;
 const CARDINAL_POINTS = ['n', 'e', 's', 'w'] as const;
@@ -101,9 +101,9 @@ export function OrientationRing({
               <Text
                 key={point}
                 x={x}
-                y={z + 4.5}
+                y={z + 5}
                 textAnchor="middle"
-                fontSize={12}
+                fontSize={14}
                 fontFamily={typography.heading.fontFamily}
                 fill={point === 'n' ? colors.danger : colors.textSecondary}
               >

@@ -17,7 +17,7 @@ import { FloorChips } from './FloorChips';
 import { Joystick } from './Joystick';
 
 /** A taller panel scrolls, so that the house stays visible. */
-const MAX_PANEL_HEIGHT_FRACTION = 0.48;
+const MAX_PANEL_HEIGHT_FRACTION = 0.51;
 
 export interface TourPanel {
   label: string;

@@ -22,7 +22,7 @@ export const sunHours = {
     turnLeft: 'Girar la casa 15° en sentido antihorario',
     turnRight: 'Girar la casa 15° en sentido horario',
     best: 'Más sol en invierno',
-    turned: 'Girada a {{heading}}°, sin guardar',
+    turned: '{{heading}}°, sin guardar',
     reset: 'Deshacer',
     keep: 'Guardar',
     saved: 'Orientación guardada',
