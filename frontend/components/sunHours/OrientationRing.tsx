@@ -76,7 +76,12 @@ export function OrientationRing({
         >
           <Circle r={DISC_RADIUS} fill={colors.surfaceMuted} />
           <Path d={paths.summer} fill={colors[SERIES_COLORS.summer]} />
-          <Path d={paths.winter} fill={colors[SERIES_COLORS.winter]} />
+          <Path
+            d={paths.winter}
+            fill={colors[SERIES_COLORS.winter]}
+            stroke={colors.surface}
+            strokeWidth={0.75}
+          />
           <Circle r={INNER_RADIUS} fill={colors.surface} />
           <G transform={`rotate(${headingDeg})`}>
             <Path

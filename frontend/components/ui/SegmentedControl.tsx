@@ -57,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md - 3,
   },
