@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if either holds a dev or test module.
+// Exports the iOS and Android bundles, and fails if either holds a dev or test module or two copies of three.js.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -19,6 +19,8 @@ function findBundleProblems(outputDirectory: string, platform: string): string[]
   const problems = sources
     .filter((source) => DEV_MODULE_PATTERN.test(source))
     .map((source) => `${platform} bundle contains ${source}`);
+  const threeBuilds = sources.filter((source) => source.includes('/three/build/'));
+  if (threeBuilds.length > 1) problems.push(`${platform} bundle contains ${threeBuilds.join(' and ')}`);
   if (size > MAX_BUNDLE_BYTES)
     problems.push(`${platform} bundle is ${size} bytes; limit is ${MAX_BUNDLE_BYTES}`);
   return problems;

@@ -1,34 +1,10 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
-import { Image } from 'react-native';
-import type { DecodeTexture } from '../../scene/loadHouse';
 import type { TexturesAdapter } from '../adapters/textures';
-
-/** The name is a hash of the content, so a house that is opened again adds no file. */
-async function writeImageFile(bytes: Uint8Array<ArrayBuffer>, mimeType: string): Promise<string> {
-  const hash = new Uint32Array(await digest(CryptoDigestAlgorithm.SHA1, bytes)).join('-');
-  const file = new File(Paths.cache, 'textures', `${hash}.${mimeType === 'image/png' ? 'png' : 'jpg'}`);
-  if (!file.exists || file.size !== bytes.length) {
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    file.write(bytes);
-  }
-  return file.uri;
-}
-
-/** Hermes cannot decode images. expo-gl does, when `texSubImage2D` receives a `localUri` in place of pixels. */
-const decodeTexture: DecodeTexture = async (bytes, mimeType) => {
-  const { DataTexture } = require('three') as typeof import('three');
-  const localUri = await writeImageFile(bytes, mimeType);
-  const { width, height } = await Image.getSize(localUri);
-  const texture = new DataTexture();
-  texture.source.data = { data: { localUri }, width, height };
-  return texture;
-};
 
 export const phoneTextures: TexturesAdapter = {
   async loadDecoder() {
     // GLTFLoader 0.166 calls string methods on `navigator.userAgent`, which React Native leaves undefined.
     Object.assign(navigator, { userAgent: 'ReactNative' });
-    return decodeTexture;
+    // Keeps three.js out of start-up. `require('three')` would bundle its CommonJS build as a second copy.
+    return (require('./decodeTexture') as typeof import('./decodeTexture')).decodeTexture;
   },
 };
