@@ -34,6 +34,14 @@ const REACT_NATIVE = {
   message: 'This directory also runs outside React Native.',
 };
 
+// tsc and Chromium accept these.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 function forbidLayers(...layers) {
   return {
     regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
@@ -96,6 +104,11 @@ module.exports = defineConfig(
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  {
+    files: ['frontend/**/*.ts?(x)'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
   // `require` defers the evaluation of a screen or a native library until its first use.
   {
     files: ['frontend/navigation/**', 'frontend/native/**', ...TEST_FILES],

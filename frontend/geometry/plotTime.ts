@@ -11,6 +11,15 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?$/;
 
+/** Zones that an older phone does not know, each with an older name for the same present-day rules. */
+const OLDER_ZONE_NAMES: Record<string, string | undefined> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** The IANA time zone at the coordinates, from a bundled table. */
@@ -81,7 +90,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: OLDER_ZONE_NAMES[timeZone] ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: 'numeric',

@@ -6,7 +6,7 @@ import type { DeviceAdapters } from '../native/deviceAdapters';
 import { loadSession } from '../services/account/session';
 import { connectSessionToApi, startSessionMonitor } from '../services/account/sessionMonitor';
 import { startConnectionMonitor } from '../services/connectionMonitor';
-import '../services/i18n';
+import { startLanguageMonitor } from '../services/i18n';
 import { loadProjects } from '../services/projects/projectTransaction';
 import { jobQueue, startJobQueue } from '../services/queue/appQueue';
 import '../services/quotes/quoteJobs';
@@ -30,12 +30,21 @@ function loadStoredState(adapters: DeviceAdapters): unknown[] {
 
 /** Starts the background services; each entry is the function that stops one. */
 function startServices(adapters: DeviceAdapters): (() => void)[] {
-  return [startConnectionMonitor(), startSessionMonitor(), startJobQueue(), startProjectSync(adapters.files)];
+  return [
+    startConnectionMonitor(),
+    startLanguageMonitor(),
+    startSessionMonitor(),
+    startJobQueue(),
+    startProjectSync(adapters.files),
+  ];
 }
 
 /** Returns true when the first screen can render. */
 export function useAppStartup(adapters: DeviceAdapters): boolean {
   const [isReady, setIsReady] = useState(false);
+  const appearance = useSettingsStore((settings) => settings.appearance);
+
+  useEffect(() => adapters.appearance.setAppearance(appearance), [adapters, appearance]);
 
   useEffect(() => {
     connectSessionToApi(adapters.tokenStorage);

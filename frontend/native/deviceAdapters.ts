@@ -1,3 +1,4 @@
+import type { AppearanceAdapter } from './adapters/appearance';
 import type { ArAdapter } from './adapters/ar';
 import type { CameraAdapter } from './adapters/camera';
 import type { CastAdapter } from './adapters/cast';
@@ -12,6 +13,7 @@ import type { TexturesAdapter } from './adapters/textures';
 
 /** Everything that only a phone can do. Each entry point hands `App` its own implementations. */
 export interface DeviceAdapters {
+  appearance: AppearanceAdapter;
   ar: ArAdapter;
   camera: CameraAdapter;
   cast: CastAdapter;

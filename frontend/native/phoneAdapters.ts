@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from './deviceAdapters';
+import { phoneAppearance } from './phone/appearance';
 import { phoneAppleSignIn } from './phone/appleSignIn';
 import { phoneAr } from './phone/ar';
 import { phoneCamera } from './phone/camera';
@@ -14,6 +15,7 @@ import { phoneSharing } from './phone/sharing';
 import { phoneTokenStorage } from './phone/tokenStorage';
 
 export const phoneAdapters: DeviceAdapters = {
+  appearance: phoneAppearance,
   ar: phoneAr,
   camera: phoneCamera,
   cast: phoneCast,

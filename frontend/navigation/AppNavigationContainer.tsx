@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTheme } from '../components/ui';
+import { ThemedStatusBar, useTheme } from '../components/ui';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 
@@ -29,7 +28,7 @@ export function AppNavigationContainer({ children }: { children: ReactNode }): R
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ThemedStatusBar />
       {children}
     </NavigationContainer>
   );

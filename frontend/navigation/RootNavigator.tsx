@@ -15,7 +15,8 @@ export function RootNavigator(): ReactElement {
   if (!hasSeenOnboarding) return <OnboardingScreen />;
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // By default iOS 26 goes back on a swipe from anywhere, which would take drags on photos, plans, sliders and maps.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { AppState } from 'react-native';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
 import { useSettingsStore } from '../stores/settingsStore';
@@ -38,6 +39,14 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-useSettingsStore.subscribe((settings, previous) => {
-  if (settings.language !== previous.language) void i18n.changeLanguage(getLanguage());
-});
+function applyLanguage(): void {
+  if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
+}
+
+useSettingsStore.subscribe(applyLanguage);
+
+/** Android keeps the app running when the phone's language changes. Returns a function that stops watching. */
+export function startLanguageMonitor(): () => void {
+  const subscription = AppState.addEventListener('change', applyLanguage);
+  return () => subscription.remove();
+}

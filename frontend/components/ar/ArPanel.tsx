@@ -1,10 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { Entrance } from '../interactive/Entrance';
-import { AppText, createThemedStyles, IconButton, MIN_TOUCH_SIZE, radii, Row, shadows, spacing } from '../ui';
+import {
+  AppText,
+  createThemedStyles,
+  FormScrollView,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  radii,
+  Row,
+  shadows,
+  spacing,
+} from '../ui';
 
 interface ArPanelProps {
   title: string;
@@ -34,12 +43,9 @@ export function ArPanel({ title, onClose, headerAction, maxHeight, children }: A
         {headerAction}
         {onClose && <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />}
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
+      <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Entrance>
   );
 }

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useArState } from '../../contexts/ArSessionContext';
 import { useHasElapsed } from '../../hooks/ar/useHasElapsed';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectInstruction } from '../../stores/ar/instruction';
 import { Entrance } from '../interactive/Entrance';
 import { AppText, createThemedStyles, Icon, radii, spacing } from '../ui';
@@ -20,9 +21,7 @@ export function InstructionPill(): ReactElement | null {
     currentInstruction === 'starting' && hasStartTimedOut ? 'notStarted' : currentInstruction;
   const message = instruction && t(`ar.instructions.${instruction}`);
 
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   const isWarning = isTrackingLost || instruction === 'notStarted' || instruction === 'overlap';

@@ -7,7 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Capture } from '../../hooks/ar/useCapture';
 import { useBackButton } from '../../hooks/useBackButton';
 import { confirmAction } from '../../stores/dialogStore';
-import { AppText, Button, createThemedStyles, IconButton, Notice, radii, Row, spacing } from '../ui';
+import {
+  AppText,
+  Button,
+  createThemedStyles,
+  IconButton,
+  Notice,
+  radii,
+  Row,
+  spacing,
+  ThemedStatusBar,
+} from '../ui';
 import { ExportActions } from './ExportActions';
 import { VideoPreview } from './VideoPreview';
 
@@ -47,6 +57,7 @@ export function CaptureReview({ capture, onAttach, onClose }: CaptureReviewProps
         { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.lg },
       ]}
     >
+      <ThemedStatusBar />
       <Row>
         <AppText role="heading" variant="heading" style={styles.fill}>
           {title}

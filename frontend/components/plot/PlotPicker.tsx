@@ -10,7 +10,7 @@ import { AppMap } from '../map/AppMap';
 import { MapDot } from '../map/MapDot';
 import { PlaceSearch } from '../map/PlaceSearch';
 import { MAP_ZOOM, WORLD_VIEWPORT } from '../map/viewports';
-import { AppText, Button, IconButton, IconTile, Row, Screen, spacing } from '../ui';
+import { AppText, Button, IconButton, IconTile, Row, Screen, spacing, ThemedStatusBar } from '../ui';
 
 /** `label` is the name of the searched place, or empty for a tapped or pasted position. */
 export interface PickedPlot extends PlotLocation {
@@ -71,6 +71,7 @@ export function PlotPicker({ initialCoordinates, onConfirm, onCancel }: PlotPick
 
   return (
     <View role="dialog" aria-modal aria-label={t('plotPicker.title')} style={StyleSheet.absoluteFill}>
+      <ThemedStatusBar />
       <Screen isScrollable={false} header={header} footer={footer}>
         <AppMap
           label={t('plotPicker.mapLabel')}

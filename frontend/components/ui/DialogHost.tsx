@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { closeDialog, useDialogStore } from '../../stores/dialogStore';
@@ -12,7 +12,10 @@ import { createThemedStyles } from './useTheme';
 export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pending = useDialogStore((state) => state.pending);
+  const current = useDialogStore((state) => state.pending);
+  // Keeps the modal mounted between two consecutive dialogs: iOS cannot present one while it dismisses another.
+  const previous = useDeferredValue(current);
+  const pending = current ?? previous;
   if (!pending) return null;
   return (
     <Modal

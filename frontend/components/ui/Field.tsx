@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export interface FieldProps {
@@ -17,6 +18,7 @@ export function Field({
   containerStyle,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       <AppText variant="label">{label}</AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { radii, spacing, tones, type Tone } from './theme';
@@ -26,6 +27,7 @@ export function Notice({
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError ? message : null);
   return (
     <View
       role={isError ? 'alert' : undefined}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { FormScrollView } from './FormScrollView';
 import { spacing } from './theme';
 import { createThemedStyles } from './useTheme';
 
@@ -26,16 +27,20 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may cover the space that the footer leaves for it.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

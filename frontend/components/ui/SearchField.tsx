@@ -1,11 +1,11 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { TextInputContext } from './TextInputContext';
 import { radii, spacing, typography } from './theme';
-import { createThemedStyles, useTheme } from './useTheme';
+import { createThemedStyles } from './useTheme';
 
 const MAX_SEARCH_LENGTH = 80;
 
@@ -24,17 +24,14 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
-  const Input = useContext(TextInputContext);
   return (
     <View style={styles.frame}>
       <Icon name="search" color="textSecondary" />
-      <Input
+      <AppTextInput
         {...inputProps}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.placeholder}
         returnKeyType="search"
         autoCorrect={false}
         maxLength={maxLength}

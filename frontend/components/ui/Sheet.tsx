@@ -2,18 +2,17 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from './AppText';
+import { IsInsideSheetContext } from './AppTextInput';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { TextInputContext, type TextInputComponent } from './TextInputContext';
 import { radii, spacing } from './theme';
 import { createThemedStyles } from './useTheme';
 
@@ -23,6 +22,15 @@ interface SheetProps {
   onClose: () => void;
   /** Rendered in a portal above the navigator, so `useRoute` and screen-level contexts are unavailable. */
   children: ReactNode;
+}
+
+/** VoiceOver ignores only the siblings of a modal view, and this one is a sibling of the navigator. */
+function Container({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={containerStyles.container}>
+      {children}
+    </View>
+  );
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -74,6 +82,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
       accessibilityLabel={null}
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={null}
@@ -92,12 +101,16 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
             </AppText>
             <IconButton icon="close" variant="neutral" label={t('common.close')} onPress={onClose} />
           </Row>
-          <TextInputContext value={BottomSheetTextInput as TextInputComponent}>{children}</TextInputContext>
+          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
+
+const containerStyles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});
 
 const useStyles = createThemedStyles((colors) => ({
   background: {

@@ -1,10 +1,10 @@
-import { useContext, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
-import { TextInputContext } from './TextInputContext';
 import { radii, spacing, typography } from './theme';
-import { createThemedStyles, useTheme } from './useTheme';
+import { createThemedStyles } from './useTheme';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** A unit or currency shown after the value. */
@@ -23,15 +23,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const Input = useContext(TextInputContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} containerStyle={containerStyle}>
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        <Input
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.placeholder}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

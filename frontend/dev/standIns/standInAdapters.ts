@@ -4,11 +4,13 @@ import { arStandIn, cameraStandIn, mediaLibraryStandIn, sharingStandIn } from '.
 import { browserFiles } from './files';
 import { browserTextures } from './textures';
 import { castStandIn } from './cast';
+import { browserAppearance } from './appearance';
 import { locationStandIn } from './location';
 import { OutlineMapView } from './map/OutlineMapView';
 import { appleSignInStandIn, googleSignInStandIn, tokenStorageStandIn } from './signIn';
 
 export const standInAdapters: DeviceAdapters = {
+  appearance: browserAppearance,
   ar: arStandIn,
   camera: cameraStandIn,
   cast: castStandIn,

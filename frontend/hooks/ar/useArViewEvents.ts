@@ -1,7 +1,7 @@
-import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useArSession } from '../../contexts/ArSessionContext';
 import type { ArViewProps } from '../../native/adapters/ar';
+import { i18n } from '../../services/i18n';
 import { type ArStore, reportPlane } from '../../stores/ar/arStore';
 import { alignToImageTarget } from '../../stores/ar/locatingActions';
 import { showToast } from '../../stores/toastStore';
@@ -36,7 +36,7 @@ export function useArViewEvents(): ArViewEvents {
       onPlaneDetected: (plane) => reportPlane(store, plane),
       onHouseLoad: (houseStatus) => store.setState({ houseStatus }),
       onImageTargetFound: (targetToSession) => {
-        if (alignToImageTarget(store, targetToSession)) showToast(t('ar.relocalize.restored'));
+        if (alignToImageTarget(store, targetToSession)) showToast(i18n.t('ar.relocalize.restored'));
       },
     }),
     [store],

@@ -76,7 +76,8 @@ export function useCapture(): CaptureControls {
       else setState({ status: 'recording', remainingS });
     }, COUNTDOWN_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') void stopRecording();
+      // iOS discards a video that is still being written in the background, and reports `inactive` first.
+      if (appState !== 'active') void stopRecording();
     });
     return () => {
       clearInterval(timer);

@@ -88,10 +88,12 @@ function renderMarker({
   const coordinate = [coordinates.lng, coordinates.lat];
   const anchor = { x: 0.5, y: isAbovePoint ? 1 : 0.5 };
   const view = <View collapsable={false}>{content}</View>;
+  // A tap on a selected annotation only deselects it, so one must not pass its selection on to another point.
+  const annotationId = `${id}@${coordinate}`;
   return onDragEnd ? (
     <PointAnnotation
-      key={id}
-      id={id}
+      key={annotationId}
+      id={annotationId}
       coordinate={coordinate}
       anchor={anchor}
       draggable

@@ -1,14 +1,9 @@
-import { Camera, type PermissionResponse } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import { PermissionsAndroid, Platform } from 'react-native';
-import type { CameraAdapter, PermissionStatus } from '../adapters/camera';
+import type { CameraAdapter } from '../adapters/camera';
+import { toCurrentStatus } from './permissionStatus';
 
 const ANDROID_9_API_LEVEL = 28;
-
-/** Android reports a first refusal as denied, yet shows its dialog again. */
-function toCurrentStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
 
 /** Viro's recorder requires the storage permission up to Android 9. */
 async function requestLegacyStorage(): Promise<boolean> {

@@ -1,9 +1,10 @@
 import * as Location from 'expo-location';
 import type { LocationAdapter } from '../adapters/location';
+import { toCurrentStatus } from './permissionStatus';
 
 export const phoneLocation: LocationAdapter = {
   async getPermission() {
-    return (await Location.getForegroundPermissionsAsync()).status;
+    return toCurrentStatus(await Location.getForegroundPermissionsAsync());
   },
 
   async requestPermission() {

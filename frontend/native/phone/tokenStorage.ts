@@ -6,5 +6,8 @@ const STORAGE_KEY = 'sunplot.token';
 export const phoneTokenStorage: TokenStorageAdapter = {
   readValue: () => EncryptedStorage.getItem(STORAGE_KEY),
   writeValue: (value) => EncryptedStorage.setItem(STORAGE_KEY, value),
-  removeValue: () => EncryptedStorage.removeItem(STORAGE_KEY),
+  async removeValue() {
+    // iOS rejects the removal of a missing item.
+    if (await EncryptedStorage.getItem(STORAGE_KEY)) await EncryptedStorage.removeItem(STORAGE_KEY);
+  },
 };

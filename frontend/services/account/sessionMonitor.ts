@@ -7,6 +7,8 @@ import { i18n } from '../i18n';
 import { expireSession, refreshUser } from './session';
 
 function openSignIn(): void {
+  // Android restarts an AR session that another screen has covered, which loses the placement.
+  if (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'ArPlacement') return;
   if (navigationRef.isReady()) return navigationRef.navigate('SignIn');
   // At start-up, the refusal can arrive before the navigator has mounted.
   const unsubscribe = navigationRef.addListener('ready', () => {
