@@ -13,7 +13,7 @@ import {
   type BundledTown,
 } from '../src/geo/placeData.ts';
 import { findRegionAt, getRegions } from '../src/geo/regionIndex.ts';
-import { toSearchText } from '../src/geo/searchText.ts';
+import { toSearchText } from '../src/rules/searchText.ts';
 import { simplifyPolygons } from '../src/geo/simplifyPolygons.ts';
 import type { RegionGeometry } from '../src/schemas/placeSchemas.ts';
 

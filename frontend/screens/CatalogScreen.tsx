@@ -6,6 +6,7 @@ import { CatalogHeader } from '../components/catalog/CatalogHeader';
 import { ModelList } from '../components/catalog/ModelList';
 import { Button, EmptyState, Screen } from '../components/ui';
 import { useModelList } from '../hooks/catalog/useModelList';
+import { useOfflineSearch } from '../hooks/catalog/useOfflineSearch';
 import { useResultCountText } from '../hooks/catalog/useResultCountText';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { ModelSummary } from '../types/catalog';
@@ -16,8 +17,11 @@ export function CatalogScreen(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const typedText = useDebouncedValue(filters.searchText);
   const appliedFilters = { ...filters, searchText: filters.searchText === '' ? '' : typedText };
-  const result = useModelList(toModelQuery(appliedFilters));
-  const resultCountText = useResultCountText(result.data);
+  const query = toModelQuery(appliedFilters);
+  const result = useModelList(query);
+  const offlineData = useOfflineSearch(query);
+  const listData = result.data ?? offlineData;
+  const resultCountText = useResultCountText(listData);
   const listRef = useRef<FlashListRef<ModelSummary>>(null);
   useScrollToTop(listRef);
 
@@ -44,6 +48,7 @@ export function CatalogScreen(): ReactElement {
       <ModelList
         ref={listRef}
         result={result}
+        models={listData?.models}
         header={<CatalogHeader filters={filters} resultCountText={resultCountText} onChange={setFilters} />}
         emptyState={emptyState}
         errorAction={resetButton}

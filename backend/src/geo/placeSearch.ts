@@ -1,7 +1,7 @@
 import type { Place, PlaceQuery } from '../schemas/placeSchemas.ts';
 import { readDataFile, type BundledRegion, type BundledTown } from './placeData.ts';
 import { getRegions } from './regionIndex.ts';
-import { toSearchText } from './searchText.ts';
+import { toSearchText } from '../rules/searchText.ts';
 
 interface SearchEntry {
   place: Place;
