@@ -9,6 +9,7 @@ import {
   getHousePose,
   openModelInAr,
   placeHouse,
+  saveProject,
   setDevice,
 } from './support/ar';
 import { API_ORIGIN } from './support/environment';
@@ -175,6 +176,19 @@ test('another model takes the same spot', async ({ page }) => {
   await expect(getButton(page, 'Refugio Coigüe. Try another house')).toBeVisible();
   expect(Math.abs((await getHousePose(page)).x)).toBeLessThan(0.1);
   expect(await measureWalls(page, 'x')).toBeLessThan(widthM - 1);
+});
+
+test('a project named after its model takes the name of a swapped model', async ({ page }) => {
+  await openModelInAr(page);
+  await placeHouse(page);
+  await saveProject(page, 'Casa Lenga');
+
+  await page.getByRole('button', { name: 'Try another house' }).click();
+  await page.getByRole('radio', { name: 'Refugio Coigüe' }).click();
+  await expect(getButton(page, 'Refugio Coigüe. Try another house')).toBeVisible();
+  await getButton(page, 'Save project').click();
+
+  await expect(page.getByLabel('Project name')).toHaveValue('Refugio Coigüe');
 });
 
 test('with location denied, picking the plot opens the sun panel and leaves the house in the same spot', async ({

@@ -35,8 +35,9 @@ export function SavePanel({
   const { store } = useArSession();
   const hasPhoto = useArState(({ anchor }) => anchor !== null);
   const { footprintWidthM, footprintDepthM } = model.version.manifest;
-  const { name, plotLabel, plotWidthM, plotDepthM } = project ?? {
-    name: model.name,
+  // A project that is named after its model follows a swap; a name that the user typed stays.
+  const name = project && project.name !== project.model.name ? project.name : model.name;
+  const { plotLabel, plotWidthM, plotDepthM } = project ?? {
     plotLabel: suggestedPlotLabel,
     plotWidthM: suggestPlotSide(footprintWidthM),
     plotDepthM: suggestPlotSide(footprintDepthM),
@@ -46,7 +47,7 @@ export function SavePanel({
     <View style={isOpen ? styles.open : styles.hidden}>
       <ArPanel title={t('ar.toolbar.save')} onClose={isOpen ? () => setMode(store, 'edit') : undefined}>
         <SaveProjectForm
-          key={project ? 'saved' : `${model.id}/${suggestedPlotLabel}`}
+          key={project ? name : `${model.id}/${suggestedPlotLabel}`}
           defaultValues={{ name, plotLabel, plotWidthM, plotDepthM }}
           isSaving={save.isPending}
           hasFailed={save.isError}

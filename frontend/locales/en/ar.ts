@@ -106,7 +106,7 @@ export const ar = {
     pointsTooClose: 'Choose a point at least {{distance}} from the first.',
     skip: 'Skip',
     retakePhoto: 'Retake the reference photo',
-    saved: 'Project saved',
+    saved: 'Saved in My projects',
   },
   relocalize: {
     title: 'Find the same spot',

@@ -109,7 +109,7 @@ export const ar: typeof english = {
     pointsTooClose: 'Elige un punto a {{distance}} o más del primero.',
     skip: 'Omitir',
     retakePhoto: 'Repetir la foto de referencia',
-    saved: 'Proyecto guardado',
+    saved: 'Guardado en Mis proyectos',
   },
   relocalize: {
     title: 'Encuentra el mismo lugar',
