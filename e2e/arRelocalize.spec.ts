@@ -36,31 +36,31 @@ async function expectSameSpot(page: Page, expected: HousePose) {
   expect(Math.abs(getAngleDifference(actual.headingDeg, expected.headingDeg))).toBeLessThan(2);
 }
 
-test('Acceptance check 7: save and reopen relocalizes to the same spot', async ({ page }) => {
+test('Acceptance check 7: save and reopen', async ({ page }) => {
   await openModelInAr(page);
   const saved = await placeHouse(page, { x: 2, z: 16 });
   await setDevice(page, { pitchDeg: -90 });
   await saveProject(page, 'Lake house');
 
-  await reopenProject(page, { position: { x: 6, z: -4 }, compassErrorDeg: 20 });
-  await aimAt(page, { x: 0, z: 0 }, { x: 1, z: -1 });
+  await test.step('with a match, the house relocalizes to the same spot', async () => {
+    await reopenProject(page, { position: { x: 6, z: -4 }, compassErrorDeg: 20 });
+    await aimAt(page, { x: 0, z: 0 }, { x: 1, z: -1 });
 
-  await expectSameSpot(page, saved);
-});
+    await expectSameSpot(page, saved);
+  });
 
-test('Acceptance check 7: save and reopen offers manual placement after 30 s', async ({ page }) => {
-  await openModelInAr(page);
-  const saved = await placeHouse(page, { x: 2, z: 16 });
-  await saveProject(page, 'Lake house');
+  await test.step('without a match, manual placement is offered after 30 s', async () => {
+    const startMs = Date.now();
+    await reopenProject(page, { position: { x: 9, z: 3 } });
+    await expect(page.getByRole('img', { name: 'Reference photo' })).toBeVisible();
 
-  await reopenProject(page, { position: { x: 9, z: 3 } });
-  await expect(page.getByRole('img', { name: 'Reference photo' })).toBeVisible();
-  await expect(getButton(page, 'Place manually')).toBeHidden();
-  await getButton(page, 'Place manually').click();
-  await aimAt(page, { x: 2, z: 16 }, { x: 9, z: 3 });
-  await tapGround(page, { x: 2, z: 16 });
+    await getButton(page, 'Place manually').click();
+    expect(Date.now() - startMs).toBeGreaterThanOrEqual(30_000);
+    await aimAt(page, { x: 2, z: 16 }, { x: 9, z: 3 });
+    await tapGround(page, { x: 2, z: 16 });
 
-  await expectSameSpot(page, saved);
+    await expectSameSpot(page, saved);
+  });
 });
 
 test('reference points restore the house despite 20° of compass error', async ({ page }) => {

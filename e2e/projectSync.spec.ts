@@ -1,9 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Project } from '../frontend/types/project';
+import { getButton, openModelInAr, placeHouse, saveProject } from './support/ar';
 import { API_ORIGIN } from './support/environment';
 import { listProjectFiles, seedProject } from './support/seedProject';
-import { createUniqueEmail, signIn } from './support/signIn';
+import { createUniqueEmail, getSessionHeaders, signIn } from './support/signIn';
 import { expect, skipOnboarding, test as baseTest } from './support/test';
 
 const EMPTY_STATE = 'Place a house to start your first project';
@@ -64,11 +65,10 @@ async function deleteProject(page: Page) {
     .click();
 }
 
-test('acceptance check 12: deleting a project removes it and both photos from the server', async ({
-  page,
-}) => {
+test('Acceptance check 12: delete project', async ({ page }) => {
   const project = await seedProject(page, { photoCount: 2 });
   await openSyncedProject(page, createUniqueEmail(), project.id);
+  expect(await listProjectFiles(page, project.id)).toHaveLength(2);
   expect(await countServerFiles(project.id)).toBe(2);
   await page.goto('/projects');
 
@@ -77,6 +77,38 @@ test('acceptance check 12: deleting a project removes it and both photos from th
   await expect(page.getByText(EMPTY_STATE)).toBeVisible();
   expect(await listProjectFiles(page, project.id)).toEqual([]);
   await waitUntilServerFilesAreDeleted(project.id);
+  const response = await page.request.get(`${API_ORIGIN}/api/v1/projects`, {
+    headers: await getSessionHeaders(page),
+  });
+  expect(await response.json()).toMatchObject({ items: [] });
+});
+
+test('a video recorded in AR plays on a second phone', async ({ page, secondPhone }) => {
+  const email = createUniqueEmail();
+  await signIn(page, email);
+  await openModelInAr(page);
+  await placeHouse(page);
+  await saveProject(page, 'Lake house');
+  await getButton(page, 'Photo/Video').click();
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await getButton(page, 'Start recording').click();
+  // Under software rendering, the encoder takes several seconds to start.
+  await expect(page.getByText(/^[1-4]\d s left$/)).toBeVisible();
+  await getButton(page, 'Stop recording').click();
+  await getButton(page, 'Attach to project').click();
+  await expect(getButton(page, 'Start recording')).toBeVisible();
+  await page.goto('/projects');
+  await page.getByRole('button', { name: /^Lake house, / }).click();
+  await expect(page.getByText(SYNCED_STATE)).toBeVisible();
+
+  await openSyncedProject(secondPhone, email, page.url().split('/').at(-1)!);
+  await getButton(secondPhone, 'Video 1').click();
+
+  const video = secondPhone.locator('video');
+  await video.evaluate((element: HTMLVideoElement) => element.play());
+  await expect
+    .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
+    .toBeGreaterThan(1);
 });
 
 test('a second phone receives a project with its pool, anchor record and photos', async ({

@@ -3,9 +3,7 @@ import { expect, test } from './support/test';
 
 const EMPTY_STATE = 'Place a house to start your first project';
 
-test('acceptance check 12: deleting a project removes it and both photos from the phone', async ({
-  page,
-}) => {
+test('without an account, deleting a project removes it and both photos from the phone', async ({ page }) => {
   const project = await seedProject(page, { photoCount: 2 });
   await page.goto('/projects');
   await page.getByRole('button', { name: /^Lake house, / }).click();

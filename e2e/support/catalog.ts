@@ -29,6 +29,8 @@ export async function searchCatalog(page: Page, text: string) {
 export async function selectForComparison(page: Page, names: string[]) {
   for (const name of names) {
     await searchCatalog(page, name);
+    // The search replaces the cards, which cancels a press that began on the unfiltered list.
+    await page.getByText('1 home', { exact: true }).waitFor();
     await page.getByRole('checkbox', { name: `Compare ${name}` }).click();
   }
   await page.getByRole('button', { name: 'Compare', exact: true }).click();
