@@ -6,9 +6,12 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { ArViewProps } from '../native/adapters/ar';
 import type { PermissionStatus } from '../native/adapters/camera';
 import type { DeviceAdapters } from '../native/deviceAdapters';
-import type { RootStackParamList, ScreenProps } from '../navigation/routes';
+import type { RootStackParamList } from '../navigation/routes';
+import { i18n } from '../services/i18n';
 import { createProjectActions } from '../services/projects/projectActions';
 import { queryClient } from '../services/queryClient';
+import { createSyncState } from '../services/sync/syncState';
+import { useProjectStore } from '../stores/projectStore';
 import { createCamera, getRayToGround, GROUND_Y } from '../testing/arFixtures';
 import { createMemoryFiles } from '../testing/createMemoryFiles';
 import { createDownloadableModel, createProjectFields, resetProjectStore } from '../testing/projectBuilders';
@@ -21,15 +24,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const VIDEO = { uri: 'file:///video.mp4', mimeType: 'video/mp4' };
 
-function Launcher({ navigation }: ScreenProps<'Compare'>) {
-  return <Button title="Open" onPress={() => navigation.navigate('ArPlacement', { modelId: 'model-1' })} />;
-}
-
 async function openScreen({
   isSupported = true,
   cameraPermission = 'granted' as PermissionStatus,
   recordingPermission = 'granted' as PermissionStatus,
   files = createMemoryFiles(),
+  params = { modelId: 'model-1' } as RootStackParamList['ArPlacement'],
 } = {}) {
   const handle = {
     getRay: getRayToGround,
@@ -67,7 +67,11 @@ async function openScreen({
   renderWithProviders(
     <Profiler id="app" onRender={onCommit}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Compare" component={Launcher} />
+        <Stack.Screen name="Compare">
+          {({ navigation }) => (
+            <Button title="Open" onPress={() => navigation.navigate('ArPlacement', params)} />
+          )}
+        </Stack.Screen>
         <Stack.Screen name="ArPlacement" component={ArPlacementScreen} />
       </Stack.Navigator>
     </Profiler>,
@@ -231,4 +235,14 @@ test('leaving with a placed house asks first', async () => {
   await pressButton('Back');
   await pressButton('Leave');
   expect(screen.queryByText('Camera picture')).toBeNull();
+});
+
+test("a link does not open another account's project", async () => {
+  const files = createMemoryFiles();
+  const project = await createProjectActions(files).saveProject(createProjectFields(files));
+  useProjectStore.setState({ projects: [{ ...project, sync: createSyncState('another-account') }] });
+
+  await openScreen({ files, params: { projectId: project.id } });
+
+  expect(await screen.findByText(i18n.t('projects.missingTitle'))).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { ErrorState, Header, Screen } from '../components/ui';
 import { useModel } from '../hooks/catalog/useModel';
 import { useFileUri } from '../hooks/useFileUri';
 import type { ScreenProps } from '../navigation/routes';
-import { getProject, useProjectStore } from '../stores/projectStore';
+import { useProject, useProjectStore } from '../stores/projectStore';
 
 function NewPlacement({ modelId }: { modelId: string }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ function NewPlacement({ modelId }: { modelId: string }): ReactElement {
 
 function SavedPlacement({ projectId }: { projectId: string }): ReactElement {
   // A snapshot, so that a change from another device cannot end the session.
-  const [project] = useState(() => getProject(projectId));
+  const [project] = useState(useProject(projectId));
   const photoPath = project?.imagePaths.referencePhoto;
   const photoUri = useFileUri(photoPath);
 

@@ -1,5 +1,5 @@
 import { createMemoryFiles } from '../testing/createMemoryFiles';
-import { downloadFile } from './fileTransfer';
+import { downloadFile, uploadFile } from './fileTransfer';
 
 const FILE_BYTES = 5_000_000;
 const BYTES_PER_SECOND = 125_000;
@@ -52,5 +52,21 @@ describe('downloadFile', () => {
     const files = createSlowFiles(1_000_000);
     await runDownload(files);
     expect(files.contents.size).toBe(0);
+  });
+});
+
+describe('uploadFile', () => {
+  it('sends nothing when its signal is already aborted', async () => {
+    const files = createMemoryFiles();
+    const controller = new AbortController();
+    controller.abort();
+
+    const upload = uploadFile(files, 'post', '/media', {
+      sourceUri: 'file:///a.jpg',
+      signal: controller.signal,
+    });
+
+    await expect(upload).rejects.toThrow('aborted');
+    expect(files.upload).not.toHaveBeenCalled();
   });
 });

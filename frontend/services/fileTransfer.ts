@@ -21,6 +21,8 @@ async function runWithStallTimeout<Result>(
   request: TransferRequest,
   transfer: (options: TransferOptions) => Promise<Result>,
 ): Promise<Result> {
+  // A listener that is added after the abort is never called.
+  if (request.signal?.aborted) throw new Error('The transfer was aborted before it started');
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);

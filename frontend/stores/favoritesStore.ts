@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ModelSummary } from '../types/catalog';
+import { showErrorToast } from '../utils/showErrorToast';
 import { toModelSummary } from '../utils/toModelSummary';
 
 interface Favorites {
@@ -22,12 +23,21 @@ export function useIsFavorite(modelId: string): boolean {
   return useFavoritesStore(({ models }) => models.some(({ id }) => id === modelId));
 }
 
-export function removeFavorite(modelId: string): void {
-  useFavoritesStore.setState(({ models }) => ({ models: models.filter(({ id }) => id !== modelId) }));
+/** Never rejects: a failed write shows as a toast. */
+async function updateFavorites(change: (models: ModelSummary[]) => ModelSummary[]): Promise<void> {
+  // After a failed read at start-up the list is empty, and writing it would erase the stored one.
+  if (!useFavoritesStore.persist.hasHydrated()) await useFavoritesStore.persist.rehydrate();
+  try {
+    await useFavoritesStore.setState(({ models }) => ({ models: change(models) }));
+  } catch (error) {
+    showErrorToast(error);
+  }
 }
 
-export function addFavorite(model: ModelSummary): void {
-  useFavoritesStore.setState(({ models }) => ({
-    models: [toModelSummary(model), ...models.filter(({ id }) => id !== model.id)],
-  }));
+export function removeFavorite(modelId: string): Promise<void> {
+  return updateFavorites((models) => models.filter(({ id }) => id !== modelId));
+}
+
+export function addFavorite(model: ModelSummary): Promise<void> {
+  return updateFavorites((models) => [toModelSummary(model), ...models.filter(({ id }) => id !== model.id)]);
 }

@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArSession } from '../../contexts/ArSessionContext';
 import type { MediaInput } from '../../services/projects/projectActions';
+import { getCopyName } from '../../services/sync/conflictCopy';
+import { haveSameFields } from '../../services/sync/syncState';
 import { beginSaving, fitPlotToHouse, markSaved } from '../../stores/ar/savingActions';
 import { getProject } from '../../stores/projectStore';
 import { showToast } from '../../stores/toastStore';
@@ -44,15 +46,29 @@ export function useProjectSaving(model: ModelDetail, initialProject: Project | n
     }
   }
 
+  /** Undefined keeps the photo of `storedProject`. A copy needs its own, unless the other edit replaced the file. */
+  function getPhotoUriToSave(storedProject: Project | undefined, isCopy: boolean): string | null | undefined {
+    const { referencePhotoUri } = store.getState();
+    if (referencePhotoUri !== savedPhotoUriRef.current) return referencePhotoUri;
+    if (!isCopy) return undefined;
+    const isPhotoKept = storedProject?.imagePaths.referencePhoto === project?.imagePaths.referencePhoto;
+    return isPhotoKept ? referencePhotoUri : null;
+  }
+
   const save = useMutation({
     async mutationFn(details: ProjectDetails) {
       if (!project) fitPlotToHouse(store);
       const { sun, placement, pool, plotHeadingDeg, anchor, referencePhotoUri } = store.getState();
       if (!sun) throw new Error('Saving requires the location of the plot');
 
+      // Sync may have stored another phone's edit since this screen opened. Both edits survive.
+      const storedProject = project ? getProject(project.id) : undefined;
+      const isCopy =
+        project !== null && storedProject !== undefined && !haveSameFields(project, storedProject);
       const savedProject = await saveProject({
-        id: project?.id,
+        id: isCopy ? undefined : project?.id,
         ...details,
+        name: isCopy ? getCopyName(details.name) : details.name,
         ...sun.location,
         ...placement,
         plotHeadingDeg,
@@ -61,14 +77,15 @@ export function useProjectSaving(model: ModelDetail, initialProject: Project | n
         anchor,
         imageUris: {
           thumbnail: thumbnail.data,
-          referencePhoto: referencePhotoUri === savedPhotoUriRef.current ? undefined : referencePhotoUri,
+          referencePhoto: getPhotoUriToSave(storedProject, isCopy),
         },
       });
       savedPhotoUriRef.current = referencePhotoUri;
       setProject(savedProject);
       await addPendingMedia(savedProject.id);
       markSaved(store);
-      showToast(t('ar.save.saved'));
+      if (isCopy) showToast(t('sync.conflict', { name: savedProject.name }), 'info');
+      else showToast(t('ar.save.saved'));
     },
   });
 

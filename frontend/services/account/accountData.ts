@@ -25,7 +25,9 @@ export function getAccountQueryKey(accountId: string | undefined): readonly unkn
 /** Options for a mutation whose variables hold a code or personal data, which must not outlive its screen. */
 export const PRIVATE_MUTATION = { gcTime: 0 };
 
+/** Also true while the queue is unreadable, so that its jobs are never removed without a warning. */
 export function hasUnsentWork(accountId: string): boolean {
+  if (!jobQueue.store.isLoaded) return true;
   const hooks = [...signOutHooks];
   const coveredKinds = hooks.flatMap((hook) => hook.coveredJobKinds ?? []);
   return (

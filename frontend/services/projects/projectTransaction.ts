@@ -1,6 +1,7 @@
 import type { FilesAdapter, StoragePath } from '../../native/adapters/files';
 import { getProject, useProjectStore } from '../../stores/projectStore';
 import type { Project, ProjectMedia } from '../../types/project';
+import { createMutex } from '../../utils/createMutex';
 import { pinModelVersion, unpinOtherModelVersions } from '../modelCache';
 import { copyProjectFile, deleteUnreferencedFiles, listProjectDirectoryIds } from './projectFiles';
 import { deleteProjectRecord, readProjectRecords, writeProjectRecord } from './projectRecords';
@@ -12,7 +13,7 @@ export type ImportFile = (
   fileId?: string,
 ) => Promise<StoragePath>;
 
-let lastTask: Promise<unknown> = Promise.resolve();
+const runExclusively = createMutex();
 
 /**
  * Reads the stored projects once, then deletes in the background what an interrupted change left behind.
@@ -58,12 +59,6 @@ export function runProjectTransaction<Result extends Project | undefined>(
       await deleteUnusedFiles(files, projectId);
     }
   });
-}
-
-function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
-  lastTask = Promise.allSettled([result]);
-  return result;
 }
 
 async function readStoredProjects(): Promise<void> {

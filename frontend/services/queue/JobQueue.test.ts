@@ -182,3 +182,27 @@ test('rejects enqueueJob when storage is full, and accepts the next job', async 
 
   expect(queue.store.getJobs()).toMatchObject([{ key: 'b' }]);
 });
+
+test('a corrupt stored job does not block the others', async () => {
+  const { queue, storage, enqueueJob, getSentPayloads } = createQueue();
+  await storage.setItem('queue.v1:ana:send:corrupt', '{"id":');
+  queue.setSession(ANA);
+
+  await enqueueJob('a');
+  await flushPromises();
+
+  expect(getSentPayloads()).toEqual(['a']);
+});
+
+test('reads the stored jobs again after a failed read', async () => {
+  const { storage, enqueueJob } = createQueue();
+  await enqueueJob('a');
+  jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  const { queue, getSentPayloads } = createQueue(storage);
+  await expect(queue.store.loadJobs()).rejects.toThrow('SQLITE_BUSY');
+
+  queue.setSession(ANA);
+  await flushPromises();
+
+  expect(getSentPayloads()).toEqual(['a']);
+});

@@ -67,6 +67,8 @@ export class JobQueue {
   }
 
   retryJobs(): void {
+    // After another failed read, the next call tries again.
+    if (!this.store.isLoaded) this.store.loadJobs().catch(() => undefined);
     this.retryTimers.forEach((timer) => clearTimeout(timer));
     this.retryTimers.clear();
     this.startRunnableJobs();

@@ -1,8 +1,18 @@
 import { createStore } from 'zustand/vanilla';
+import { createMutex } from '../../utils/createMutex';
 import { DeviceStorageError } from '../DeviceStorageError';
 import type { JobInput, KeyValueStorage, QueuedJob } from './types';
 
 const STORAGE_KEY_PREFIX = 'queue.v1:';
+
+/** Returns null for a corrupt entry, which stays on disk and must not block the other jobs. */
+function parseJob(json: string | null): QueuedJob | null {
+  try {
+    return JSON.parse(json ?? 'null');
+  } catch {
+    return null;
+  }
+}
 
 /**
  * Keeps the queued jobs on disk, one storage entry each, and mirrors them in `state`.
@@ -11,9 +21,10 @@ const STORAGE_KEY_PREFIX = 'queue.v1:';
 export class JobStore {
   /** The jobs of every account, in ascending sequence. */
   readonly state = createStore<{ jobs: QueuedJob[] }>(() => ({ jobs: [] }));
-  private lastChange: Promise<unknown> = Promise.resolve();
+  /** False until a read has succeeded; `state` is then empty whatever the disk holds. */
+  isLoaded = false;
+  private readonly runExclusively = createMutex();
   private lastRevision = 0;
-  private isLoaded = false;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -79,7 +90,7 @@ export class JobStore {
   private async readJobs(): Promise<void> {
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
     const entries = await this.storage.multiGet(keys);
-    const jobs = entries.flatMap(([, json]) => (json ? [JSON.parse(json) as QueuedJob] : []));
+    const jobs = entries.flatMap(([, json]) => parseJob(json) ?? []);
     this.lastRevision = Math.max(0, ...jobs.map((job) => job.revision));
     this.isLoaded = true;
     this.setJobs(jobs);
@@ -90,12 +101,9 @@ export class JobStore {
   }
 
   private applyChange<Result>(change: () => Promise<Result>): Promise<Result> {
-    const result = this.lastChange.then(async () => {
+    return this.runExclusively(async () => {
       if (!this.isLoaded) await this.readJobs();
       return change();
     });
-    // The caller receives the failure through `result`; later changes must still run.
-    this.lastChange = result.catch(() => undefined);
-    return result;
   }
 }

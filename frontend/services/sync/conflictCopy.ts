@@ -11,7 +11,7 @@ import {
   type AccountProject,
 } from './syncState';
 
-function getCopyName(name: string): string {
+export function getCopyName(name: string): string {
   const suffix = ` ${i18n.t('sync.copySuffix')}`;
   // Cutting an emoji in half would leave its first UTF-16 code unit.
   return name.slice(0, PROJECT_NAME_MAX_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '') + suffix;

@@ -64,7 +64,7 @@ function getImageId({ imagePaths, sync }: AccountProject, name: ProjectImageName
   return baseId !== null && sync.fileStates[baseId] ? null : baseId;
 }
 
-export function getSyncedFields(project: AccountProject): SyncedFields {
+function getEditableFields(project: Project): Omit<SyncedFields, 'thumbnailId' | 'referencePhotoId'> {
   const { name, plotLabel, lat, lng, timeZone, plotWidthM, plotDepthM, plotHeadingDeg } = project;
   const { headingDeg, offsetX, offsetZ, elevationM, pool, anchor, model } = project;
   return {
@@ -72,9 +72,20 @@ export function getSyncedFields(project: AccountProject): SyncedFields {
     ...{ headingDeg, offsetX, offsetZ, elevationM, pool },
     anchor: anchor && { ...anchor },
     modelVersionId: model.version.id,
+  };
+}
+
+export function getSyncedFields(project: AccountProject): SyncedFields {
+  return {
+    ...getEditableFields(project),
     thumbnailId: getImageId(project, 'thumbnail'),
     referencePhotoId: getImageId(project, 'referencePhoto'),
   };
+}
+
+/** Ignores images, photos and videos, which arrive separately from an edit. */
+export function haveSameFields(first: Project, second: Project): boolean {
+  return JSON.stringify(getEditableFields(first)) === JSON.stringify(getEditableFields(second));
 }
 
 export function hasChangedFields(project: AccountProject): boolean {
