@@ -1,6 +1,7 @@
 import { createLayout, createRectangle } from '../testing/tourFixtures';
 import { getAngleDifference } from './angles';
-import { getEntranceFloorIndex, WalkableFloor } from './WalkableFloor';
+import { getEntranceFloorIndex } from './floors';
+import { WalkableFloor } from './WalkableFloor';
 import { moveWalker } from './walking';
 
 const garden = { groundElevationM: 0, poolPolygon: createRectangle(-12, -2, -8, 2) };

@@ -1,5 +1,6 @@
 import { getPolygonBounds, isPointInPolygon } from '../../backend/src/rules/groundPolygon';
 import { getBearingVector } from './angles';
+import { getEntranceFloorIndex } from './floors';
 import type { GroundPoint } from './types';
 import { addPoints } from './vectors';
 import { moveWalker, WALKER_RADIUS_M } from './walking';
@@ -37,12 +38,6 @@ const BEARING_COUNT = 24;
 const MAX_VIEW_DISTANCE_M = 8;
 const DOOR_SEARCH_STEP_M = 0.1;
 const DOOR_PROBE_DEPTH_M = 0.7;
-
-/** Returns the floor that is entered from the garden, which is not the first in a house with a basement. */
-export function getEntranceFloorIndex({ floors }: HouseLayout): number {
-  const heightsM = floors.map((floor) => Math.abs(floor.elevationM));
-  return heightsM.indexOf(Math.min(...heightsM));
-}
 
 /** Where a walker can stand and go on one floor. Only the entrance floor continues into the garden. */
 export class WalkableFloor {

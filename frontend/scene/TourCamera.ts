@@ -1,10 +1,11 @@
 import { MathUtils } from 'three';
 
 import { isPointInPolygon } from '../../backend/src/rules/groundPolygon';
+import { getEntranceFloorIndex } from '../geometry/floors';
 import { getModelToPlot, invertTransform, transformGroundPoint } from '../geometry/frames';
 import { intersectGround, type Ray } from '../geometry/rays';
 import type { GroundPoint } from '../geometry/types';
-import { getEntranceFloorIndex, type WalkableFloor } from '../geometry/WalkableFloor';
+import { type WalkableFloor } from '../geometry/WalkableFloor';
 import { interpolateCamera, type CameraView } from './cameraView';
 import type { OrbitRig } from './OrbitRig';
 import { createOrbitRig, createWalkableFloor, getSiteRangeM, type TourSite } from './tourSite';

@@ -18,6 +18,7 @@ import { useDeviceAdapters } from '../contexts/DeviceAdaptersContext';
 import { useFormatters } from '../hooks/useFormatters';
 import { clearModelCache, getModelStorageUsage, MAX_CACHE_BYTES } from '../services/modelCache';
 import { confirmAction } from '../stores/dialogStore';
+import { showErrorToast } from '../utils/showErrorToast';
 
 export function DownloadsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function DownloadsScreen(): ReactElement {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await clearModelCache(files).finally(refetch);
+    if (isConfirmed) await clearModelCache(files).catch(showErrorToast).finally(refetch);
   }
 
   return (

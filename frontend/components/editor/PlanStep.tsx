@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditorMutation } from '../../hooks/console/useEditorModel';
 import { requestApi } from '../../services/apiClient';
 import { isImportRunning } from '../../utils/editorSteps';
+import { getPlanLabel } from '../../utils/getPlanLabel';
 import { ChipGroup } from '../console/ChipGroup';
 import { PrivateImage } from '../console/PrivateImage';
 import { Button, createThemedStyles, ListGroup, ListRow, Notice, radii } from '../ui';
@@ -21,19 +22,15 @@ export function PlanStep({ model, draft, uploads }: StepProps): ReactElement {
   );
   const { version, planImage } = model;
   const planUrls = planImage ? [planImage.url] : (version?.planImageUrls ?? []);
-  const floorOptions = planUrls.map((_url, index) => ({
-    value: index,
-    label: index === 0 ? t('modelDetail.groundFloor') : t('modelDetail.upperFloor', { number: index + 1 }),
-  }));
 
   return (
     <>
       <ImportStatus model={model} draft={draft} />
       <UploadStatus upload={uploads.plan} />
-      {planUrls.length > 1 && (
+      {version && planUrls.length > 1 && (
         <ChipGroup
           label={t('editor.plan.floor')}
-          options={floorOptions}
+          options={planUrls.map((_url, value) => ({ value, label: getPlanLabel(version.manifest, value) }))}
           value={floorIndex}
           onChange={setFloorIndex}
         />

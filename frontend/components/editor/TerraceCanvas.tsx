@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Polygon } from 'react-native-svg';
+import { getEntranceFloorIndex } from '../../geometry/floors';
 import type { GroundPoint } from '../../geometry/types';
 import type { ModelVersion } from '../../types/catalog';
 import { PrivateImage } from '../console/PrivateImage';
@@ -32,8 +33,7 @@ export function TerraceCanvas({
   const toMetres = (valuePx: number): number =>
     Math.round(((valuePx / sidePx - 0.5) * sideM) / SNAP_STEP_M) * SNAP_STEP_M;
 
-  const distancesToGroundM = manifest.floors.map(({ elevationM }) => Math.abs(elevationM));
-  const floorIndex = distancesToGroundM.indexOf(Math.min(...distancesToGroundM));
+  const floorIndex = getEntranceFloorIndex(manifest);
   const { minX, minZ, maxX, maxZ } = manifest.floors[floorIndex].planBounds;
   const planFrame = {
     left: toPixels(minX),

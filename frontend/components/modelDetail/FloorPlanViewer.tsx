@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { resolveFileUrl } from '../../services/apiClient';
 import type { ModelDetail } from '../../types/catalog';
+import { getPlanLabel } from '../../utils/getPlanLabel';
 import { getPlanUrls } from '../../utils/getPlanUrls';
 import { Chip, createThemedStyles, Row, spacing } from '../ui';
 import { ZoomableView } from './ZoomableView';
@@ -37,11 +38,7 @@ export function FloorPlanViewer({
             <Chip
               key={url}
               role="radio"
-              label={
-                index === 0
-                  ? t('modelDetail.groundFloor')
-                  : t('modelDetail.upperFloor', { number: index + 1 })
-              }
+              label={getPlanLabel(model.version.manifest, index)}
               isSelected={index === floorIndex}
               onPress={() => setFloorIndex(index)}
             />

@@ -47,10 +47,12 @@ function useUpload(model: EditorModel, target: UploadTarget, saveSpecs: () => Pr
     async mutationFn(signal: AbortSignal) {
       setErrorMessage(null);
       const sources = await pickSources();
+      if (sources.length === 0) return;
+      setProgress(0);
+      // The import finds the file's unit from the saved footprint. A later call would undo newer edits.
+      await saveSpecs();
       for (const [index, source] of sources.entries()) {
         setProgress(index / sources.length);
-        // The import finds the file's unit from the saved footprint.
-        await saveSpecs();
         const savedModel = await uploadFile(files, 'post', `/company/models/{id}/${target}`, {
           ...source,
           path: { id: model.id },

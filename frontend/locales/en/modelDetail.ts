@@ -4,7 +4,6 @@ export const modelDetail = {
   photoOf: '{{name}}, photo {{number}}',
   nextPhoto: 'Next photo',
   planOf: 'Floor plan of {{name}}',
-  groundFloor: 'Ground floor',
   upperFloor: 'Floor {{number}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

@@ -4,7 +4,6 @@ export const modelDetail = {
   photoOf: '{{name}}, foto {{number}}',
   nextPhoto: 'Foto siguiente',
   planOf: 'Plano de {{name}}',
-  groundFloor: 'Planta baja',
   upperFloor: 'Planta {{number}}',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
