@@ -19,7 +19,6 @@ import { renderWithProviders } from '../testing/renderWithProviders';
 import { ArPlacementScreen } from './ArPlacementScreen';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const VIDEO = { uri: 'file:///video.mp4', mimeType: 'video/mp4' };

@@ -12,6 +12,7 @@ import { IconButton, shadows, spacing } from '../components/ui';
 import { useNearbyCompanies } from '../hooks/companies/useNearbyCompanies';
 import { useDeviceLocation } from '../hooks/location/useDeviceLocation';
 import type { Place } from '../hooks/location/usePlaceSearch';
+import { loadNextPage } from '../utils/loadNextPage';
 
 const SEARCH_BAR_HEIGHT = 50 + 2 * spacing.sm;
 const SHEET_HEIGHT_FRACTION = 0.37;
@@ -74,9 +75,7 @@ export function CompaniesScreen(): ReactElement {
         placeholder={renderPlaceholder()}
         onSelect={setSelectedId}
         onOpen={(companyId) => navigation.navigate('CompanyProfile', { companyId })}
-        onEndReached={() =>
-          query.hasNextPage && !query.isFetching && !query.isError && void query.fetchNextPage()
-        }
+        onEndReached={() => loadNextPage(query)}
       />
       <View style={[styles.search, { top: safeArea.top + spacing.sm }]}>
         <PlaceSearch

@@ -11,6 +11,7 @@ import { useInbox } from '../hooks/console/useInbox';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { ScreenProps } from '../navigation/routes';
+import { loadNextPage } from '../utils/loadNextPage';
 
 const FILTERS = ['all', 'sent', 'contacted', 'closed'] as const;
 
@@ -78,9 +79,7 @@ export function ConsoleInboxScreen({ route }: ScreenProps<'ConsoleInbox'>): Reac
           <View style={(inbox.data || hasFailed) && styles.emptyState}>{renderEmptyState()}</View>
         }
         ListFooterComponent={renderFooter()}
-        onEndReached={() =>
-          inbox.hasNextPage && !inbox.isFetching && !hasFailed && void inbox.fetchNextPage()
-        }
+        onEndReached={() => loadNextPage(inbox)}
         // A new request is inserted at the top, and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.lg + bottomInset }}

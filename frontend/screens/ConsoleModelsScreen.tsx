@@ -8,10 +8,10 @@ import { QueryScreen } from '../components/console/QueryScreen';
 import { FilterBar } from '../components/console/ChipGroup';
 import { Button, EmptyState, Header, Screen } from '../components/ui';
 import { useCompanyModels, useInboxSummary } from '../hooks/console/useCompanyData';
-import { showErrorToast } from '../hooks/console/useConsoleQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { ScreenProps } from '../navigation/routes';
 import { requestApi } from '../services/apiClient';
+import { showErrorToast } from '../utils/showErrorToast';
 
 const FILTERS = ['all', 'published', 'draft', 'archived'] as const;
 

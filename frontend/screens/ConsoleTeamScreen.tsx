@@ -6,12 +6,13 @@ import { InviteForm } from '../components/console/InviteForm';
 import { QueryScreen } from '../components/console/QueryScreen';
 import { AppText, Button, Header, IconButton, ListGroup, ListRow, Screen } from '../components/ui';
 import { useTeam } from '../hooks/console/useCompanyData';
-import { showErrorToast, useConsoleMutation } from '../hooks/console/useConsoleQuery';
+import { useConsoleMutation } from '../hooks/console/useConsoleQuery';
 import { useFormatters } from '../hooks/useFormatters';
 import type { ScreenProps } from '../navigation/routes';
 import { requestApi } from '../services/apiClient';
 import { confirmAction } from '../stores/dialogStore';
 import { useUser } from '../stores/sessionStore';
+import { showErrorToast } from '../utils/showErrorToast';
 
 const deleteMember = (id: string): Promise<void> =>
   requestApi('delete', '/company/members/{id}', { path: { id } });

@@ -20,7 +20,8 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       gcTime: Infinity,
     },
-    mutations: { networkMode: 'always' },
+    // A mutation's variables can hold a sign-in code or personal data, which must not outlive its screen.
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 

@@ -30,7 +30,7 @@ async function updateFavorites(change: (models: ModelSummary[]) => ModelSummary[
   try {
     await useFavoritesStore.setState(({ models }) => ({ models: change(models) }));
   } catch (error) {
-    showErrorToast(error);
+    showErrorToast(error as Error);
   }
 }
 

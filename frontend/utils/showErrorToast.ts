@@ -1,6 +1,6 @@
 import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from './getErrorMessage';
 
-export function showErrorToast(error: unknown): void {
+export function showErrorToast(error: Error): void {
   showToast(getErrorMessage(error), 'error');
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { PRIVATE_MUTATION } from '../../services/account/accountData';
 import { storeUser } from '../../services/account/session';
 import { requestApi } from '../../services/apiClient';
 import { useIsSignedIn } from '../../stores/sessionStore';
@@ -32,7 +31,6 @@ export function ProfileSheet({ user, isOpen, onClose }: ProfileSheetProps): Reac
     values: { displayName: user.displayName, phone: user.phone ?? '' },
   });
   const save = useMutation({
-    ...PRIVATE_MUTATION,
     mutationFn: async ({ displayName, phone }: z.infer<typeof formSchema>) =>
       storeUser(await requestApi('patch', '/me', { body: { displayName, phone: phone || null } })),
     onSuccess() {

@@ -6,10 +6,9 @@ import { getModelQuery } from '../../hooks/catalog/useModel';
 import { useModelList } from '../../hooks/catalog/useModelList';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { showToast } from '../../stores/toastStore';
 import type { ModelDetail } from '../../types/catalog';
 import { NO_FILTERS, toModelQuery } from '../../utils/catalogFilters';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 import {
   AppText,
   Button,
@@ -42,7 +41,7 @@ function ModelChoices({ modelId, onSelect, onClose }: ModelChoicesProps): ReactE
       onSelect(model);
       onClose();
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

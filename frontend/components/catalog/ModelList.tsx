@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ModelListResult } from '../../hooks/catalog/useModelList';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { ModelSummary } from '../../types/catalog';
+import { loadNextPage } from '../../utils/loadNextPage';
 import { spacing } from '../ui';
 import { CompareBar } from './CompareBar';
 import { ModelCard } from './ModelCard';
@@ -45,10 +46,6 @@ export function ModelList({
     [openModel],
   );
 
-  function loadNextPage(): void {
-    if (result.hasNextPage && !result.isFetching && !result.isError) void result.fetchNextPage();
-  }
-
   return (
     <>
       <FlashList
@@ -64,7 +61,7 @@ export function ModelList({
             <ModelListFooter result={result} hasModels={models !== undefined} errorAction={errorAction} />
           )
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(result)}
         onEndReachedThreshold={2}
         // A new sort order must start at its top, not follow the card that was visible.
         maintainVisibleContentPosition={{ disabled: true }}

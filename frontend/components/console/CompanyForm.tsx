@@ -10,7 +10,7 @@ import {
   MAX_WEBSITE_LENGTH,
 } from '../../../backend/src/rules/console';
 import { useConsoleMutation } from '../../hooks/console/useConsoleQuery';
-import { useFormExit } from '../../hooks/console/useLeaveGuard';
+import { useFormExit } from '../../hooks/console/useFormExit';
 import { requestApi } from '../../services/apiClient';
 import { confirmAction } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';

@@ -5,7 +5,7 @@ import { MAX_REGION_NAME_LENGTH } from '../../../backend/src/rules/console';
 import { findPolygonProblem, MAX_REGION_VERTEX_COUNT } from '../../../backend/src/rules/polygonValidity';
 import type { Coordinates } from '../../geometry/sunPosition';
 import { useConsoleMutation } from '../../hooks/console/useConsoleQuery';
-import { useFormExit } from '../../hooks/console/useLeaveGuard';
+import { useFormExit } from '../../hooks/console/useFormExit';
 import { useDeviceLocation } from '../../hooks/location/useDeviceLocation';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { requestApi } from '../../services/apiClient';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../hooks/console/useConsoleQuery';
 import { useEditorMutation } from '../../hooks/console/useEditorModel';
 import { requestApi } from '../../services/apiClient';
 import { confirmAction } from '../../stores/dialogStore';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { ListGroup, ListRow } from '../ui';
 import type { StepProps } from './stepProps';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPEC_RANGES } from '../../../backend/src/rules/console';
-import { showErrorToast } from '../../hooks/console/useConsoleQuery';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { AppText, Button, Icon, Row } from '../ui';
 import type { StepProps } from './stepProps';
 

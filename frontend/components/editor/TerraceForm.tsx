@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findPolygonProblem } from '../../../backend/src/rules/polygonValidity';
 import type { GroundPoint } from '../../geometry/types';
-import { useFormExit } from '../../hooks/console/useLeaveGuard';
+import { useFormExit } from '../../hooks/console/useFormExit';
 import { useReimport } from '../../hooks/console/useReimport';
 import type { ModelVersion } from '../../types/catalog';
 import type { EditorModel } from '../../types/console';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
-import { showErrorToast } from '../../hooks/console/useConsoleQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ApiSchemas } from '../../types/apiOperations';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { AppText, Button, Card, Sheet } from '../ui';
 
 interface UploadLinkSheetProps {

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RequestActions } from '../../hooks/quotes/useRequestActions';
-import { ApiError } from '../../services/ApiError';
 import type { RequestItem } from '../../services/quotes/requestItems';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { getErrorCodeMessage } from '../../utils/getErrorMessage';
 import {
   AppText,
   Badge,
@@ -58,12 +57,7 @@ export function RequestCard({ request, actions, onOpenDetails }: RequestCardProp
           </Row>
           <AppText color="textSecondary">{request.companyName}</AppText>
         </View>
-        {rejection && (
-          <Notice
-            tone="danger"
-            message={getErrorMessage(new ApiError(422, { ...rejection, message: rejection.code }))}
-          />
-        )}
+        {rejection && <Notice tone="danger" message={getErrorCodeMessage(rejection.code)} />}
         {status === 'waiting' && (
           <AppText variant="caption" color="textSecondary">
             {t('quotes.list.waitingHint')}

@@ -8,6 +8,7 @@ import { useRequests } from '../../hooks/quotes/useRequests';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { jobQueue } from '../../services/queue/appQueue';
 import { refreshQuoteList } from '../../services/quotes/quoteList';
+import { loadNextPage } from '../../utils/loadNextPage';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { Button, EmptyState, ErrorState, OfflineBanner, Sheet, spacing } from '../ui';
 import { RequestCard, RequestCardSkeleton } from './RequestCard';
@@ -88,9 +89,7 @@ export function RequestList({ accountId }: { accountId: string }): ReactElement 
               />
             ) : null
           }
-          onEndReached={() =>
-            query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()
-          }
+          onEndReached={() => loadNextPage(query)}
           // A new request is added at the top and must come into view.
           maintainVisibleContentPosition={{ disabled: true }}
           {...pullToRefresh}

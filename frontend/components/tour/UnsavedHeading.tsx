@@ -20,7 +20,6 @@ export function UnsavedHeading({ project, headingDeg, onReset }: UnsavedHeadingP
   const { updateProject } = useProjectActions();
   const { mutate: saveHeading, isPending } = useMutation({
     mutationFn: () => updateProject(project.id, { headingDeg }),
-    gcTime: 0,
     onSuccess: () => showToast(t('sunHours.orientation.saved')),
     onError: () => showToast(t('sunHours.orientation.saveFailed'), 'error'),
   });

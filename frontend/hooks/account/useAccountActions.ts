@@ -7,14 +7,14 @@ import { requestApi } from '../../services/apiClient';
 import { confirmAction } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import type { User } from '../../types/account';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 
 const EXPORT_PATH = 'cache/export/sunplot-data.json';
 
 export type AccountAction = UseMutationResult<void, Error, void>;
 
 function useAccountAction(action: () => Promise<void>): AccountAction {
-  return useMutation({ mutationFn: action, onError: (error) => showToast(getErrorMessage(error), 'error') });
+  return useMutation({ mutationFn: action, onError: showErrorToast });
 }
 
 export function useAccountActions(

@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDeviceAdapters } from '../../contexts/DeviceAdaptersContext';
-import { PRIVATE_MUTATION } from '../../services/account/accountData';
 import { startSession } from '../../services/account/session';
 import {
   getErrorDetails,
@@ -56,12 +55,10 @@ export function useSignInFlow(onSignedIn?: () => void): SignInFlow {
   }
 
   const codeCheck = useMutation({
-    ...PRIVATE_MUTATION,
     mutationFn: async (code: string) => completeSignIn(challenge && (await verifyEmailCode(challenge, code))),
   });
-  const codeRequest = useMutation({ ...PRIVATE_MUTATION, mutationFn: showCodeStep });
+  const codeRequest = useMutation({ mutationFn: showCodeStep });
   const providerSignIn = useMutation({
-    ...PRIVATE_MUTATION,
     mutationFn: async (provider: ProviderName) =>
       provider === 'google' ? signInWithGoogle() : completeSignIn(await requestAppleSignIn(appleSignIn)),
   });

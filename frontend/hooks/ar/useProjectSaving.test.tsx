@@ -11,8 +11,6 @@ import { createProjectFields, resetProjectStore } from '../../testing/projectBui
 import { createProviders } from '../../testing/renderWithProviders';
 import { useProjectSaving } from './useProjectSaving';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-
 const DETAILS = { name: 'Lake house', plotLabel: 'Lot 12', plotWidthM: 30, plotDepthM: 40 };
 
 /** Reopens a saved project, and moves its house to `offsetX` 5. */

@@ -15,7 +15,7 @@ export type ModelListResult = UseInfiniteQueryResult<ModelListData>;
 
 function mergePages({ pages }: InfiniteData<ApiSchemas['ModelPage']>): ModelListData {
   const [{ resultCount, isResultCountCapped }] = pages;
-  return { models: pages.flatMap((page) => page.items), resultCount: resultCount ?? 0, isResultCountCapped };
+  return { models: pages.flatMap((page) => page.items), resultCount, isResultCountCapped };
 }
 
 export function useModelList(query: ModelQuery, isEnabled: boolean = true): ModelListResult {

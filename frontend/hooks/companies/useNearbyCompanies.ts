@@ -14,7 +14,7 @@ function roundCoordinate(valueDeg: number): number {
   return Number(valueDeg.toFixed(3));
 }
 
-function joinPages({ pages }: { pages: ApiSchemas['NearbyCompanyPage'][] }): NearbyCompany[] {
+function mergePages({ pages }: { pages: ApiSchemas['NearbyCompanyPage'][] }): NearbyCompany[] {
   return pages.flatMap(({ items, outlines }) =>
     items.map(({ outlineIndex, ...company }) => ({ ...company, outline: outlines[outlineIndex] })),
   );
@@ -30,13 +30,13 @@ export function useNearbyCompanies(coordinates: Coordinates | null): UseInfinite
     queryFn: point
       ? ({ pageParam, signal }) =>
           requestApi('get', '/companies/near', {
-            query: { ...point, cursor: pageParam ?? undefined },
+            query: { ...point, cursor: pageParam },
             signal,
           })
       : skipToken,
-    initialPageParam: null as string | null,
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: joinPages,
+    select: mergePages,
     meta: PERSISTED_QUERY,
   });
 }

@@ -9,8 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { getAccountQueryKey } from '../../services/account/accountData';
 import { useUser } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 
 export function useConsoleQueryKey(...parts: unknown[]): unknown[] {
   return [...getAccountQueryKey(useUser()?.id), 'console', ...parts];
@@ -32,10 +31,6 @@ export function useConsoleQuery<Data>(
     subscribed: useIsFocused(),
     ...options,
   });
-}
-
-export function showErrorToast(error: Error): void {
-  showToast(getErrorMessage(error), 'error');
 }
 
 /** Stays pending until the visible queries have reloaded. A failure shows as a toast unless `isErrorInline`. */

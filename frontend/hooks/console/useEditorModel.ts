@@ -7,7 +7,8 @@ import {
 import { requestApi } from '../../services/apiClient';
 import type { EditorModel } from '../../types/console';
 import { isImportRunning } from '../../utils/editorSteps';
-import { showErrorToast, useConsoleQuery, useConsoleQueryKey } from './useConsoleQuery';
+import { showErrorToast } from '../../utils/showErrorToast';
+import { useConsoleQuery, useConsoleQueryKey } from './useConsoleQuery';
 
 const POLLING_INTERVAL_MS = 1500;
 

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PRIVATE_MUTATION } from '../../services/account/accountData';
 import { ApiError } from '../../services/ApiError';
 import { jobQueue } from '../../services/queue/appQueue';
 import {
@@ -107,7 +106,6 @@ export function useQuoteForm({ user, model, project, onQueued }: QuoteFormInput)
   }
 
   const sending = useMutation({
-    ...PRIVATE_MUTATION,
     async mutationFn(values: QuoteFormValues) {
       if (!consentAt) return;
       const sharedProject = isProjectShared ? project : undefined;

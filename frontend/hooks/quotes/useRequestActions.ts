@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { PRIVATE_MUTATION } from '../../services/account/accountData';
 import { requestApi } from '../../services/apiClient';
 import { saveQuoteDraft } from '../../services/quotes/quoteForm';
 import { cancelQueuedQuote } from '../../services/quotes/quoteJobs';
@@ -9,7 +8,7 @@ import { refreshQuoteList } from '../../services/quotes/quoteList';
 import type { RequestItem } from '../../services/quotes/requestItems';
 import { confirmAction } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useRequireSignIn } from '../account/useRequireSignIn';
 
 export interface RequestActions {
@@ -17,10 +16,6 @@ export interface RequestActions {
   withdrawRequest: (request: RequestItem) => void;
   discardRequest: (request: RequestItem) => void;
   editRequest: (request: RequestItem) => void;
-}
-
-function showError(error: Error): void {
-  showToast(getErrorMessage(error), 'error');
 }
 
 export function useRequestActions(accountId: string): RequestActions {
@@ -40,12 +35,11 @@ export function useRequestActions(accountId: string): RequestActions {
 
   // Not queued: the user must learn whether the withdrawal came before the company's answer.
   const withdrawal = useMutation({
-    ...PRIVATE_MUTATION,
     mutationFn: async ({ id }: RequestItem) => {
       await requestApi('patch', '/quotes/{id}', { path: { id }, body: { status: 'withdrawn' } });
     },
     onSuccess: () => showToast(t('quotes.withdraw.done')),
-    onError: showError,
+    onError: showErrorToast,
     onSettled: () => refreshQuoteList(accountId),
   });
 
@@ -57,7 +51,7 @@ export function useRequestActions(accountId: string): RequestActions {
       }),
     async discardRequest(request) {
       if (await confirmRemoval('discard', request))
-        await cancelQueuedQuote(accountId, request.id).catch(showError);
+        await cancelQueuedQuote(accountId, request.id).catch(showErrorToast);
     },
     editRequest(request) {
       if (!request.modelId) return;

@@ -22,9 +22,6 @@ export function getAccountQueryKey(accountId: string | undefined): readonly unkn
   return ['account', accountId];
 }
 
-/** Options for a mutation whose variables hold a code or personal data, which must not outlive its screen. */
-export const PRIVATE_MUTATION = { gcTime: 0 };
-
 /** Also true while the queue is unreadable, so that its jobs are never removed without a warning. */
 export function hasUnsentWork(accountId: string): boolean {
   if (!jobQueue.store.isLoaded) return true;

@@ -11,8 +11,6 @@ import { createProjectActions, type ProjectActions, subscribeToProjectChanges } 
 import { PROJECT_KEY_PREFIX, PROJECT_SCHEMA_VERSION } from './projectRecords';
 import { loadProjects, runProjectTransaction } from './projectTransaction';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
 const FIRST_PHOTO = 'file:///tmp/first.png';
 const SECOND_PHOTO = 'file:///tmp/second.png';
 

@@ -3,6 +3,7 @@ import { doesPoolOverlapHouse } from '../../../backend/src/rules/pool';
 import type { FilesAdapter } from '../../native/adapters/files';
 import { getProject } from '../../stores/projectStore';
 import type { Project, ProjectFields, ProjectImageName, ProjectMedia } from '../../types/project';
+import { IMAGE_NAMES } from './projectFiles';
 import { type ImportFile, runProjectTransaction } from './projectTransaction';
 
 export interface SaveProjectInput extends ProjectFields {
@@ -71,7 +72,7 @@ export function createProjectActions(files: FilesAdapter): ProjectActions {
       const id = requestedId !== undefined && getProject(requestedId) ? requestedId : randomUUID();
       return writeProject(id, async (current, importFile) => {
         const imagePaths = { thumbnail: null, referencePhoto: null, ...current?.imagePaths };
-        for (const name of ['thumbnail', 'referencePhoto'] as const) {
+        for (const name of IMAGE_NAMES) {
           const uri = imageUris[name];
           if (uri !== undefined) imagePaths[name] = uri === null ? null : await importFile(uri, 'photo');
         }

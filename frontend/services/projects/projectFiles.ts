@@ -3,6 +3,8 @@ import type { FilesAdapter, StoragePath } from '../../native/adapters/files';
 import type { Project, ProjectMedia } from '../../types/project';
 
 const PROJECTS_DIRECTORY = 'document/projects';
+export const IMAGE_NAMES = ['thumbnail', 'referencePhoto'] as const;
+
 const MIME_TYPE_BY_EXTENSION: Record<string, string> = {
   jpg: 'image/jpeg',
   jpeg: 'image/jpeg',

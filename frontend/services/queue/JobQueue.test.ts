@@ -185,7 +185,7 @@ test('rejects enqueueJob when storage is full, and accepts the next job', async 
 
 test('a corrupt stored job does not block the others', async () => {
   const { queue, storage, enqueueJob, getSentPayloads } = createQueue();
-  await storage.setItem('queue.v1:ana:send:corrupt', '{"id":');
+  await storage.setItem('sunplot.job:ana:send:corrupt', '{"id":');
   queue.setSession(ANA);
 
   await enqueueJob('a');

@@ -3,7 +3,7 @@ import { createMutex } from '../../utils/createMutex';
 import { DeviceStorageError } from '../DeviceStorageError';
 import type { JobInput, KeyValueStorage, QueuedJob } from './types';
 
-const STORAGE_KEY_PREFIX = 'queue.v1:';
+const STORAGE_KEY_PREFIX = 'sunplot.job:';
 
 /** Returns null for a corrupt entry, which stays on disk and must not block the other jobs. */
 function parseJob(json: string | null): QueuedJob | null {

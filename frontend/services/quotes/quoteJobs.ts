@@ -1,6 +1,6 @@
 import type { NewQuote, Quote } from '../../types/account';
 import { requestApi } from '../apiClient';
-import { ApiError, isNotFoundError } from '../ApiError';
+import { hasErrorCode, isNotFoundError } from '../ApiError';
 import { jobQueue } from '../queue/appQueue';
 import type { AttemptResult } from '../queue/types';
 import { addQuoteToList, refreshQuoteList } from './quoteList';
@@ -32,12 +32,11 @@ export const cancelQuoteJobs = jobQueue.registerKind<{ id: string; cancelledAtMs
         ...requestOptions,
       });
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
       if (isNotFoundError(error)) {
         // Not an ApiError, so that the queue retries it.
         if (Date.now() - cancelledAtMs < LATE_ARRIVAL_WINDOW_MS)
           throw new Error(`Quote ${id} may still arrive`);
-      } else if (error.code !== 'quoteAlreadyHandled') throw error;
+      } else if (!hasErrorCode(error, 'quoteAlreadyHandled')) throw error;
     }
     await refreshQuoteList(accountId);
   },

@@ -12,7 +12,6 @@ import { jobQueue, startJobQueue } from '../queue/appQueue';
 import { refreshProjects, retryProjectSync, startProjectSync } from './startProjectSync';
 import { waitFor } from '@testing-library/react-native';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('../apiClient', () => ({ ...jest.requireActual('../apiClient'), requestApi: jest.fn() }));
 jest.mock('../fileTransfer', () => ({ ...jest.requireActual('../fileTransfer'), uploadFile: jest.fn() }));
 

@@ -1,15 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { PROJECT_NAME_MAX_LENGTH } from '../../../backend/src/rules/project';
 import { i18n } from '../i18n';
+import { IMAGE_NAMES } from '../projects/projectFiles';
 import { updateLocalProject, writeLocalProject, type SyncContext } from './syncContext';
-import {
-  createSyncState,
-  getSyncedFields,
-  IMAGE_NAMES,
-  withBase,
-  withSyncState,
-  type AccountProject,
-} from './syncState';
+import { createSyncState, getSyncedFields, withBase, withSyncState, type AccountProject } from './syncState';
 
 export function getCopyName(name: string): string {
   const suffix = ` ${i18n.t('sync.copySuffix')}`;

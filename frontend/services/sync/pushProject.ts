@@ -1,8 +1,9 @@
 import type { FileSyncState } from '../../types/project';
 import { requestApi } from '../apiClient';
+import { hasErrorCode } from '../ApiError';
 import { uploadFile } from '../fileTransfer';
 import { getRejection } from '../queue/appQueue';
-import { getLocalProject, hasErrorCode, updateLocalProject, type SyncContext } from './syncContext';
+import { getLocalProject, updateLocalProject, type SyncContext } from './syncContext';
 import {
   getSyncedFields,
   listDeletedFileIds,

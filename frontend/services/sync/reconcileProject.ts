@@ -1,16 +1,10 @@
 import type { ApiSchemas } from '../../types/apiOperations';
 import { requestApi } from '../apiClient';
-import { isNotFoundError } from '../ApiError';
+import { hasErrorCode, isNotFoundError } from '../ApiError';
 import { createConflictCopy } from './conflictCopy';
 import { pullFields, pullFiles } from './pullProject';
 import { pushFields, pushFiles } from './pushProject';
-import {
-  getLocalProject,
-  hasErrorCode,
-  updateLocalProject,
-  writeLocalProject,
-  type SyncContext,
-} from './syncContext';
+import { getLocalProject, updateLocalProject, writeLocalProject, type SyncContext } from './syncContext';
 import { hasChangedFields, withSyncState } from './syncState';
 
 type ConflictListener = (copyId: string) => Promise<void>;

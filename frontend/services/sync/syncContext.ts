@@ -1,6 +1,5 @@
 import type { FilesAdapter } from '../../native/adapters/files';
 import { getProject } from '../../stores/projectStore';
-import { ApiError } from '../ApiError';
 import { runProjectTransaction, type ImportFile } from '../projects/projectTransaction';
 import type { JobContext } from '../queue/types';
 import { isAccountProject, type AccountProject } from './syncState';
@@ -9,10 +8,6 @@ import { isAccountProject, type AccountProject } from './syncState';
 export interface SyncContext extends JobContext {
   files: FilesAdapter;
   projectId: string;
-}
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
 }
 
 export function getLocalProject({ projectId, accountId }: SyncContext): AccountProject | undefined {

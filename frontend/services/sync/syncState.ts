@@ -8,7 +8,7 @@ import type {
   ProjectSyncState,
   SyncedFields,
 } from '../../types/project';
-import { getProjectFileId } from '../projects/projectFiles';
+import { getProjectFileId, IMAGE_NAMES } from '../projects/projectFiles';
 
 /** A project that belongs to an account. */
 export type AccountProject = Project & { sync: ProjectSyncState };
@@ -20,8 +20,6 @@ export interface ProjectFile {
   durationS: number | null;
   createdAt: string;
 }
-
-export const IMAGE_NAMES = ['thumbnail', 'referencePhoto'] as const;
 
 export function createSyncState(accountId: string): ProjectSyncState {
   return { accountId, writerId: randomUUID(), base: null, fileStates: {} };

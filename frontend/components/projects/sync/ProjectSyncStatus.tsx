@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSyncStatus } from '../../../hooks/projects/useSyncStatus';
-import { ApiError } from '../../../services/ApiError';
 import { retryProjectSync } from '../../../services/sync/startProjectSync';
-import { showToast } from '../../../stores/toastStore';
 import type { Project } from '../../../types/project';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { getErrorCodeMessage } from '../../../utils/getErrorMessage';
+import { showErrorToast } from '../../../utils/showErrorToast';
 import { Button, ListGroup, ListRow, Notice, spacing } from '../../ui';
 
 const ICON_BY_STATE = {
@@ -24,11 +23,8 @@ export function ProjectSyncStatus({ project }: { project: Project }): ReactEleme
   const status = useSyncStatus(project);
 
   if (status.state === 'rejected') {
-    const reason = getErrorMessage(new ApiError(null, { code: status.code, message: status.code }));
-    const retry = (): void =>
-      void retryProjectSync(status.accountId, project.id).catch((error) =>
-        showToast(getErrorMessage(error), 'error'),
-      );
+    const reason = getErrorCodeMessage(status.code);
+    const retry = (): void => void retryProjectSync(status.accountId, project.id).catch(showErrorToast);
     return (
       <Notice
         tone="danger"

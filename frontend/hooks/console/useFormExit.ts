@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { confirmAction } from '../../stores/dialogStore';
 import { i18n } from '../../services/i18n';
+import { useLeaveGuard } from '../useLeaveGuard';
 
 export function confirmLeaving(message: string = i18n.t('console.leave.message')): Promise<boolean> {
   return confirmAction({
@@ -10,14 +11,6 @@ export function confirmLeaving(message: string = i18n.t('console.leave.message')
     confirmLabel: i18n.t('console.leave.confirm'),
     cancelLabel: i18n.t('console.leave.cancel'),
     isDestructive: true,
-  });
-}
-
-/** While `isGuarded`, the screen closes only when `canLeave` resolves to true. */
-export function useLeaveGuard(isGuarded: boolean, canLeave: () => Promise<boolean>): void {
-  const navigation = useNavigation();
-  usePreventRemove(isGuarded, async ({ data }) => {
-    if (await canLeave()) navigation.dispatch(data.action);
   });
 }
 
