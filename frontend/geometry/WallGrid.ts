@@ -1,5 +1,6 @@
 import { getClosestPointOnSegment } from '../../backend/src/rules/groundPolygon';
 import type { GroundPoint } from './types';
+import { getDistance } from './vectors';
 
 export interface WallSegment {
   start: GroundPoint;
@@ -37,7 +38,7 @@ export class WallGrid {
     let nearest: NearestWall | null = null;
     for (const { start, end } of walls ?? []) {
       const closestPoint = getClosestPointOnSegment(point, start, end);
-      const distanceM = Math.hypot(point.x - closestPoint.x, point.z - closestPoint.z);
+      const distanceM = getDistance(point, closestPoint);
       if (distanceM < (nearest?.distanceM ?? WALL_SEARCH_RADIUS_M))
         nearest = { point: closestPoint, distanceM };
     }

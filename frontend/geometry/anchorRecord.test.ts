@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { transformPolygonToPlot } from '../../backend/src/rules/pool';
 import {
   alignFrames,
   alignPoints,
@@ -8,7 +9,6 @@ import {
 } from './anchorRecord';
 import { getAngleDifference } from './angles';
 import { composeTransforms, invertTransform, type RigidTransform, transformGroundPoint } from './frames';
-import { placePolygon } from './placement';
 import { createNumberArbitrary, PROPERTY_OPTIONS, transformArbitrary } from './testArbitraries';
 import type { GroundPoint } from './types';
 import { addPoints, getDistance } from './vectors';
@@ -90,7 +90,7 @@ test('with 20° of compass error and 5 cm of tap noise, 95% of runs restore ever
     const plotToSession = alignUnorderedPoints(savedPoints, taps, worldToSession.y, compassYawDeg);
 
     const plotToWorld = composeTransforms(invertTransform(worldToSession), plotToSession);
-    const restored = placePolygon(corners, savedPlacement).map((point) =>
+    const restored = transformPolygonToPlot(corners, savedPlacement).map((point) =>
       transformGroundPoint(plotToWorld, point),
     );
     return Math.max(...restored.map((corner, index) => getDistance(corner, corners[index]!)));

@@ -16,6 +16,11 @@ export function normalizeDegrees(angleDeg: number): number {
   return ((angleDeg % 360) + 360) % 360;
 }
 
+/** Rounds to a whole degree from 0 to 359. */
+export function roundBearing(bearingDeg: number): number {
+  return normalizeDegrees(Math.round(bearingDeg));
+}
+
 /** Returns the shortest signed rotation from `fromDeg` to `toDeg`, in [-180, 180). */
 export function getAngleDifference(fromDeg: number, toDeg: number): number {
   return normalizeDegrees(toDeg - fromDeg + 180) - 180;

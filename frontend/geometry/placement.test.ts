@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { transformPolygonToPlot } from '../../backend/src/rules/pool';
 import { getModelToPlot, invertTransform, transformGroundPoint } from './frames';
-import { getFacadePoint, MAX_ELEVATION_M, placeFacingViewer, placePolygon, raiseBy } from './placement';
+import { getFacadePoint, MAX_ELEVATION_M, placeFacingViewer, raiseBy } from './placement';
 import { groundPointArbitrary, placementArbitrary, PROPERTY_OPTIONS } from './testArbitraries';
 import { getDistance } from './vectors';
 
@@ -28,7 +29,7 @@ test('the tapped point is the middle of the front façade', () => {
 test('placing a polygon keeps its scale', () => {
   fc.assert(
     fc.property(groundPointArbitrary, groundPointArbitrary, placementArbitrary, (start, end, placement) => {
-      const [placedStart, placedEnd] = placePolygon([start, end], placement);
+      const [placedStart, placedEnd] = transformPolygonToPlot([start, end], placement);
       expect(getDistance(placedStart!, placedEnd!)).toBeCloseTo(getDistance(start, end));
     }),
     PROPERTY_OPTIONS,

@@ -1,5 +1,4 @@
 import { getBearing, getBearingVector, normalizeDegrees } from './angles';
-import { getModelToPlot, transformGroundPoint } from './frames';
 import type { GroundPoint, HousePlacement } from './types';
 import { addPoints, subtractPoints } from './vectors';
 
@@ -47,8 +46,7 @@ export function raiseBy(placement: HousePlacement, heightM: number): HousePlacem
   return { ...placement, elevationM: Math.max(-MAX_ELEVATION_M, Math.min(MAX_ELEVATION_M, elevationM)) };
 }
 
-/** Converts a polygon in the model frame, such as the footprint, to the plot frame. */
-export function placePolygon(polygon: GroundPoint[], placement: HousePlacement): GroundPoint[] {
-  const modelToPlot = getModelToPlot(placement);
-  return polygon.map((point) => transformGroundPoint(modelToPlot, point));
+/** Drops the other fields of a project. */
+export function pickPlacement({ offsetX, offsetZ, elevationM, headingDeg }: HousePlacement): HousePlacement {
+  return { offsetX, offsetZ, elevationM, headingDeg };
 }

@@ -2,6 +2,10 @@ import { getPolygonBounds, type GroundPolygon } from '../../backend/src/rules/gr
 import { type GroundPose, type Pool, transformPolygonToPlot } from '../../backend/src/rules/pool';
 import { normalizeDegrees } from './angles';
 
+/** The stone rim, which both renderers draw outside the water surface. */
+export const COPING_WIDTH_M = 0.35;
+export const COPING_HEIGHT_M = 0.05;
+
 const DEFAULT_DEPTH_M = 1.5;
 /** Leaves room for a front terrace. */
 const GAP_TO_HOUSE_M = 4;

@@ -1,9 +1,8 @@
 // Metres and degrees, right-handed, Y up. docs/architecture.md defines the model, plot and session frames.
 
-export interface GroundPoint {
-  x: number;
-  z: number;
-}
+import type { GroundPoint } from '../../backend/src/rules/groundPolygon';
+
+export type { GroundPoint };
 
 export interface Vector3 extends GroundPoint {
   y: number;

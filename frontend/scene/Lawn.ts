@@ -8,8 +8,9 @@ import {
   RepeatWrapping,
 } from 'three';
 
+import { getRectangleCorners } from '../../backend/src/rules/pool';
 import type { GroundPoint } from '../geometry/types';
-import { createGroundGeometry, getRectangleCorners, RENDER_ORDER } from './groundDecal';
+import { createGroundGeometry, RENDER_ORDER } from './groundDecal';
 
 const LAWN_OUTLINE = getRectangleCorners(1600, 1600);
 const NOISE_SIZE_PX = 128;

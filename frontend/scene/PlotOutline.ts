@@ -2,8 +2,9 @@ import { Group, ShapeGeometry, Vector3, type Camera, type Mesh } from 'three';
 import { Font } from 'three/examples/jsm/loaders/FontLoader.js';
 
 import type { ViewState } from '../../backend/src/rules/cast';
+import { getRectangleCorners } from '../../backend/src/rules/pool';
 import { toRadians } from '../geometry/angles';
-import { createGroundDecal, createGroundGeometry, getRectangleCorners } from './groundDecal';
+import { createGroundDecal, createGroundGeometry } from './groundDecal';
 import labelFont from './labelFont.json';
 
 /** A rectangle centred on the origin. `headingDeg` is the bearing of its depth axis. */

@@ -15,12 +15,11 @@ import {
   type BufferGeometry,
 } from 'three';
 
-import type { Pool } from '../../backend/src/rules/pool';
+import { getRectangleCorners, type Pool } from '../../backend/src/rules/pool';
+import { COPING_HEIGHT_M, COPING_WIDTH_M } from '../geometry/poolPlacement';
 import type { GroundPoint } from '../geometry/types';
-import { createGroundGeometry, getRectangleCorners } from './groundDecal';
+import { createGroundGeometry } from './groundDecal';
 
-const COPING_WIDTH_M = 0.35;
-const COPING_HEIGHT_M = 0.05;
 const WATER_LEVEL_M = -0.12;
 const OUTLINE_WIDTH_M = 0.18;
 /** A flat outline would be under one pixel from eye height at 20 m. */

@@ -3,7 +3,7 @@ import { MathUtils } from 'three';
 import { getBearing, getBearingVector } from '../geometry/angles';
 import { transformBearing, transformPoint, type RigidTransform } from '../geometry/frames';
 import type { GroundPoint } from '../geometry/types';
-import { addPoints } from '../geometry/vectors';
+import { addPoints, subtractPoints } from '../geometry/vectors';
 import type { WalkableFloor, WalkArea } from '../geometry/WalkableFloor';
 import { EYE_HEIGHT_M, moveWalker } from '../geometry/walking';
 import { getViewAxes, type CameraView } from './cameraView';
@@ -73,10 +73,7 @@ export class WalkRig {
     );
     const goal = this.clampToRange(addPoints(this.position, displacement));
     this.position = this.hasWalls
-      ? moveWalker(this.floor.walls, this.position, {
-          x: goal.x - this.position.x,
-          z: goal.z - this.position.z,
-        })
+      ? moveWalker(this.floor.walls, this.position, subtractPoints(goal, this.position))
       : goal;
     this.area = this.floor.getArea(this.position);
   }

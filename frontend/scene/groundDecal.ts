@@ -17,17 +17,6 @@ import type { GroundPoint } from '../geometry/types';
 /** Objects that stand on the ground keep the default of 0. The sky is last, so covered pixels are skipped. */
 export const RENDER_ORDER = { lawn: -2, decal: -1, sky: 1 } as const;
 
-export function getRectangleCorners(widthM: number, depthM: number): GroundPoint[] {
-  const x = widthM / 2;
-  const z = depthM / 2;
-  return [
-    { x: -x, z: -z },
-    { x, z: -z },
-    { x, z },
-    { x: -x, z },
-  ];
-}
-
 /** A flat polygon at y = 0 that faces up. Its texture coordinates are metres. */
 export function createGroundGeometry(outline: GroundPoint[], hole?: GroundPoint[]): BufferGeometry {
   const toShapePoint = ({ x, z }: GroundPoint): Vector2 => new Vector2(x, -z);

@@ -5,7 +5,7 @@ import { getModelToPlot, transformGroundPoint } from '../geometry/frames';
 import type { HousePlacement } from '../geometry/types';
 import type { House } from './House';
 
-const FIGURE_HEIGHT_M = 1.7;
+export const FIGURE_HEIGHT_M = 1.7;
 const HEAD_RADIUS_M = 0.115;
 const DISTANCE_FROM_HOUSE_M = 0.6;
 

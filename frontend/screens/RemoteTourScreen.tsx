@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
 import { FullScreenTour } from '../components/tour/FullScreenTour';
 import { TourSunPanel } from '../components/tour/TourSunPanel';
+import { pickPlacement } from '../geometry/placement';
 import { getInitialSunTime, getSunDirection, getSunPositionAtTime } from '../geometry/sunPosition';
 import { useTour } from '../hooks/tour/useTour';
 import { useFormatters } from '../hooks/useFormatters';
@@ -12,10 +13,9 @@ import { useProject } from '../stores/projectStore';
 import type { Project } from '../types/project';
 
 function createProjectSite(project: Project): TourSite {
-  const { offsetX, offsetZ, elevationM, headingDeg } = project;
   return {
     layout: project.model.version.manifest,
-    placement: { offsetX, offsetZ, elevationM, headingDeg },
+    placement: pickPlacement(project),
     pool: project.pool,
     plot: { widthM: project.plotWidthM, depthM: project.plotDepthM, headingDeg: project.plotHeadingDeg },
   };

@@ -2,11 +2,10 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { AppState } from 'react-native';
+import type { Language } from '../../backend/src/rules/account';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
 import { useSettingsStore } from '../stores/settingsStore';
-
-export type Language = 'en' | 'es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,3 +1,4 @@
+import { getRectangleCorners } from '../../backend/src/rules/pool';
 import { getBearingVector } from '../geometry/angles';
 import { composeTransforms, getModelToPlot, getPoolToPlot } from '../geometry/frames';
 import type { NorthEstimate } from '../geometry/heading';
@@ -10,14 +11,7 @@ import { placeHouse } from '../stores/ar/locatingActions';
 export const GROUND_Y = -1.5;
 
 export function createShape(footprintWidthM = 12, footprintDepthM = 8): HouseShape {
-  const x = footprintWidthM / 2;
-  const z = footprintDepthM / 2;
-  const footprintPolygon = [
-    { x: -x, z: -z },
-    { x, z: -z },
-    { x, z },
-    { x: -x, z },
-  ];
+  const footprintPolygon = getRectangleCorners(footprintWidthM, footprintDepthM);
   return { footprintWidthM, footprintDepthM, heightM: 5, footprintPolygon };
 }
 

@@ -1,6 +1,7 @@
 import { getClosestPointOnSegment, type GroundPoint } from '../../backend/src/rules/groundPolygon';
 import { toRadians } from '../geometry/angles';
 import type { Coordinates } from '../geometry/sunPosition';
+import { getDistance } from '../geometry/vectors';
 
 const KM_PER_DEGREE = 111.2;
 const CIRCLE_VERTEX_COUNT = 8;
@@ -13,7 +14,7 @@ export function insertVertex(vertices: Coordinates[], vertex: Coordinates): Coor
   const distances = vertices.map((start, index) => {
     const end = vertices[(index + 1) % vertices.length];
     const closestPoint = getClosestPointOnSegment(point, toPlanePoint(start), toPlanePoint(end));
-    return Math.hypot(closestPoint.x - point.x, closestPoint.z - point.z);
+    return getDistance(closestPoint, point);
   });
   const insertionIndex = distances.indexOf(Math.min(...distances)) + 1;
   return [...vertices.slice(0, insertionIndex), vertex, ...vertices.slice(insertionIndex)];

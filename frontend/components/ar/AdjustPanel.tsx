@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
-import { SNAP_STEP_DEG } from '../../geometry/angles';
+import { roundBearing, SNAP_STEP_DEG } from '../../geometry/angles';
 import { raiseBy } from '../../geometry/placement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectNorthConfidence, setMode } from '../../stores/ar/arStore';
@@ -46,7 +46,7 @@ export function AdjustPanel(): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const { store } = useArSession();
-  const headingDeg = useArState(({ placement }) => Math.round(placement.headingDeg) % 360);
+  const headingDeg = useArState(({ placement }) => roundBearing(placement.headingDeg));
   const elevationM = useArState(({ placement }) => placement.elevationM);
   const isNorthKnown = useArState(
     (state) => state.northSource === 'saved' || selectNorthConfidence(state) !== null,

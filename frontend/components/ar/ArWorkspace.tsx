@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createRef, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { type ArSession, ArSessionContext } from '../../contexts/ArSessionContext';
+import { pickPlacement } from '../../geometry/placement';
 import { createArStore } from '../../stores/ar/arStore';
 import { createSceneStore } from '../../stores/ar/sceneStore';
 import { setPlotLocation } from '../../stores/ar/sunActions';
@@ -25,12 +26,7 @@ function createSession({ model, project, referencePhotoUri }: ArWorkspaceProps):
   const store = createArStore(
     model.version.manifest,
     project && {
-      placement: {
-        offsetX: project.offsetX,
-        offsetZ: project.offsetZ,
-        elevationM: project.elevationM,
-        headingDeg: project.headingDeg,
-      },
+      placement: pickPlacement(project),
       pool: project.pool,
       plotHeadingDeg: project.plotHeadingDeg,
       anchor: project.anchor,

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { getPolygonBounds } from '../../../backend/src/rules/groundPolygon';
-import type { GroundPoint } from '../../geometry/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ModelDetail, ModelManifest } from '../../types/catalog';
+import { formatSvgPoints } from '../../utils/formatSvgPoints';
 import { AppText, spacing, useTheme } from '../ui';
 import { CompareRow } from './CompareRow';
 
@@ -16,10 +16,6 @@ function getDrawingBounds({
   terracePolygon,
 }: ModelManifest): ReturnType<typeof getPolygonBounds> {
   return getPolygonBounds([...footprintPolygon, ...(terracePolygon ?? [])]);
-}
-
-function toSvgPoints(polygon: GroundPoint[]): string {
-  return polygon.map(({ x, z }) => `${x},${z}`).join(' ');
 }
 
 /** Draws every footprint, with its terrace, in a view box of the same size, and so to the same scale. */
@@ -40,14 +36,14 @@ export function FootprintRow({ models }: { models: ModelDetail[] }): ReactElemen
         >
           {manifest.terracePolygon && (
             <Polygon
-              points={toSvgPoints(manifest.terracePolygon)}
+              points={formatSvgPoints(manifest.terracePolygon)}
               fill={colors.warningTint}
               stroke={colors.sun}
               strokeWidth={widthM / 120}
             />
           )}
           <Polygon
-            points={toSvgPoints(manifest.footprintPolygon)}
+            points={formatSvgPoints(manifest.footprintPolygon)}
             fill={colors.accentTint}
             stroke={colors.accent}
             strokeWidth={widthM / 70}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { currencyNames } from '../../locales/en/currencyNames';
 import { getCurrencyLabel } from '../../utils/formatters';
+import { getPricePerM2 } from '../../utils/price';
 import { getLocalDate } from '../../utils/priceReminder';
 import { Field, ListGroup, ListRow, SelectField } from '../ui';
 import { PriceDateField } from './PriceDateField';
@@ -26,7 +27,7 @@ export function PriceStep({ draft }: StepProps): ReactElement {
     if (!price || !currency || !areaM2) return undefined;
     return t('editor.price.preview', {
       price: formatPrice(price, currency),
-      pricePerM2: formatPrice(Math.round(price / areaM2), currency),
+      pricePerM2: formatPrice(getPricePerM2({ price, areaM2 }), currency),
     });
   }
 

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { FOOTPRINT_TOLERANCE_RATIO } from '../../../backend/src/rules/modelImport';
 import { getScaleErrorRatio } from '../../../backend/src/rules/publishing';
 import { useFormatters } from '../../hooks/useFormatters';
+import { FIGURE_HEIGHT_M } from '../../scene/scaleFigure';
 import type { ModelManifest } from '../../types/catalog';
 import type { ModelSpecs } from '../../types/console';
 import { AppText, Card, Notice, Row } from '../ui';
-
-const FIGURE_HEIGHT_M = 1.7;
 
 interface ScaleCheckProps {
   specs: ModelSpecs;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_STAGE_NAME_LENGTH } from '../../../backend/src/rules/console';
 import { useReimport } from '../../hooks/console/useReimport';
+import { STAGE_GROUPS } from '../../scene/stages';
 import type { Stage } from '../../types/console';
 import { getPartLabel } from '../../utils/getPartLabel';
 import { Button, Card, Chip, OptionSheet, Row, TextField } from '../ui';
 import { ImportStatus } from './ImportStatus';
 import type { StepProps } from './stepProps';
 
-const STAGES: Stage[] = ['foundation', 'structure', 'roof', 'finishes'];
 const COLLAPSED_GROUP_COUNT = 6;
 
 export function StagesStep({ model, draft }: StepProps): ReactElement {
@@ -70,13 +70,16 @@ export function StagesStep({ model, draft }: StepProps): ReactElement {
 
   return (
     <>
-      {STAGES.map(renderStage)}
+      {STAGE_GROUPS.map(renderStage)}
       <ImportStatus model={model} draft={draft} />
       {selectedGroup && (
         <OptionSheet
           title={t('editor.stages.move', { name: getPartLabel(selectedGroup.name) })}
           isOpen={isSheetOpen}
-          options={STAGES.map((value) => ({ value, label: stageNames[value] || t(`tour.stages.${value}`) }))}
+          options={STAGE_GROUPS.map((value) => ({
+            value,
+            label: stageNames[value] || t(`tour.stages.${value}`),
+          }))}
           value={selectedGroup.stage}
           onChange={(stage) =>
             stage !== selectedGroup.stage &&

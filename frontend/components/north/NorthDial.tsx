@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
-import { getBearing, normalizeDegrees } from '../../geometry/angles';
+import { getBearing, roundBearing } from '../../geometry/angles';
 import { getCompassPoint } from '../../utils/compassPoint';
 import { AppText, IconButton, Row, spacing, typography, useTheme } from '../ui';
 
@@ -87,7 +87,7 @@ export function NorthDial({ headingDeg, onChange }: NorthDialProps): ReactElemen
             {t('north.frontFaces', { direction: t(`north.points.${getCompassPoint(headingDeg)}`) })}
           </AppText>
           <AppText variant="title" isTabular aria-live="polite">
-            {`${normalizeDegrees(Math.round(headingDeg))}°`}
+            {`${roundBearing(headingDeg)}°`}
           </AppText>
         </View>
         <Row>

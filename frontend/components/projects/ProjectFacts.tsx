@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { normalizeDegrees } from '../../geometry/angles';
+import { roundBearing } from '../../geometry/angles';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Project } from '../../types/project';
 import { getCompassPoint } from '../../utils/compassPoint';
@@ -23,7 +23,7 @@ export function ProjectFacts({ project }: { project: Project }): ReactElement {
       <ListRow
         icon="compass"
         title={t('projects.facts.front')}
-        value={`${t(`north.points.${getCompassPoint(headingDeg)}`)}, ${normalizeDegrees(Math.round(headingDeg))}°`}
+        value={`${t(`north.points.${getCompassPoint(headingDeg)}`)}, ${roundBearing(headingDeg)}°`}
       />
       <ListRow
         icon="water"

@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import { getPolygonBounds, type GroundPolygon } from '../../../backend/src/rules/groundPolygon';
+import { getPolygonBounds } from '../../../backend/src/rules/groundPolygon';
 import { getPoolCorners, getRectangleCorners, transformPolygonToPlot } from '../../../backend/src/rules/pool';
 import type { Project } from '../../types/project';
+import { formatSvgPoints } from '../../utils/formatSvgPoints';
 import { AppText, Icon, spacing, useTheme } from '../ui';
 
 const HEIGHT = 220;
 const MARGIN_FRACTION = 0.08;
-
-function formatPoints(polygon: GroundPolygon): string {
-  return polygon.map(({ x, z }) => `${x},${z}`).join(' ');
-}
 
 /** The plot, house, terrace and pool from above, to one scale, with north up. */
 export function SitePlan({ project }: { project: Project }): ReactElement {
@@ -36,15 +33,15 @@ export function SitePlan({ project }: { project: Project }): ReactElement {
     <View accessible role="img" aria-label={t('projects.facts.sitePlan')}>
       <Svg width="100%" height={HEIGHT} viewBox={viewBox}>
         <Polygon
-          points={formatPoints(plot)}
+          points={formatSvgPoints(plot)}
           fill={colors.successTint}
           stroke={colors.success}
           strokeWidth={lineWidthM}
           strokeDasharray={[4 * lineWidthM, 3 * lineWidthM]}
         />
-        {terrace.length > 0 && <Polygon points={formatPoints(terrace)} fill={colors.sun} opacity={0.6} />}
-        {pool.length > 0 && <Polygon points={formatPoints(pool)} fill={colors.accent} />}
-        <Polygon points={formatPoints(house)} fill={colors.textSecondary} />
+        {terrace.length > 0 && <Polygon points={formatSvgPoints(terrace)} fill={colors.sun} opacity={0.6} />}
+        {pool.length > 0 && <Polygon points={formatSvgPoints(pool)} fill={colors.accent} />}
+        <Polygon points={formatSvgPoints(house)} fill={colors.textSecondary} />
       </Svg>
       <View style={styles.northArrow}>
         <Icon name="caret-up" size={16} color="danger" />

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SkyTable } from '../../../backend/src/rules/houseShade';
-import { normalizeDegrees, SNAP_STEP_DEG } from '../../geometry/angles';
+import { normalizeDegrees, roundBearing, SNAP_STEP_DEG } from '../../geometry/angles';
 import { findBestHeading, getTerraceSunHours, sweepHeadings } from '../../geometry/sunHours';
 import { SEASONS, useSolsticeTracks } from '../../hooks/sunHours/useSolsticeTracks';
 import { getCompassPoint } from '../../utils/compassPoint';
@@ -60,7 +60,7 @@ export function BestOrientation({ sky, study, onHeadingChange }: BestOrientation
             <AppText variant="caption" color="textSecondary">
               {t('sunHours.orientation.front', {
                 direction: getDirectionName(headingDeg),
-                heading: normalizeDegrees(Math.round(headingDeg)),
+                heading: roundBearing(headingDeg),
               })}
             </AppText>
           </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { doesPoolOverlapHouse } from '../../../backend/src/rules/pool';
+import { roundBearing } from '../../geometry/angles';
 import { useProjectActions } from '../../hooks/projects/useProjectActions';
 import { showToast } from '../../stores/toastStore';
 import type { Project } from '../../types/project';
@@ -32,7 +33,7 @@ export function UnsavedHeading({ project, headingDeg, onReset }: UnsavedHeadingP
       <AppText variant="caption" color={isOverlapping ? 'danger' : 'text'} style={styles.message}>
         {isOverlapping
           ? t('sunHours.orientation.overlap')
-          : t('sunHours.orientation.turned', { heading: Math.round(headingDeg) })}
+          : t('sunHours.orientation.turned', { heading: roundBearing(headingDeg) })}
       </AppText>
       <Button size="small" variant="plain" label={t('sunHours.orientation.reset')} onPress={onReset} />
       <Button

@@ -1,15 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NumberRange } from '../../../backend/src/rules/console';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatNumberInput, parseLocaleNumber } from '../../utils/parseLocaleNumber';
 import { TextField, type TextFieldProps } from './TextField';
-
-interface NumberRange {
-  min: number;
-  max: number;
-  isInteger?: boolean;
-}
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
   value: number | null;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { roundBearing } from '../../geometry/angles';
 import type { ProjectSummary } from '../../types/account';
 import { getCompassPoint } from '../../utils/compassPoint';
 import { useFormatters } from '../useFormatters';
@@ -11,7 +12,7 @@ export function useProjectSummaryText(): (summary: ProjectSummary) => string {
       t('quotes.summary.plot', { size: formatDimensions(plotWidthM, plotDepthM) }),
       t('quotes.summary.heading', {
         direction: t(`north.points.${getCompassPoint(headingDeg)}`),
-        degrees: Math.round(headingDeg),
+        degrees: roundBearing(headingDeg),
       }),
       pool
         ? t('quotes.summary.pool', {

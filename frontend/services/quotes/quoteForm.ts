@@ -6,6 +6,7 @@ import {
   CURRENT_CONSENT_TEXT_VERSION,
   MAX_QUOTE_MESSAGE_LENGTH,
 } from '../../../backend/src/rules/quote';
+import { roundBearing } from '../../geometry/angles';
 import type { ProjectSummary, User } from '../../types/account';
 import type { ModelSummary } from '../../types/catalog';
 import type { Project } from '../../types/project';
@@ -67,7 +68,7 @@ export function toProjectSummary({ plotWidthM, plotDepthM, headingDeg, pool }: P
   return {
     plotWidthM,
     plotDepthM,
-    headingDeg: Math.round(headingDeg) % 360,
+    headingDeg: roundBearing(headingDeg),
     pool: pool && { lengthM: pool.lengthM, widthM: pool.widthM, depthM: pool.depthM },
   };
 }

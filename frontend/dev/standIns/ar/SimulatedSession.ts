@@ -8,6 +8,7 @@ import {
 } from '../../../geometry/frames';
 import type { GroundPoint } from '../../../geometry/types';
 import { addPoints } from '../../../geometry/vectors';
+import { EYE_HEIGHT_M } from '../../../geometry/walking';
 import type { ArHouse, ArViewHandle, ArViewProps } from '../../../native/adapters/ar';
 import { decodeBrowserTexture } from '../../../receiver/decodeBrowserTexture';
 import { loadHouse } from '../../../scene/loadHouse';
@@ -16,7 +17,7 @@ import { findImageTarget, rememberPhotographedGround } from './imageTargets';
 import { walkWithKey } from './keyboardWalking';
 import { createSceneProbe, type SceneProbe } from './sceneProbe';
 import { simulatedDevice } from './simulatedDevice';
-import { EYE_HEIGHT_M, SimulatorRenderer } from './SimulatorRenderer';
+import { SimulatorRenderer } from './SimulatorRenderer';
 
 declare global {
   interface Window {

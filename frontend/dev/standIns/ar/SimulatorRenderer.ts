@@ -20,6 +20,7 @@ import {
 } from '../../../geometry/frames';
 import type { CameraPose, Ray } from '../../../geometry/rays';
 import type { GroundPoint, Vector3 as Point } from '../../../geometry/types';
+import { EYE_HEIGHT_M } from '../../../geometry/walking';
 import type { ArScene, ScreenPoint } from '../../../native/adapters/ar';
 import { disposeObject } from '../../../scene/disposeObject';
 import type { House } from '../../../scene/House';
@@ -28,7 +29,6 @@ import { createFootprintOutline } from './footprintOutline';
 import { createScenery } from './scenery';
 import type { SimulatedDevice } from './simulatedDevice';
 
-export const EYE_HEIGHT_M = 1.6;
 const VERTICAL_FIELD_OF_VIEW_DEG = 76;
 
 function createMarker(): Mesh {

@@ -2,13 +2,12 @@ import { ViroBox, ViroNode, ViroPolyline, ViroQuad } from '@reactvision/react-vi
 import { Fragment, memo, type ReactElement } from 'react';
 import type { Pool } from '../../../../backend/src/rules/pool';
 import { getPoolToPlot } from '../../../geometry/frames';
+import { COPING_HEIGHT_M, COPING_WIDTH_M } from '../../../geometry/poolPlacement';
 import { toViroPose } from './viroConversions';
 import { FACE_UP, getMaterials, NO_SHADOW_BIT_MASK, RENDERING_ORDER } from './viroMaterials';
 
 type PoolSize = Pick<Pool, 'widthM' | 'lengthM' | 'depthM'>;
 
-const COPING_WIDTH_M = 0.35;
-const COPING_HEIGHT_M = 0.05;
 const WATER_Y = -0.15;
 /** Keeps the nodes mounted while there is no pool. */
 const HIDDEN_POOL: Pool = { widthM: 1, lengthM: 1, depthM: 1, offsetX: 0, offsetZ: 0, rotationDeg: 0 };
