@@ -25,11 +25,12 @@ export function PhotoGallery({ model: { name, images } }: { model: ModelDetail }
         onSnapToItem={setPhotoIndex}
         onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])}
         renderItem={({ item, index }) => (
+          // Only the visible picture loads at full size, which leaves a slow link to the 3D file's prefetch.
           <RemoteImage
-            url={item.url}
-            placeholderUrl={index === 0 ? item.thumbnailUrl : undefined}
+            url={index === photoIndex ? item.url : item.thumbnailUrl}
+            placeholderUrl={index === photoIndex ? item.thumbnailUrl : undefined}
             blurhash={item.blurhash}
-            priority={index === 0 ? 'high' : 'low'}
+            priority={index === photoIndex ? 'high' : 'low'}
             label={t('modelDetail.photoOf', { name, number: index + 1 })}
             style={styles.fill}
           />
