@@ -1,5 +1,5 @@
-/** A 6 x 5 m cabin in IFC4 and millimetres, with a site, a room and a roof made of a slab. */
-export function createIfcCabin(): string {
+/** A 6 x 5 m cabin in IFC4 and millimetres, with a site, a room and a roof made of a slab. `color` is sRGB, from 0 to 1. */
+export function createIfcCabin(color = [0.9, 0.85, 0.8]): string {
   const lines: string[] = [];
   const addEntity = (entity: string) => `#${lines.push(`#${lines.length + 1}=${entity};`)}`;
   const createGuid = () => `'${String(lines.length).padStart(22, '0')}'`;
@@ -12,6 +12,10 @@ export function createIfcCabin(): string {
   addEntity(`IFCPROJECT(${createGuid()},$,'Cabin',$,$,$,$,(${context}),${units})`);
   const placement = addEntity(`IFCLOCALPLACEMENT($,${origin})`);
   const up = addEntity('IFCDIRECTION((0.,0.,1.))');
+  const shading = addEntity(
+    `IFCSURFACESTYLESHADING(${addEntity(`IFCCOLOURRGB($,${color.map((channel) => channel.toFixed(4)).join()})`)},0.)`,
+  );
+  const style = addEntity(`IFCSURFACESTYLE($,.BOTH.,(${shading}))`);
 
   const addBox = (type: string, min: number[], max: number[], trailingAttributes: string) => {
     const [width, depth, height] = max.map((value, axis) => (value - min[axis]).toFixed(1));
@@ -20,6 +24,7 @@ export function createIfcCabin(): string {
     const profile = addEntity(`IFCRECTANGLEPROFILEDEF(.AREA.,$,${profileOrigin},${width},${depth})`);
     const position = addEntity(`IFCAXIS2PLACEMENT3D(${center},$,$)`);
     const solid = addEntity(`IFCEXTRUDEDAREASOLID(${profile},${position},${up},${height})`);
+    addEntity(`IFCSTYLEDITEM(${solid},(${style}),$)`);
     const body = addEntity(`IFCSHAPEREPRESENTATION(${context},'Body','SweptSolid',(${solid}))`);
     const shape = addEntity(`IFCPRODUCTDEFINITIONSHAPE($,$,(${body}))`);
     addEntity(`${type}(${createGuid()},$,'Element',$,$,${placement},${shape},${trailingAttributes})`);

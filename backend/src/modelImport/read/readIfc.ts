@@ -61,7 +61,13 @@ function listPlacedGeometries({ geometries }: webIfc.FlatMesh): webIfc.PlacedGeo
   return Array.from({ length: geometries.size() }, (_, index) => geometries.get(index));
 }
 
+/** Revit exports a wall or floor without a material as 50% grey, which makes an interior dark. */
+function isRevitDefaultGrey(channels: number[]): boolean {
+  return channels.every((channel) => Math.abs(channel - 0.5) < 1 / 255);
+}
+
 function createMaterial({ x: red, y: green, z: blue, w: opacity }: webIfc.Color): SourceMaterial {
+  if (isRevitDefaultGrey([red, green, blue])) return { ...DEFAULT_MATERIAL, opacity, needsRepair: false };
   const { r, g, b } = new Color().setRGB(red, green, blue, SRGBColorSpace);
   return { ...DEFAULT_MATERIAL, color: [r, g, b], opacity, needsRepair: false };
 }

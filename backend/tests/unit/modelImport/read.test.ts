@@ -10,6 +10,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { getSize, mergeBounds } from '../../../src/modelImport/geometry/mesh.ts';
 import { readSource } from '../../../src/modelImport/read/readSource.ts';
+import { DEFAULT_MATERIAL } from '../../../src/modelImport/sourceModel.ts';
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_UPLOAD_BYTES } from '../../../src/rules/modelImport.ts';
 import {
   createBox,
@@ -122,6 +123,16 @@ describe('IFC', () => {
       eaveDepthM: 0.4,
       floors: [{ rooms: [{ name: 'Studio' }] }],
     });
+  });
+
+  it("replaces Revit's default grey with the light default colour", async () => {
+    const { parts } = await readUpload(createIfcCabin([0.498, 0.498, 0.498]), 'cabin.ifc');
+    expect(parts[0].material.color).toEqual(DEFAULT_MATERIAL.color);
+  });
+
+  it('keeps any other grey', async () => {
+    const { parts } = await readUpload(createIfcCabin([0.4, 0.4, 0.4]), 'cabin.ifc');
+    expect(parts[0].material.color[0]).toBeCloseTo(0.133);
   });
 
   it('reads a gzipped file', async () => {
