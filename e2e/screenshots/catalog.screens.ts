@@ -2,6 +2,7 @@ import { CASA_LENGA_ID } from '../support/ar';
 import { getModelCard, searchCatalog } from '../support/catalog';
 import { getButton } from '../support/console';
 import { API_ORIGIN } from '../support/environment';
+import { seedProject } from '../support/seedProject';
 import { expect, test } from '../support/test';
 import { captureNetworkStates, closeSheet, openApp, openScreen, waitForQueries } from './support/appStates';
 import { captureBothEnds, captureState } from './support/capture';
@@ -48,6 +49,7 @@ test('catalog', async ({ page }) => {
 });
 
 test('saved homes and compare', async ({ page }) => {
+  await seedProject(page);
   await openApp(page, '/saved');
   await captureState(page, 'saved-empty');
   await openScreen(page, 'Compare');

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { CASA_LENGA_ID } from '../support/ar';
-import { getButton, getField, getText, openComputer, signInToBackOffice } from '../support/console';
+import {
+  chooseFile,
+  getButton,
+  getField,
+  getText,
+  openComputer,
+  signInToBackOffice,
+} from '../support/console';
 import { API_ORIGIN } from '../support/environment';
 import { sendQuote } from '../support/quotes';
 import { completeSignIn, createUniqueEmail } from '../support/signIn';
 import { expect, test } from '../support/test';
-import { captureNetworkStates, closeSheet, openApp, openScreen, waitForQueries } from './support/appStates';
+import { captureNetworkStates, openApp, openScreen, waitForQueries } from './support/appStates';
 import { captureBothEnds, captureState, captureWebPage } from './support/capture';
 
 async function signInToConsole(page: Page, email: string) {
@@ -51,13 +58,11 @@ test('console of a new company, and the upload page', async ({ page, browser }) 
   await computer.getByLabel('Upload code').fill(uploadCode);
   await computer.getByRole('button', { name: 'Continue' }).click();
   await captureWebPage(computer, 'upload-file');
-  await computer
-    .getByLabel('Drop the file here')
-    .setInputFiles({
-      name: 'ceibo.glb',
-      mimeType: 'model/gltf-binary',
-      buffer: Buffer.from('glTF, cut short'),
-    });
+  await computer.getByLabel('Drop the file here').setInputFiles({
+    name: 'ceibo.glb',
+    mimeType: 'model/gltf-binary',
+    buffer: Buffer.from('glTF, cut short'),
+  });
   await captureWebPage(computer, 'upload-result');
   await computer.context().close();
 
@@ -65,6 +70,17 @@ test('console of a new company, and the upload page', async ({ page, browser }) 
   await captureBothEnds(page, 'editor-import-error');
   await openEditorStep(page, 'Publish');
   await captureState(page, 'editor-incomplete');
+
+  const { createHouseFile } = await import('../../backend/tests/support/createHouseFile');
+  await openEditorStep(page, '3D file');
+  await chooseFile(
+    page,
+    'Choose a file on this phone',
+    'ceibo.glb',
+    await createHouseFile({ unitsPerMetre: 1 }),
+  );
+  await getButton(page, /^Adjust unit/).click({ timeout: 180_000 });
+  await captureState(page, 'editor-adjust');
 });
 
 test('console of a listed company', async ({ page, request }) => {
@@ -99,9 +115,6 @@ test('model editor', async ({ page }) => {
   await openEditorStep(page, '3D file');
   await expect(getButton(page, 'Turn the house')).toBeAttached();
   await captureBothEnds(page, 'editor-file');
-  await getButton(page, /^Adjust unit/).click();
-  await captureState(page, 'editor-adjust');
-  await closeSheet(page);
   for (const step of ['Specs', 'Images', 'Plan', 'Price', 'Stages', 'Publish']) {
     await openEditorStep(page, step);
     await captureState(page, `editor-${step.toLowerCase()}`);

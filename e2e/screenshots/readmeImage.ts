@@ -1,10 +1,10 @@
 import { statSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { aimAt, CASA_LENGA_ID, configureDevice, getButton, placeHouse } from '../support/ar';
-import { getModelCard, selectForComparison } from '../support/catalog';
+import { getModelCard } from '../support/catalog';
 import { expect, test } from '../support/test';
 import { openTour } from '../support/tour';
-import { openApp, openScreen, waitForQueries } from './support/appStates';
+import { openApp, openScreen } from './support/appStates';
 import { waitUntilSettled } from './support/capture';
 
 const OUTPUT_PATH = 'docs/images/screens.jpg';
@@ -28,10 +28,6 @@ test('the row of screens in the README', async ({ page, browser }) => {
   await expect(getModelCard(page, 'Casa Lenga')).toBeVisible();
   const catalog = await captureImageTag(page);
 
-  await selectForComparison(page, ['Casa Lenga', 'Casa Araucaria']);
-  await waitForQueries(page);
-  const compare = await captureImageTag(page);
-
   await openScreen(page, 'ModelDetail', { modelId: MIRADOR_PEUMO_ID });
   const model = await captureImageTag(page);
 
@@ -45,12 +41,18 @@ test('the row of screens in the README', async ({ page, browser }) => {
   const ar = await captureImageTag(page);
 
   await openTour(page);
+  await getButton(page, 'Sun').click();
+  await page.getByRole('radio', { name: 'Best orientation' }).click();
+  await expect(page.getByRole('img', { name: /^Terrace sun for 24 orientations/ })).toBeVisible();
+  const sunHours = await captureImageTag(page);
+
+  await getButton(page, 'Close Sun').click();
   await page.getByRole('radio', { name: 'Roof off' }).click();
   const tour = await captureImageTag(page);
 
   const rowPage = await browser.newPage({ deviceScaleFactor: 1, isMobile: false });
   await rowPage.setContent(
-    `<style>${ROW_STYLE}</style><main>${catalog}${model}${ar}${tour}${compare}</main>`,
+    `<style>${ROW_STYLE}</style><main>${catalog}${model}${ar}${tour}${sunHours}</main>`,
   );
   await rowPage.getByRole('main').screenshot({ path: OUTPUT_PATH, quality: 86 });
   await rowPage.close();

@@ -11,6 +11,10 @@ test('remote tour', async ({ page }) => {
   await captureState(page, 'tour');
   await getButton(page, 'Sun').click();
   await captureState(page, 'tour-sun');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await captureState(page, 'tour-sun-year');
+  await page.getByRole('radio', { name: 'Best orientation' }).click();
+  await captureState(page, 'tour-sun-orientation');
   await getButton(page, 'Close Sun').click();
   await getButton(page, 'Construction').click();
   await pressRepeatedly(page, 'Previous stage', 3);
