@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { getNorthBearing } from '../../geometry/frames';
@@ -15,6 +15,10 @@ export function ArNorthPanel(): ReactElement | null {
   const compass = useArState((state) => state.compass);
   const isCorrected = useArState(({ northSource }) => northSource === 'corrected');
   const headingDeg = useArState(({ placement }) => placement.headingDeg);
+  const setIsAiming = useCallback(
+    (isAimingAtShadow: boolean) => store.setState({ isAimingAtShadow }),
+    [store],
+  );
   if (!location) return null;
 
   return (
@@ -26,6 +30,7 @@ export function ArNorthPanel(): ReactElement | null {
         isCorrected={isCorrected}
         headingDeg={headingDeg}
         getCameraPose={() => selectTrackedCamera(store.getState())}
+        onAimingChange={setIsAiming}
         onNorthChange={(bearingDeg) => correctNorth(store, bearingDeg)}
         onReset={() => resetNorthToCompass(store)}
       />

@@ -18,6 +18,7 @@ export function CameraGuides(): ReactElement {
   const mode = useArState((state) => state.mode);
   const isScanning = useArState((state) => selectInstruction(state) === 'scan');
   const hasGround = useArState((state) => state.groundPlane !== null);
+  const isAimingAtShadow = useArState((state) => state.isAimingAtShadow);
   const referencePhotoUri = useArState((state) => state.referencePhotoUri);
 
   return (
@@ -35,7 +36,7 @@ export function CameraGuides(): ReactElement {
           <View style={styles.dot} />
         </View>
       )}
-      {mode === 'north' && <ShadowAimLine />}
+      {mode === 'north' && isAimingAtShadow && <ShadowAimLine />}
     </View>
   );
 }

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isNotFoundError } from '../../services/ApiError';
-import { EmptyState, ErrorState, Header, radii, Screen, Skeleton, spacing } from '../ui';
+import { Card, EmptyState, ErrorState, Header, Screen, Skeleton, spacing } from '../ui';
+
+const MIN_TWO_LINE_HEIGHT = 64;
 
 interface QueryScreenProps<Data> {
   title: string;
@@ -20,7 +22,10 @@ export function SkeletonBlocks({ heights }: { heights: number[] }): ReactElement
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.blocks}>
       {heights.map((height, index) => (
-        <Skeleton key={index} height={height} radius={radii.lg} />
+        <Card key={index} style={[styles.block, { height }]}>
+          <Skeleton width="45%" height={18} />
+          {height > MIN_TWO_LINE_HEIGHT && <Skeleton width="80%" height={14} />}
+        </Card>
       ))}
     </View>
   );
@@ -49,4 +54,7 @@ export function QueryScreen<Data>({
   return <Screen header={<Header title={title} />}>{renderState()}</Screen>;
 }
 
-const styles = StyleSheet.create({ blocks: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  block: { justifyContent: 'center', paddingVertical: 0 },
+  blocks: { gap: spacing.lg },
+});

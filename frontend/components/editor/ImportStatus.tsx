@@ -5,7 +5,7 @@ import { useReimport } from '../../hooks/console/useReimport';
 import { useFormatters } from '../../hooks/useFormatters';
 import { requestApi } from '../../services/apiClient';
 import { describeFailure } from '../../utils/describeImportNotice';
-import { Button, Card, Notice } from '../ui';
+import { Button, Notice } from '../ui';
 import { ProgressCard } from './ProgressCard';
 import type { StepProps } from './stepProps';
 import { UnitField } from './UnitField';
@@ -36,7 +36,7 @@ export function ImportStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'
   }
   const isSizeError = SIZE_ERROR_CODES.includes(error.code);
   return (
-    <Card>
+    <>
       <Notice
         tone="danger"
         title={t('editor.file.failed', { fileName })}
@@ -62,6 +62,6 @@ export function ImportStatus({ model, draft }: Pick<StepProps, 'model' | 'draft'
           onPress={dismiss.mutate}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -43,7 +43,7 @@ export function ReviewStep({ model, draft, onStepChange }: StepProps): ReactElem
           {model.problems.map((problem) => (
             <ListRow
               key={problem}
-              leading={<Icon name="alert-circle" size={22} color="warning" />}
+              leading={<Icon name="ellipse-outline" size={26} color="outline" />}
               title={t(`editor.problems.${problem}`, { limit: FOOTPRINT_TOLERANCE_RATIO * 100 })}
               onPress={getSolution(problem)}
             />

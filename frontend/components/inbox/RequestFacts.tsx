@@ -43,7 +43,7 @@ export function RequestFacts({ quote }: { quote: CompanyQuote }): ReactElement {
         {events.map(
           ({ key, time }) =>
             time !== null && (
-              <ListRow key={key} title={t(`inbox.events.${key}`)} value={formatDate(time, 'PPp')} />
+              <ListRow key={key} title={t(`inbox.events.${key}`)} subtitle={formatDate(time, 'PPp')} />
             ),
         )}
       </ListGroup>

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import type { ModelDetail } from '../../types/catalog';
 import { PressableScale } from '../interactive/PressableScale';
@@ -13,10 +13,14 @@ export function PhotoGallery({ model: { name, images } }: { model: ModelDetail }
   const { t } = useTranslation();
   const carouselRef = useRef<CarouselRef>(null);
   const [photoIndex, setPhotoIndex] = useState(0);
+  const { width, height } = useWindowDimensions();
   const hasSeveral = images.length > 1;
   return (
     <View style={styles.fill}>
       <Carousel
+        // The carousel keeps its first measurement, so a resized window needs a new one.
+        key={`${width}x${height}`}
+        defaultIndex={photoIndex}
         ref={carouselRef}
         data={images}
         loop={hasSeveral}

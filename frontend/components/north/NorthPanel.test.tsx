@@ -17,6 +17,7 @@ function renderPanelAt(timestamp: string) {
       isCorrected={false}
       headingDeg={30}
       getCameraPose={() => CAMERA}
+      onAimingChange={jest.fn()}
       onNorthChange={onNorthChange}
       onReset={jest.fn()}
     />,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { normalizeDegrees } from '../../geometry/angles';
@@ -19,12 +19,14 @@ interface NorthPanelProps {
   isCorrected: boolean;
   headingDeg: number;
   getCameraPose: () => CameraPose | null;
+  /** The screen shows `ShadowAimLine` over the camera while `isAiming` is true. */
+  onAimingChange: (isAiming: boolean) => void;
   onNorthChange: (northBearingDeg: number) => void;
   /** Returns to the compass estimate. */
   onReset: () => void;
 }
 
-/** Corrects north. The screen shows `ShadowAimLine` over the camera while this panel is open. */
+/** Corrects north along a real shadow or with a dial. */
 export function NorthPanel({
   location,
   northBearingDeg,
@@ -32,12 +34,15 @@ export function NorthPanel({
   isCorrected,
   headingDeg,
   getCameraPose,
+  onAimingChange,
   onNorthChange,
   onReset,
 }: NorthPanelProps): ReactElement {
   const { t } = useTranslation();
   const [hasShadows] = useState(() => canAimAlongShadow(getSunPositionAtInstant(location, new Date())));
   const [method, setMethod] = useState<'shadow' | 'dial'>(hasShadows ? 'shadow' : 'dial');
+  const isAiming = method === 'shadow' && hasShadows;
+  useEffect(() => onAimingChange(isAiming), [isAiming, onAimingChange]);
 
   function setNorthFromShadow(): void {
     const camera = getCameraPose();
@@ -64,7 +69,7 @@ export function NorthPanel({
       />
       {method === 'dial' && <NorthDial headingDeg={headingDeg} onChange={setHeading} />}
       {method === 'shadow' && !hasShadows && <Notice tone="warning" message={t('north.noShadows')} />}
-      {method === 'shadow' && hasShadows && (
+      {isAiming && (
         <>
           <AppText color="textSecondary">{t('north.shadowInstruction')}</AppText>
           <Button label={t('north.shadowConfirm')} onPress={setNorthFromShadow} />

@@ -4,6 +4,9 @@ import type { Project } from '../../types/project';
 import { RemoteImage } from '../ui';
 import { StoredImage } from './StoredImage';
 
+/** The camera aims at the ground, so the house stands above the middle of the portrait capture. */
+const HOUSE_POSITION = { top: '36%', left: '50%' } as const;
+
 /** The house on the plot, or the model's cover for a project without a thumbnail. */
 export function ProjectThumbnail({
   project,
@@ -15,7 +18,7 @@ export function ProjectThumbnail({
   const { thumbnail } = project.imagePaths;
   const { url, blurhash } = project.model.coverImage;
   return thumbnail ? (
-    <StoredImage path={thumbnail} style={style} />
+    <StoredImage path={thumbnail} contentPosition={HOUSE_POSITION} style={style} />
   ) : (
     <RemoteImage url={url} blurhash={blurhash} style={style} />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFileUri } from '../../hooks/useFileUri';
 import type { StoragePath } from '../../native/adapters/files';
 
-interface StoredImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface StoredImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition'> {
   path: StoragePath;
   /** Omitted for a decorative picture. */
   label?: string;

@@ -34,6 +34,8 @@ export function FormScrollView(props: FormScrollViewProps): ReactElement {
     <ScrollView
       {...props}
       ref={scrollViewRef}
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

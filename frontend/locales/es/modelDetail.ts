@@ -13,7 +13,7 @@ export const modelDetail = {
   company: 'Empresa',
   viewCompany: 'Ver perfil y todas sus casas',
   place: 'Ver en mi terreno',
-  requestQuote: 'Pedir cotización',
+  requestQuote: 'Cotizar',
   pricePerM2: '{{price}} por m².',
   priceScopeDescriptions: {
     kit: 'Incluye las piezas de la casa, sin montaje.',

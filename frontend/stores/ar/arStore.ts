@@ -54,6 +54,8 @@ export interface ArState extends SavedLayout {
   compass: NorthEstimate | null;
   /** Only `compass` follows new readings. */
   northSource: 'compass' | 'corrected' | 'saved';
+  /** True while the north panel asks the user to aim along a shadow. */
+  isAimingAtShadow: boolean;
   /** Null until the plot's location is known. */
   sun: { location: PlotLocation; time: SunTime; direction: Vector3 } | null;
 
@@ -84,6 +86,7 @@ export function createArStore(shape: HouseShape, savedLayout: SavedLayout | null
     isPlaced: false,
     compass: null,
     northSource: savedLayout ? 'saved' : 'compass',
+    isAimingAtShadow: false,
     sun: null,
     gestureStart: null,
     undoStack: [],
