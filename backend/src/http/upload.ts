@@ -23,6 +23,17 @@ export function createTooLargeError(maxSizeBytes: number): ApiError {
   return new ApiError(413, 'fileTooLarge', `file must be at most ${maxSizeBytes} bytes`);
 }
 
+/** Multer reports an oversized file only when the request ends, which one without a length may never do. */
+function rejectPastLimit(request: Request, maxSizeBytes: number): Promise<never> {
+  let receivedBytes = 0;
+  return new Promise((_resolve, reject) => {
+    request.on('data', (chunk: Buffer) => {
+      receivedBytes += chunk.length;
+      if (receivedBytes > maxSizeBytes + MAX_FORM_OVERHEAD_BYTES) reject(createTooLargeError(maxSizeBytes));
+    });
+  });
+}
+
 async function receiveFile(
   request: Request,
   response: Response,
@@ -39,12 +50,13 @@ async function receiveFile(
     limits: { fileSize: maxSizeBytes, files: 1, fields: 20, fieldSize: MAX_FORM_OVERHEAD_BYTES },
   }).single('file');
 
-  await promisify(parseForm)(request, response).catch((error: NodeJS.ErrnoException) => {
+  const parsing = promisify(parseForm)(request, response).catch((error: NodeJS.ErrnoException) => {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
       throw createTooLargeError(maxSizeBytes);
     // A failed system call is the server's fault; everything else is a fault in the form.
     throw error.syscall ? error : new ApiError(400, 'malformedRequest', error.message);
   });
+  await Promise.race([parsing, rejectPastLimit(request, maxSizeBytes)]);
   if (!request.file) throw createValidationError('file is required', { file: 'required' });
   return { path: request.file.path, originalName: request.file.originalname, sizeBytes: request.file.size };
 }
