@@ -51,6 +51,8 @@ export const phoneFiles: FilesAdapter = {
     new File(sourceUri).upload(url, {
       httpMethod: method,
       uploadType: UploadType.MULTIPART,
+      // Native code defaults to the file's name, although the types document `file`.
+      fieldName: 'file',
       parameters: fields,
       // A background session waits for connectivity and never fails, which would hide a lost connection.
       sessionType: 'foreground',
