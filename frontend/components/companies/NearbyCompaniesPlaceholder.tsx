@@ -47,7 +47,7 @@ export function NearbyCompaniesPlaceholder({
     );
   }
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
       <NearbyCompanyRowSkeleton />
       <NearbyCompanyRowSkeleton />
     </View>

@@ -12,7 +12,7 @@ interface MapDotProps {
 export function MapDot({ label, variant = 'position' }: MapDotProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="img" aria-label={label} style={styles.touchArea}>
+    <View accessible role="img" aria-label={label} style={styles.touchArea}>
       {variant === 'position' && <View style={styles.halo} />}
       <View style={[styles.dot, styles[variant]]} />
     </View>

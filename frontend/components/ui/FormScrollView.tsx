@@ -5,7 +5,10 @@ import { spacing } from './theme';
 /** Keeps the error or hint below the input visible too. */
 const INPUT_MARGIN = spacing.xxxl;
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
+interface FormScrollViewProps extends Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'refreshControl' | 'tabIndex'
+> {
   children: ReactNode;
 }
 

@@ -50,6 +50,8 @@ export function MapboxMapView({
       accessibilityLabel={label}
       style={styles.map}
       styleURL={STYLE_URLS[mapStyle]}
+      // The plot picker covers the AR view, and Android does not order two overlapping SurfaceViews.
+      surfaceView={false}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
