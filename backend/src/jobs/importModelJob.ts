@@ -27,6 +27,11 @@ const FILE_TRANSFER_ALLOWANCE_S = 60;
 
 type StartedImport = ModelImportRow & { companyId: string };
 
+/** The importer identifies some native CAD formats, such as Revit's, only by their extension. */
+function getInputFileName({ fileName }: StartedImport): string {
+  return `source${/\.\w+$/.exec(fileName)?.[0] ?? ''}`;
+}
+
 async function convertSource(
   { database, objectStore, logger }: Dependencies,
   { id, sourceId, options }: StartedImport,
@@ -84,13 +89,17 @@ export const importModelJob: Job<{ importId: string }> = {
       return recordFailure({ code: 'internalError', parameters: {} });
 
     const workDirectory = await mkdtemp(path.join(tmpdir(), createTemporaryName()));
+    const inputPath = path.join(workDirectory, getInputFileName(modelImport));
     const outputDirectory = path.join(workDirectory, 'output');
     try {
-      await convertSource(dependencies, modelImport, path.join(workDirectory, 'source'), outputDirectory);
+      await convertSource(dependencies, modelImport, inputPath, outputDirectory);
       await attachVersion(dependencies, modelImport, outputDirectory);
     } catch (error) {
-      if (error instanceof ModelImportError)
+      if (error instanceof ModelImportError) {
+        if (error.code === 'internalError')
+          dependencies.logger.error({ err: error, importId }, 'Importer failed');
         return await recordFailure({ code: error.code, parameters: error.parameters });
+      }
       const isModelDeleted = error instanceof ApiError && error.status === 404;
       if (!isModelDeleted) throw error;
     } finally {

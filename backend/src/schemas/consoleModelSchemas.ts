@@ -51,6 +51,9 @@ export const priceConfirmationSchema = z.object({
   priceDate: z.iso.date().describe("Today, on the member's calendar"),
 });
 
+/** The importer's time and memory grow with the terrace's extent. */
+const MAX_TERRACE_DISTANCE_M = 200;
+
 /** The declared footprint is not an option here: it comes from the specs. */
 export const adjustmentsSchema = importOptionsSchema
   .omit({ declaredFootprint: true })
@@ -61,6 +64,10 @@ export const adjustmentsSchema = importOptionsSchema
       path: ['terracePolygon'],
       error: 'selfIntersecting',
     },
+  )
+  .refine(
+    ({ terracePolygon }) => !terracePolygon?.some(({ x, z }) => Math.hypot(x, z) > MAX_TERRACE_DISTANCE_M),
+    { path: ['terracePolygon'], error: 'tooBig' },
   )
   .meta({ id: 'ModelAdjustments' });
 

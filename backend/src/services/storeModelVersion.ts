@@ -8,13 +8,19 @@ import { SHADE_FILE_NAME } from '../rules/houseShade.ts';
 import type { ModelVersion } from '../schemas/modelSchemas.ts';
 import { getVersionDirectoryKey, toModelVersion } from './catalogFiles.ts';
 
+/** Names from the source file can hold a NUL character or half of an emoji, both of which jsonb refuses. */
+function removeUnstorableCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '') : value;
+}
+
 /** Stores the output of an import. The row is written last, so that a version never lacks a file. */
 export async function storeModelVersion(
   { database, objectStore }: Pick<Dependencies, 'database' | 'objectStore'>,
   { outputDirectory, modelId, id = randomUUID() }: { outputDirectory: string; modelId: string; id?: string },
 ): Promise<ModelVersion> {
   const resolveFile = (fileName: string): string => path.join(outputDirectory, fileName);
-  const manifest = manifestSchema.parse(JSON.parse(await readFile(resolveFile('manifest.json'), 'utf8')));
+  const manifestJson = await readFile(resolveFile('manifest.json'), 'utf8');
+  const manifest = manifestSchema.parse(JSON.parse(manifestJson, removeUnstorableCharacters));
 
   const glbFileNames = manifest.hasGlass ? ['model.glb', 'glass.glb'] : ['model.glb'];
   const gzippedFileNames = [...glbFileNames, SHADE_FILE_NAME];

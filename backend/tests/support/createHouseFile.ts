@@ -4,7 +4,11 @@ import { BoxGeometry } from 'three';
 type Triple = [number, number, number];
 
 /** A GLB file of a flat-roofed house whose outer walls measure 12 m by 8 m. */
-export async function createHouseFile({ unitsPerMetre = 1, hasRoof = true } = {}): Promise<Buffer> {
+export async function createHouseFile({
+  unitsPerMetre = 1,
+  hasRoof = true,
+  roofName = 'Roof',
+} = {}): Promise<Buffer> {
   const document = new Document();
   const buffer = document.createBuffer();
   const scene = document.createScene();
@@ -30,6 +34,6 @@ export async function createHouseFile({ unitsPerMetre = 1, hasRoof = true } = {}
   addBox('Back wall', [12, 2.6, 0.2], [0, 1.5, -3.9]);
   addBox('Left wall', [0.2, 2.6, 8], [-5.9, 1.5, 0]);
   addBox('Right wall', [0.2, 2.6, 8], [5.9, 1.5, 0]);
-  if (hasRoof) addBox('Roof', [13, 0.2, 9], [0, 2.9, 0]);
+  if (hasRoof) addBox(roofName, [13, 0.2, 9], [0, 2.9, 0]);
   return Buffer.from(await new NodeIO().writeBinary(document));
 }

@@ -67,6 +67,45 @@ test('a failed import names the cause and leaves the previous version in place',
   });
 });
 
+test('a native file that only its extension identifies is refused with the format to export', async () => {
+  const editor = await createDraftEditor(server);
+  await editor
+    .call('post', '/file')
+    .attach('file', Buffer.from('compound file'), 'Casa Ñirre.rvt')
+    .expect(202);
+
+  await runQueuedJobs(server);
+
+  expect((await editor.getModel()).latestImport?.error).toEqual({
+    code: 'nativeFormat',
+    parameters: { application: 'Revit', exportFormat: 'IFC' },
+  });
+});
+
+test.each([
+  ['a NUL character', 'Roof\0'],
+  ['an emoji at the length limit', `${'Roof '.padEnd(79, 'x')}🏡`],
+])('a file imports although a node name has %s', async (_description, roofName) => {
+  const editor = await createDraftEditor(server);
+  await editor.upload('/file', await createHouseFile({ roofName }));
+
+  await runQueuedJobs(server);
+
+  expect((await editor.getModel()).latestImport?.status).toBe('succeeded');
+});
+
+test('a terrace far from the house is refused', async () => {
+  const terracePolygon = [
+    { x: 0, z: 4 },
+    { x: 3, z: 4 },
+    { x: 3, z: 1e9 },
+  ];
+
+  const { body } = await (await uploadHouse()).call('post', '/import').send({ terracePolygon }).expect(422);
+
+  expect(body.fields).toEqual({ terracePolygon: 'tooBig' });
+});
+
 test('an adjustment replaces the version and keeps one source file', async () => {
   const editor = await uploadHouse();
   await runQueuedJobs(server);
