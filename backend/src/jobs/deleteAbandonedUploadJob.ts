@@ -1,7 +1,7 @@
 import { findMedia } from '../repositories/mediaRepository.ts';
 import type { Job } from './jobQueue.ts';
 
-/** Enqueued with a delay before a file is stored, in case the server dies or refuses before it writes the row. */
+/** Enqueued with a delay before a file is stored, in case the server crashes or rejects the upload before its insert. */
 export const deleteAbandonedUploadJob: Job<{ mediaId: string; directoryKey: string }> = {
   name: 'delete-abandoned-upload',
   async handle({ mediaId, directoryKey }, { database, objectStore }) {

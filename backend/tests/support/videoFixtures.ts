@@ -10,7 +10,7 @@ function createBox(type: string, ...payloads: (Buffer | string)[]): Buffer {
   return box;
 }
 
-/** The boxes of a video, with a location in each place where phones and editors write one. */
+/** The boxes of a video, with a location in each box where phones and editors write one. */
 export function createVideo({ durationS = 12, trackTypes = ['vide', 'soun'], brand = 'isom' } = {}): Buffer {
   const movieHeader = Buffer.alloc(100);
   movieHeader.writeUInt32BE(600, 12);
