@@ -1,5 +1,5 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { seedLargeCatalog } from '../../benchmarks/catalog/seedLargeCatalog.ts';
 import { replaceServiceRegions } from '../../dev/seed/replaceServiceRegions.ts';
 import { DAY_MS } from '../../src/time.ts';
 import { createUser } from '../support/accountBuilders.ts';
@@ -147,6 +147,25 @@ describe('filters', () => {
 });
 
 describe('paging', () => {
+  /** Copies one model, with a different price for each copy. */
+  async function createModels(modelCount: number) {
+    const { database } = server;
+    const model = await createModel(server);
+    const { companyId } = model;
+    const ids = Array.from({ length: modelCount - 1 }, () => randomUUID());
+    const copies = ids.map((id, index) => ({ ...model, id, stages: '[]', price: modelCount - index }));
+
+    await database.insertInto('houseModels').values(copies).execute();
+    await database
+      .insertInto('images')
+      .values(ids.map((id) => ({ id, companyId, blurhash: '00OZZy' })))
+      .execute();
+    await database
+      .insertInto('houseModelImages')
+      .values(ids.map((id) => ({ modelId: id, imageId: id, position: 0 })))
+      .execute();
+  }
+
   test.each([
     ['newest', 'EDCBA'],
     ['priceAsc', 'ECABD'],
@@ -184,7 +203,7 @@ describe('paging', () => {
   });
 
   test('stops counting at 1,000 and still pages in order', async () => {
-    await seedLargeCatalog(server.database, 1200);
+    await createModels(1200);
 
     const firstPage = await getPage({ sort: 'priceAsc', limit: 5 });
     const secondPage = await getPage({ sort: 'priceAsc', limit: 5, cursor: firstPage.nextCursor });
