@@ -53,6 +53,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       include (paid_until, company_id, id, published_at, price);
     create index on catalog_entries (company_id)
       include (paid_until, id, bedrooms, published_at, area_m2, currency, price);
+    -- Bedrooms, area and price rise together, so a filter on one can leave its matches at the far end of
+    -- another's order. These shorten that scan; the partial ones serve the app's "5 or more bedrooms".
+    create index on catalog_entries (bedrooms, currency, price, id) include (paid_until, company_id, area_m2);
+    create index on catalog_entries (currency, area_m2, id) include (paid_until, company_id, bedrooms, price);
+    create index on catalog_entries (area_m2, id)
+      include (paid_until, company_id, bedrooms, currency, price) where bedrooms >= 5;
+    create index on catalog_entries (currency, price, id)
+      include (paid_until, company_id, bedrooms, area_m2) where bedrooms >= 5;
     create index on catalog_entries using gin (search_prefixes) with (fastupdate = off);
     alter table catalog_entries alter search_prefixes set statistics 1000;
 

@@ -47,7 +47,8 @@ export async function listCompaniesByName(
   const sortKey = decodeCursor(cursor, z.tuple([z.string(), z.uuid()]));
   let query = selectListedCompanies(database, now)
     .select(modelCount.as('modelCount'))
-    .where(sql<boolean>`id = any(${companyIds})`);
+    // The subquery hides the list's length. Knowing it, the planner scans every company instead of the index.
+    .where(sql<boolean>`id = any(array(select unnest(${companyIds}::uuid[])))`);
   if (sortKey) query = query.where(sql`(name, id)`, '>', sql`(${sql.join(sortKey)})`);
 
   const companies = await query
