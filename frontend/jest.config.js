@@ -5,13 +5,14 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@reactvision',
+  '@rnmapbox',
   '@shopify/flash-list',
   'three/examples',
   'suncalc',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const sharedOptions = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
@@ -19,6 +20,17 @@ module.exports = {
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  testMatch: ['**/*.test.ts?(x)'],
+};
+
+module.exports = {
+  projects: [
+    { ...sharedOptions, displayName: 'ios', preset: 'jest-expo', testMatch: ['**/*.test.ts?(x)'] },
+    {
+      ...sharedOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.phone.test.ts?(x)'],
+    },
+  ],
   testTimeout: 60_000,
 };

@@ -5,10 +5,7 @@ import { spacing } from './theme';
 /** Keeps the error or hint below the input visible too. */
 const INPUT_MARGIN = spacing.xxxl;
 
-interface FormScrollViewProps extends Pick<
-  ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl' | 'tabIndex'
-> {
+interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
   children: ReactNode;
 }
 

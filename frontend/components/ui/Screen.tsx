@@ -36,7 +36,6 @@ export function Screen({
       {header}
       {isScrollable ? (
         <FormScrollView
-          tabIndex={0}
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}
         >
