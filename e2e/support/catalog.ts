@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { API_ORIGIN } from './environment';
 
-export async function fetchModels(page: Page, query = '') {
+async function fetchModels(page: Page, query = '') {
   const response = await page.request.get(`${API_ORIGIN}/api/v1/models?limit=100&${query}`);
   return (await response.json()).items as {
     id: string;

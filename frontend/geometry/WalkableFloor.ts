@@ -19,7 +19,7 @@ export interface HouseLayout {
 }
 
 /** The surroundings of the house, in the model frame. */
-export interface Garden {
+interface Garden {
   groundElevationM: number;
   poolPolygon: GroundPoint[] | null;
 }

@@ -7,13 +7,13 @@ export interface WallSegment {
   end: GroundPoint;
 }
 
-export interface NearestWall {
+interface NearestWall {
   point: GroundPoint;
   distanceM: number;
 }
 
 /** Walls further from a point than this are not reported. */
-export const WALL_SEARCH_RADIUS_M = 0.5;
+const WALL_SEARCH_RADIUS_M = 0.5;
 const CELL_SIZE_M = 0.5;
 const CELLS_PER_ROW = 10_000;
 

@@ -1,7 +1,7 @@
 import type { GroundPoint } from './types';
 
 export const SNAP_STEP_DEG = 15;
-export const SNAP_TOLERANCE_DEG = 3;
+const SNAP_TOLERANCE_DEG = 3;
 
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;

@@ -10,7 +10,7 @@ export interface CompassReading {
   accuracy: number;
 }
 
-export interface WeightedBearing {
+interface WeightedBearing {
   bearingDeg: number;
   weight: number;
 }

@@ -9,7 +9,7 @@ import {
 } from '../services/modelCache';
 import type { ModelVersion } from '../types/catalog';
 
-export interface ModelFilesResult {
+interface ModelFilesResult {
   /** Undefined while loading and after a failure. */
   modelFiles: ModelFiles | undefined;
   error: Error | null;

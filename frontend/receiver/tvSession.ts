@@ -10,7 +10,7 @@ import {
 } from '../../backend/src/rules/cast';
 import { setNotice } from './page';
 
-export interface Pairing {
+interface Pairing {
   code: string;
   channelId: string;
   expiresInS: number;

@@ -15,7 +15,7 @@ import { getFloorFraming, getOverviewFraming, type TourSite } from './tourSite';
 import { ViewRenderer } from './ViewRenderer';
 
 /** What the controls show. It changes on a command or on entering a room, never on mere movement. */
-export interface TourStatus {
+interface TourStatus {
   mode: TourMode;
   stageIndex: number;
   /** The floor shown without what is above it, or null for the whole house. */

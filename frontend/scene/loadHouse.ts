@@ -17,7 +17,7 @@ import { STAGE_GROUPS } from './stages';
 /** Turns an embedded PNG or JPEG into a texture. Browsers and expo-gl need different image objects. */
 export type DecodeTexture = (bytes: Uint8Array<ArrayBuffer>, mimeType: string) => Promise<Texture>;
 
-export interface HouseFiles {
+interface HouseFiles {
   modelBytes: ArrayBuffer;
   glassBytes: ArrayBuffer | null;
 }

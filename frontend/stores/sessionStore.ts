@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { User } from '../types/account';
 
-export interface SessionState {
+interface SessionState {
   /** The account that this phone's data belongs to. It stays set when the session expires. */
   user: User | null;
   /** Null when signed out, and when the server has refused the session. */

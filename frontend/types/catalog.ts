@@ -2,6 +2,5 @@ import type { ApiSchemas } from './apiOperations';
 
 export type ModelSummary = ApiSchemas['ModelSummary'];
 export type ModelDetail = ApiSchemas['ModelDetail'];
-export type ModelImage = ApiSchemas['ModelImage'];
 export type ModelVersion = ApiSchemas['ModelVersion'];
 export type ModelManifest = ApiSchemas['ModelManifest'];

@@ -8,7 +8,6 @@ export type ConsoleModelSummary = ApiSchemas['ConsoleModelSummary'];
 export type EditorModel = ApiSchemas['EditorModel'];
 export type ModelSpecs = ApiSchemas['ModelSpecs'];
 export type ModelAdjustments = ApiSchemas['ModelAdjustments'];
-export type ModelImport = ApiSchemas['ModelImport'];
 export type Stage = ApiSchemas['Stage'];
 export type LengthUnit = ApiSchemas['LengthUnit'];
 export type CompanyQuote = ApiSchemas['CompanyQuote'];

@@ -11,7 +11,7 @@ export const phoneField = z
   .trim()
   .refine((phone) => phone === '' || isPhoneNumber(phone), 'phone');
 
-export type FieldName = 'name' | 'email' | 'phone' | 'regionLabel' | 'startMonth' | 'message';
+type FieldName = 'name' | 'email' | 'phone' | 'regionLabel' | 'startMonth' | 'message';
 
 export function getFieldError(error: { message?: string } | undefined): string | undefined {
   return error && i18n.t(`account.fieldErrors.${error.message as FieldName}`);

@@ -1,6 +1,6 @@
 import type { ModelSummary } from '../types/catalog';
 
-export type PriceMismatch = 'currency' | 'scope' | null;
+type PriceMismatch = 'currency' | 'scope' | null;
 
 /** Prices can be ranked only when they share both a currency and a scope. */
 export function getPriceMismatch(models: Pick<ModelSummary, 'currency' | 'priceScope'>[]): PriceMismatch {

@@ -4,12 +4,12 @@ import type { LengthUnit, ModelAdjustments } from '../types/console';
 
 /** As someone facing the front sees them. Each lies a quarter turn after the previous one, like `SIDES`. */
 export const FACADES = ['front', 'right', 'back', 'left'] as const;
-export type Facade = (typeof FACADES)[number];
+type Facade = (typeof FACADES)[number];
 
 const SIDES = ['+z', '+x', '-z', '-x'] as const;
 const DEFAULT_TERRACE_DEPTH_M = 3;
 
-export interface ImportSettings {
+interface ImportSettings {
   unit: LengthUnit;
   /** The façade of the house, as it is shown now, that becomes the front. */
   entranceFacade: Facade;

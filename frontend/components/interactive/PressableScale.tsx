@@ -6,10 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_DURATION_MS = 110;
 
-export interface PressableScaleProps extends Omit<
-  PressableProps,
-  'style' | 'onPress' | 'onPressIn' | 'onPressOut'
-> {
+interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   'aria-label': string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

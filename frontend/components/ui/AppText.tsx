@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { typography, type ColorName } from './theme';
 import { useTheme } from './useTheme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -19,7 +19,7 @@ async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-export async function listStoredPaths(): Promise<string[]> {
+async function listStoredPaths(): Promise<string[]> {
   const requests = await (await caches.open(CACHE_NAME)).keys();
   return requests.map((request) => decodeURI(new URL(request.url).pathname.slice(1)));
 }

@@ -3,7 +3,7 @@ import type { PermissionStatus } from '../../native/adapters/camera';
 import type { LocationAdapter } from '../../native/adapters/location';
 import { getCompassBearing } from './ar/simulatedDevice';
 
-export interface SimulatedLocation {
+interface SimulatedLocation {
   /** `undetermined` is granted on request; `denied` stays denied. */
   permission: PermissionStatus;
   /** Null simulates location services that are switched off. */

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDeviceAdapters } from '../../contexts/DeviceAdaptersContext';
 import type { PermissionStatus } from '../../native/adapters/camera';
 
-export type ArAccessStatus = 'checking' | 'checkFailed' | 'unsupported' | PermissionStatus;
+type ArAccessStatus = 'checking' | 'checkFailed' | 'unsupported' | PermissionStatus;
 
 interface ArAccess {
   status: ArAccessStatus;

@@ -4,7 +4,7 @@ import { useArSession } from '../../contexts/ArSessionContext';
 import { useDeviceAdapters } from '../../contexts/DeviceAdaptersContext';
 import type { CapturedFile } from '../../native/adapters/ar';
 
-export const MAX_VIDEO_DURATION_S = 60;
+const MAX_VIDEO_DURATION_S = 60;
 const COUNTDOWN_INTERVAL_MS = 250;
 
 export interface Capture extends CapturedFile {

@@ -7,7 +7,7 @@ import type { ModelDetail } from '../../types/catalog';
 import { useStageNames } from '../tour/useStageNames';
 
 /** What a caller leaves out is the finished house, seen from outside. */
-export type PublishedView = Pick<ViewState, 'placement' | 'pool' | 'sunDirection'> &
+type PublishedView = Pick<ViewState, 'placement' | 'pool' | 'sunDirection'> &
   Partial<Pick<ViewState, 'plot' | 'stageIndex' | 'cutHeightM' | 'isIndoors'>> & {
     camera: Omit<ViewState['camera'], 'fovDeg'> & { fovDeg?: number };
   };

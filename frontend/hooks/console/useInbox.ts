@@ -4,7 +4,7 @@ import { requestApi } from '../../services/apiClient';
 import type { CompanyQuote } from '../../types/console';
 import { useConsoleQueryKey } from './useConsoleQuery';
 
-export interface InboxFilter {
+interface InboxFilter {
   status?: 'sent' | 'contacted' | 'closed';
   modelId?: string;
 }

@@ -7,7 +7,7 @@ import { useProjects } from '../../stores/projectStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import type { Project } from '../../types/project';
 
-export type SyncStatus =
+type SyncStatus =
   | { state: 'localOnly' | 'needsSignIn' | 'waiting' | 'syncing' | 'synced' }
   | { state: 'rejected'; code: string; accountId: string };
 

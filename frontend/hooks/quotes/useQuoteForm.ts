@@ -32,7 +32,7 @@ export interface QuoteFormInput {
   onQueued: (quoteId: string) => void;
 }
 
-export interface QuoteFormState {
+interface QuoteFormState {
   form: UseFormReturn<QuoteFormValues>;
   regionSuggestions: Place[];
   isOutOfArea: boolean;

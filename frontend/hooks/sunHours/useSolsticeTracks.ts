@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { getSolsticeDates, type PlotLocation } from '../../geometry/sunPosition';
 import { getSunTrack, type SunTrack } from '../../geometry/sunTrack';
 
-export type Season = 'winter' | 'summer';
+type Season = 'winter' | 'summer';
 
 export const SEASONS: Season[] = ['winter', 'summer'];
 

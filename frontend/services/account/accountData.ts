@@ -1,7 +1,7 @@
 import { queryClient } from '../queryClient';
 import { jobQueue } from '../queue/appQueue';
 
-export interface SignOutHook {
+interface SignOutHook {
   /** Kinds of queued jobs that count as unsent work only if `hasUnsentWork` says so. */
   coveredJobKinds?: string[];
   /** True when the feature holds work that is not on the server. */

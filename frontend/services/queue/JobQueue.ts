@@ -12,7 +12,7 @@ import type {
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface JobQueueOptions {
+interface JobQueueOptions {
   storage: KeyValueStorage;
   /** Returns the reason for an error that no retry can fix, and null for any other error. */
   getRejection: (error: unknown) => JobRejection | null;

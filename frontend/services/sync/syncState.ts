@@ -91,7 +91,7 @@ export function hasChangedFields(project: AccountProject): boolean {
 }
 
 /** Images first, because they are small and a project's card shows them. */
-export function listProjectFiles({ imagePaths, media, createdAt }: Project): ProjectFile[] {
+function listProjectFiles({ imagePaths, media, createdAt }: Project): ProjectFile[] {
   const images = IMAGE_NAMES.flatMap((type) => {
     const path = imagePaths[type];
     return path ? [{ id: getProjectFileId(path), type, path, durationS: null, createdAt }] : [];

@@ -2,7 +2,7 @@ import type { ar } from '../../locales/en/ar';
 import { type ArState, selectIsPoolOverlapping } from './arStore';
 import { selectAimedPose, selectIsViewerInside } from './sceneStore';
 
-export type Instruction = keyof typeof ar.instructions;
+type Instruction = keyof typeof ar.instructions;
 
 /** Within about 11° of straight down, a photo is square enough to be an image target. */
 const DOWNWARD_FORWARD_Y = -0.98;

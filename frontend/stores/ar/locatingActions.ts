@@ -80,7 +80,7 @@ export function alignToImageTarget(store: ArStore, targetToSession: RigidTransfo
   return true;
 }
 
-export type AlignmentPointResult =
+type AlignmentPointResult =
   { status: 'pending' | 'aligned' } | { status: 'mismatch'; savedM: number; tappedM: number };
 
 /** Records a tap on a saved reference point. The second tap restores the house or clears both. */

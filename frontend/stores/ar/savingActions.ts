@@ -17,7 +17,7 @@ import { getDistance } from '../../geometry/vectors';
 import { type ArStore, selectIsPoolOverlapping, setMode } from './arStore';
 import { changePlotFrame } from './northActions';
 
-export interface ReferencePhoto {
+interface ReferencePhoto {
   uri: string;
   camera: CameraPose;
   /** The session-frame rays through the photo's corners, clockwise from top left. */

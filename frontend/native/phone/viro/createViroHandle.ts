@@ -6,7 +6,7 @@ import type { ArViewHandle, CapturedFile } from '../../adapters/ar';
 import { fromViroVector, type ViroVector } from './viroConversions';
 import { withTimeout } from '../../../utils/withTimeout';
 
-export type ViroNavigator = ViroARSceneNavigator['arSceneNavigator'];
+type ViroNavigator = ViroARSceneNavigator['arSceneNavigator'];
 
 interface ViroCaptureResult {
   success: boolean;
