@@ -1,13 +1,13 @@
 import { toRadians } from '../../geometry/angles';
 import type { ArViewHandle } from '../../native/adapters/ar';
 import {
-  closeTo,
   createCompass,
   createPlacedStore,
   getHouseInSession,
   getPoolInSession,
   getRayToGround,
 } from '../../testing/arFixtures';
+import { closeTo } from '../../testing/closeTo';
 import { setMode } from './arStore';
 import { GestureController } from './GestureController';
 import { reportCompass } from './northActions';

@@ -1,11 +1,11 @@
 import {
-  closeTo,
   createCamera,
   createCompass,
   createPlacedStore,
   createShape,
   getHouseInSession,
 } from '../../testing/arFixtures';
+import { closeTo } from '../../testing/closeTo';
 import { nudgeHouse, swapHouse, turnHouse, undoEdit } from './layoutActions';
 import { reportCompass } from './northActions';
 

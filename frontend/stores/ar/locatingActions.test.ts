@@ -1,6 +1,5 @@
 import { composeTransforms, transformCameraPose, transformPoint } from '../../geometry/frames';
 import {
-  closeTo,
   createCamera,
   createCompass,
   createPlacedStore,
@@ -8,6 +7,7 @@ import {
   getHouseInSession,
   GROUND_Y,
 } from '../../testing/arFixtures';
+import { closeTo } from '../../testing/closeTo';
 import { type ArStore, setMode } from './arStore';
 import { addAlignmentPoint, alignToImageTarget, alignToPhoto, placeHouse } from './locatingActions';
 import { correctNorth, reportCompass } from './northActions';

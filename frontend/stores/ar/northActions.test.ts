@@ -1,11 +1,11 @@
 import { getNorthBearing } from '../../geometry/frames';
 import {
-  closeTo,
   createCompass,
   createPlacedStore,
   getHouseInSession,
   getPoolInSession,
 } from '../../testing/arFixtures';
+import { closeTo } from '../../testing/closeTo';
 import { beginGesture, editLayout, nudgeHouse, turnHouse, undoEdit } from './layoutActions';
 import { correctNorth, reportCompass, resetNorthToCompass } from './northActions';
 import { fitPlotToHouse, markSaved } from './savingActions';

@@ -1,4 +1,5 @@
-import { closeTo, createCamera, createPlacedStore, createTrackingStore } from '../../testing/arFixtures';
+import { createCamera, createPlacedStore, createTrackingStore } from '../../testing/arFixtures';
+import { closeTo } from '../../testing/closeTo';
 import { setMode } from './arStore';
 import { createSceneStore } from './sceneStore';
 
