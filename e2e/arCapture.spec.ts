@@ -1,5 +1,7 @@
 import { statSync } from 'node:fs';
-import { attachPhoto, CASA_LENGA_ID, getButton, openModelInAr, placeHouse, saveProject } from './support/ar';
+import { attachPhoto, openModelInAr, placeHouse, saveProject } from './support/ar';
+import { CASA_LENGA_ID } from './support/catalog';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 test('a photo and a video attached before the first save end up in the project', async ({ page }) => {

@@ -3,16 +3,17 @@ import { getAngleDifference, toRadians } from '../frontend/geometry/angles';
 import type { GroundPoint } from '../frontend/geometry/types';
 import {
   aimAt,
-  CASA_LENGA_ID,
+  denyLocation,
   dragOnGround,
-  getButton,
   getHousePose,
   openModelInAr,
   placeHouse,
   saveProject,
   setDevice,
 } from './support/ar';
+import { CASA_LENGA_ID } from './support/catalog';
 import { API_ORIGIN } from './support/environment';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const OVERLAP_RED: [number, number, number] = [239, 45, 45];
@@ -194,7 +195,7 @@ test('a project named after its model takes the name of a swapped model', async 
 test('with location denied, picking the plot opens the sun panel and leaves the house in the same spot', async ({
   page,
 }) => {
-  await page.addInitScript(() => (window.simulatedLocationOverrides = { permission: 'denied' }));
+  await denyLocation(page);
   await openModelInAr(page);
   const placed = await placeHouse(page);
 

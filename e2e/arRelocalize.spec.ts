@@ -5,7 +5,6 @@ import { getDistance } from '../frontend/geometry/vectors';
 import {
   aimAt,
   configureDevice,
-  getButton,
   getHousePose,
   openModelInAr,
   placeHouse,
@@ -13,6 +12,7 @@ import {
   setDevice,
   tapGround,
 } from './support/ar';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 type HousePose = Awaited<ReturnType<typeof getHousePose>>;

@@ -1,5 +1,6 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
-import { getButton, openModelInAr, placeHouse, setDevice } from './support/ar';
+import { openModelInAr, placeHouse, setDevice } from './support/ar';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 import { capturePicture, getPictureDifference, openTour, pairTv, pressRepeatedly } from './support/tour';
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { denyLocation } from './support/ar';
 import { expect, test } from './support/test';
 
 function getCompanyRow(page: Page, name: string) {
@@ -42,9 +43,7 @@ test('a searched place replaces the position', async ({ page }) => {
 });
 
 test('with location denied, a search without accents finds companies', async ({ page }) => {
-  await page.addInitScript(() =>
-    Object.assign(window, { simulatedLocationOverrides: { permission: 'denied' } }),
-  );
+  await denyLocation(page);
   await page.goto('/companies');
   await expect(page.getByText('Location is off for Sunplot')).toBeVisible();
   await selectPlace(page, 'pucon', /^Pucón/);

@@ -1,24 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import type { Browser, Page } from '@playwright/test';
-import {
-  chooseFile,
-  getButton,
-  getField,
-  getText,
-  openComputer,
-  signInToBackOffice,
-} from './support/console';
+import type { Page } from '@playwright/test';
+import { chooseFile, openComputer, signInToBackOffice } from './support/console';
 import { API_ORIGIN } from './support/environment';
+import { getButton, getField, getText } from './support/locators';
 import { fillQuoteForm, getConsentBox, getSendButton, sendQuote } from './support/quotes';
 import { completeSignIn, createUniqueEmail, signIn } from './support/signIn';
-import { expect, skipOnboarding, test } from './support/test';
-
-async function openAnotherPhone(browser: Browser): Promise<Page> {
-  const context = await browser.newContext();
-  await skipOnboarding(context);
-  return context.newPage();
-}
+import { expect, openAnotherPhone, test } from './support/test';
 
 async function openInbox(page: Page, memberEmail: string) {
   await page.goto('/console');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getSunPositionAtInstant } from '../frontend/geometry/sunPosition';
-import { CASA_LENGA_ID, getButton, getHousePose, openModelInAr, placeHouse, setDevice } from './support/ar';
+import { denyLocation, getHousePose, openModelInAr, placeHouse, setDevice } from './support/ar';
+import { CASA_LENGA_ID } from './support/catalog';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const TEMUCO = { lat: -38.7, lng: -72.6 };
@@ -39,9 +41,7 @@ test.describe('with the phone set to Madrid and location denied', () => {
   test.use({ timezoneId: 'Europe/Madrid' });
 
   test("pasted coordinates give the sun of the plot's local time", async ({ page }) => {
-    await page.addInitScript(() =>
-      Object.assign(window, { simulatedLocationOverrides: { permission: 'denied' } }),
-    );
+    await denyLocation(page);
     await openSunPanel(page);
     await getButton(page, 'Choose on the map').click();
     await page.getByRole('searchbox').fill(`38°42'S 72°36'W`);

@@ -1,21 +1,21 @@
 import { readdir } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Project } from '../frontend/types/project';
-import { getButton, openModelInAr, placeHouse, saveProject } from './support/ar';
+import { openModelInAr, placeHouse, saveProject } from './support/ar';
 import { API_ORIGIN } from './support/environment';
+import { getButton } from './support/locators';
 import { listProjectFiles, seedProject } from './support/seedProject';
 import { createUniqueEmail, getSessionHeaders, signIn } from './support/signIn';
-import { expect, skipOnboarding, test as baseTest } from './support/test';
+import { expect, openAnotherPhone, test as baseTest } from './support/test';
 
 const EMPTY_STATE = 'Place a house to start your first project';
 const SYNCED_STATE = 'Saved to your account';
 
 const test = baseTest.extend<{ secondPhone: Page }>({
   secondPhone: async ({ browser }, providePage) => {
-    const context = await browser.newContext();
-    await skipOnboarding(context);
-    await providePage(await context.newPage());
-    await context.close();
+    const page = await openAnotherPhone(browser);
+    await providePage(page);
+    await page.context().close();
   },
 });
 

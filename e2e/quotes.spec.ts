@@ -1,20 +1,15 @@
 import type { Page } from '@playwright/test';
+import { CASA_LENGA_ID } from './support/catalog';
 import { API_ORIGIN } from './support/environment';
-import {
-  fillQuoteForm,
-  getConsentBox,
-  getSendButton,
-  openCompanyInbox,
-  QUOTED_MODEL_ID,
-} from './support/quotes';
+import { getButton } from './support/locators';
+import { fillQuoteForm, getConsentBox, getSendButton, openCompanyInbox } from './support/quotes';
 import { seedProject } from './support/seedProject';
 import { completeSignIn, createUniqueEmail, getSessionHeaders } from './support/signIn';
 import { expect, test } from './support/test';
 
-const QUOTE_PATH = `/models/${QUOTED_MODEL_ID}/quote`;
+const QUOTE_PATH = `/models/${CASA_LENGA_ID}/quote`;
 const QUOTES_URL = `${API_ORIGIN}/api/v1/quotes`;
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last();
 const getRequestCard = (page: Page) => page.getByRole('article', { name: 'Casa Lenga' });
 
 let email: string;
@@ -38,7 +33,7 @@ async function sendAndOpenRequests(page: Page) {
 }
 
 test('Acceptance check 8: quote consent', async ({ page }) => {
-  await page.goto(`/models/${QUOTED_MODEL_ID}`);
+  await page.goto(`/models/${CASA_LENGA_ID}`);
   await getButton(page, 'Request quote').click();
 
   await expect(page.getByRole('heading', { name: 'Sign in for a free quote' })).toBeVisible();

@@ -10,13 +10,13 @@ import {
 } from './support/signIn';
 import { expect, test } from './support/test';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name }).last();
+const getButtonContaining = (page: Page, name: string) => page.getByRole('button', { name }).last();
 
 async function signInWithProvider(page: Page, provider: 'Google' | 'Apple', email: string) {
   await page.goto('/profile');
-  await getButton(page, 'Sign in').click();
+  await getButtonContaining(page, 'Sign in').click();
   page.once('dialog', (dialog) => dialog.accept(email));
-  await getButton(page, `Continue with ${provider}`).click();
+  await getButtonContaining(page, `Continue with ${provider}`).click();
 }
 
 test('Acceptance check 10: e-mail code', async ({ page, request }) => {
@@ -43,7 +43,7 @@ test('Acceptance check 10: e-mail code', async ({ page, request }) => {
   expect(await response.json()).toMatchObject({ code: 'codeExpired' });
 
   // The button appears once the 60 s resend gap has passed.
-  await getButton(page, 'Send a new code').click({ timeout: 90_000 });
+  await getButtonContaining(page, 'Send a new code').click({ timeout: 90_000 });
   await expect(codeInput).toBeEditable();
   await codeInput.fill(await getEmailCode(request, email));
   await expect(codeInput).toBeHidden();
@@ -52,12 +52,12 @@ test('Acceptance check 10: e-mail code', async ({ page, request }) => {
 test('accepts an untidy address and a code pasted with a space', async ({ page, request }) => {
   const email = createUniqueEmail();
   await page.goto('/profile');
-  await getButton(page, 'Sign in').click();
+  await getButtonContaining(page, 'Sign in').click();
   await requestEmailCode(page, ` ${email.toUpperCase()} `);
 
   await page.getByLabel('6-digit code').fill((await getEmailCode(request, email)).replace(/^.../, '$& '));
 
-  await expect(getButton(page, 'Edit profile')).toBeVisible();
+  await expect(getButtonContaining(page, 'Edit profile')).toBeVisible();
   await expect(page.getByText(email, { exact: true })).toBeVisible();
 });
 
@@ -97,7 +97,7 @@ test.describe('a signed-in user on Profile', () => {
   });
 
   test('edits their name', async ({ page }) => {
-    await getButton(page, 'Edit profile').click();
+    await getButtonContaining(page, 'Edit profile').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Ana <b>Rojas</b> 🏡');
     await page.getByRole('button', { name: 'Save', exact: true }).click();
     await expect(page.getByText('Profile saved')).toBeVisible();
@@ -110,7 +110,7 @@ test.describe('a signed-in user on Profile', () => {
   test('exports their data', async ({ page }) => {
     const download = page.waitForEvent('download');
 
-    await getButton(page, 'Export my data').click();
+    await getButtonContaining(page, 'Export my data').click();
 
     expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
       user: { email },
@@ -130,8 +130,8 @@ test.describe('a signed-in user on Profile', () => {
   test('deletes their account', async ({ page, request }) => {
     const headers = await getSessionHeaders(page);
 
-    await getButton(page, 'Delete my account').click();
-    await getButton(page, 'Delete account').click();
+    await getButtonContaining(page, 'Delete my account').click();
+    await getButtonContaining(page, 'Delete account').click();
 
     await expect(page.getByText('Your account was deleted')).toBeVisible();
     expect((await request.get(`${API_ORIGIN}/api/v1/me`, { headers })).status()).toBe(401);

@@ -1,5 +1,5 @@
-import { getButton } from './support/ar';
 import { selectForComparison } from './support/catalog';
+import { getButton } from './support/locators';
 import { seedProject } from './support/seedProject';
 import { expect, test } from './support/test';
 

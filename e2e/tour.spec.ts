@@ -1,5 +1,6 @@
-import { CASA_LENGA_ID, getButton } from './support/ar';
+import { CASA_LENGA_ID } from './support/catalog';
 import { API_ORIGIN } from './support/environment';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 import {
   capturePicture,

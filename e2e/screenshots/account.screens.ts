@@ -1,11 +1,6 @@
-import { getButton, getField } from '../support/console';
-import {
-  fillQuoteForm,
-  getConsentBox,
-  getSendButton,
-  openCompanyInbox,
-  QUOTED_MODEL_ID,
-} from '../support/quotes';
+import { CASA_LENGA_ID } from '../support/catalog';
+import { getButton, getField } from '../support/locators';
+import { fillQuoteForm, getConsentBox, getSendButton, openCompanyInbox } from '../support/quotes';
 import { completeSignIn, createUniqueEmail, requestEmailCode } from '../support/signIn';
 import { expect, test } from '../support/test';
 import { captureNetworkStates, closeSheet, openApp, openScreen } from './support/appStates';
@@ -51,13 +46,13 @@ test('quotes and requests', async ({ page, request }) => {
   const email = createUniqueEmail();
   await openApp(page, '/requests');
   await captureState(page, 'requests-signed-out');
-  await openScreen(page, 'RequestQuote', { modelId: QUOTED_MODEL_ID });
+  await openScreen(page, 'RequestQuote', { modelId: CASA_LENGA_ID });
   await captureState(page, 'quote-sign-in');
   await completeSignIn(page, email);
   await openScreen(page, 'Tabs', { screen: 'Requests' });
   await captureState(page, 'requests-empty');
 
-  await openScreen(page, 'RequestQuote', { modelId: QUOTED_MODEL_ID });
+  await openScreen(page, 'RequestQuote', { modelId: CASA_LENGA_ID });
   await captureBothEnds(page, 'quote');
   await getConsentBox(page).click();
   await getSendButton(page).click();

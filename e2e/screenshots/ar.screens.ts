@@ -1,18 +1,12 @@
-import {
-  aimAt,
-  CASA_LENGA_ID,
-  dragOnGround,
-  getButton,
-  openModelInAr,
-  placeHouse,
-  setDevice,
-} from '../support/ar';
+import { aimAt, denyLocation, dragOnGround, openModelInAr, placeHouse, setDevice } from '../support/ar';
+import { CASA_LENGA_ID } from '../support/catalog';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/test';
 import { closeSheet, openScreen, waitForQueries } from './support/appStates';
 import { captureBothEnds, captureState } from './support/capture';
 
 test('AR access', async ({ page }) => {
-  await page.addInitScript(() => (window.simulatedLocationOverrides = { permission: 'denied' }));
+  await denyLocation(page);
   await page.route('**/*.glb', (route) => route.abort());
   await openModelInAr(page, CASA_LENGA_ID, { cameraPermission: 'undetermined' });
   await expect(page.getByText('See it at full size', { exact: true })).toBeVisible();

@@ -1,7 +1,7 @@
-import { CASA_LENGA_ID } from '../support/ar';
-import { getModelCard, searchCatalog } from '../support/catalog';
-import { getButton } from '../support/console';
+import { denyLocation } from '../support/ar';
+import { CASA_LENGA_ID, getModelCard, searchCatalog } from '../support/catalog';
 import { API_ORIGIN } from '../support/environment';
+import { getButton } from '../support/locators';
 import { seedProject } from '../support/seedProject';
 import { expect, test } from '../support/test';
 import { captureNetworkStates, closeSheet, openApp, openScreen, waitForQueries } from './support/appStates';
@@ -105,7 +105,7 @@ test('companies near me', async ({ page }) => {
   await waitForQueries(page);
   await captureState(page, 'companies-empty');
 
-  await page.addInitScript(() => (window.simulatedLocationOverrides = { permission: 'denied' }));
+  await denyLocation(page);
   await openApp(page, '/companies');
   await captureState(page, 'companies-denied');
 });

@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { CASA_LENGA_ID } from '../support/ar';
-import {
-  chooseFile,
-  getButton,
-  getField,
-  getText,
-  openComputer,
-  signInToBackOffice,
-} from '../support/console';
+import { CASA_LENGA_ID } from '../support/catalog';
+import { chooseFile, openComputer, signInToBackOffice } from '../support/console';
 import { API_ORIGIN } from '../support/environment';
+import { getButton, getField, getText } from '../support/locators';
 import { sendQuote } from '../support/quotes';
 import { completeSignIn, createUniqueEmail } from '../support/signIn';
 import { expect, test } from '../support/test';

@@ -1,7 +1,8 @@
 import { statSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { aimAt, CASA_LENGA_ID, configureDevice, getButton, placeHouse } from '../support/ar';
-import { getModelCard } from '../support/catalog';
+import { aimAt, configureDevice, placeHouse } from '../support/ar';
+import { CASA_LENGA_ID, getModelCard } from '../support/catalog';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/test';
 import { openTour } from '../support/tour';
 import { openApp, openScreen } from './support/appStates';

@@ -5,15 +5,12 @@ import type {} from '../../frontend/dev/standIns/location';
 import { getBearing, toDegrees } from '../../frontend/geometry/angles';
 import type { GroundPoint } from '../../frontend/geometry/types';
 import { getDistance, subtractPoints } from '../../frontend/geometry/vectors';
+import { CASA_LENGA_ID } from './catalog';
+import { getButton } from './locators';
 
 // Positions are in the simulator's world: the phone starts at the origin, facing south (+Z), at latitude -38.7.
 
-export const CASA_LENGA_ID = 'd0000000-0000-4000-8000-000000000001';
 const EYE_HEIGHT_M = 1.6;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Applies from the next page load. Camera and location are allowed unless overridden. */
 export async function configureDevice(page: Page, overrides: Partial<SimulatedDevice> = {}) {
@@ -21,6 +18,11 @@ export async function configureDevice(page: Page, overrides: Partial<SimulatedDe
     window.simulatedDeviceOverrides = { sessionBearingDeg: 137, cameraPermission: 'granted', ...device };
     window.simulatedLocationOverrides ??= { permission: 'granted' };
   }, overrides);
+}
+
+/** Applies from the next page load. Call it before `configureDevice`. */
+export async function denyLocation(page: Page) {
+  await page.addInitScript(() => (window.simulatedLocationOverrides = { permission: 'denied' }));
 }
 
 /** Moves the phone, or injects a fault, in the running app. */

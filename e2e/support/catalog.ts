@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { API_ORIGIN } from './environment';
 
+/** By Bosque Lento, which builds in La Araucanía. */
+export const CASA_LENGA_ID = 'd0000000-0000-4000-8000-000000000001';
+
 async function fetchModels(page: Page, query = '') {
   const response = await page.request.get(`${API_ORIGIN}/api/v1/models?limit=100&${query}`);
   return (await response.json()).items as {

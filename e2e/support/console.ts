@@ -1,15 +1,9 @@
 import { expect, type Browser, type Page } from '@playwright/test';
 import { API_ORIGIN } from './environment';
+import { getButton } from './locators';
 import { getEmailCode } from './signIn';
 
 const ADMIN_EMAIL = 'admin@sunplot.example';
-
-/** Earlier screens stay mounted under the current one, so only visible matches count. */
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last();
-export const getText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).last();
-export const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export async function chooseFile(page: Page, buttonName: string, name: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { ApiSchemas } from '../../frontend/types/apiOperations';
+import { CASA_LENGA_ID } from './catalog';
 import { API_ORIGIN } from './environment';
 import { createApiSession, createUniqueEmail } from './signIn';
 
-/** Casa Lenga, by Bosque Lento, which builds in La Araucanía. */
-export const QUOTED_MODEL_ID = 'd0000000-0000-4000-8000-000000000001';
 const MEMBER_EMAIL = 'member@bosque-lento.example';
 
 export const getSendButton = (page: Page) => page.getByRole('button', { name: 'Send request' });
@@ -18,7 +17,7 @@ export async function fillQuoteForm(page: Page, regionLabel = 'Pucón, La Arauca
   await page.getByRole('textbox', { name: 'Plot region' }).fill(regionLabel);
 }
 
-/** The inbox of QUOTED_MODEL_ID's company, through the API. */
+/** The inbox of Casa Lenga's company, through the API. */
 export async function openCompanyInbox(request: APIRequestContext) {
   const headers = await createApiSession(request, MEMBER_EMAIL);
   return {
@@ -44,7 +43,7 @@ export async function sendQuote(request: APIRequestContext, fields: { name: stri
   const data = {
     id,
     email,
-    modelId: QUOTED_MODEL_ID,
+    modelId: CASA_LENGA_ID,
     regionLabel: 'Pucón',
     startMonth: '2030-03',
     consentAt: new Date().toISOString(),

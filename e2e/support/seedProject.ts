@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_PROJECT_FIELDS } from '../../frontend/testing/sampleProjectFields';
 import type { ModelDetail } from '../../frontend/types/catalog';
 import type { Project, ProjectFields } from '../../frontend/types/project';
-import { CASA_LENGA_ID } from './ar';
+import { CASA_LENGA_ID } from './catalog';
 import { API_ORIGIN } from './environment';
 
 /** The cache in which the files stand-in keeps the simulated phone's files. */

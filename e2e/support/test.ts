@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { expect, test as baseTest, type Browser, type BrowserContext, type Page } from '@playwright/test';
 
 /** Makes a browser context behave as a phone on which onboarding is complete. */
 export async function skipOnboarding(context: BrowserContext) {
@@ -10,6 +10,13 @@ export async function skipOnboarding(context: BrowserContext) {
       JSON.stringify({ state: { hasSeenOnboarding: true }, version: 1 }),
     );
   });
+}
+
+/** Shares nothing with the first phone. The caller closes its context. */
+export async function openAnotherPhone(browser: Browser): Promise<Page> {
+  const context = await browser.newContext();
+  await skipOnboarding(context);
+  return context.newPage();
 }
 
 /** A test starts past onboarding, and fails on any uncaught error in the app. */

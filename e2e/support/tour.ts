@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './ar';
 import { API_ORIGIN } from './environment';
+import { getButton } from './locators';
 import { seedProject } from './seedProject';
 
 const THUMBNAIL_WIDTH_PX = 32;
