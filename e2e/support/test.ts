@@ -1,7 +1,7 @@
 import { expect, test as baseTest, type Browser, type BrowserContext, type Page } from '@playwright/test';
 
 /** Makes a browser context behave as a phone on which onboarding is complete. */
-export async function skipOnboarding(context: BrowserContext) {
+async function skipOnboarding(context: BrowserContext) {
   await context.addInitScript(() => {
     // The script also runs on about:blank, which has no storage.
     if (location.protocol !== 'http:' || localStorage.getItem('sunplot.settings')) return;
