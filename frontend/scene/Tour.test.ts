@@ -1,4 +1,4 @@
-import { BoxGeometry, Mesh, MeshLambertMaterial, type WebGLRenderer } from 'three';
+import { BoxGeometry, Mesh, MeshLambertMaterial, type Vector4, type WebGLRenderer } from 'three';
 import type { ViewState } from '../../backend/src/rules/cast';
 import { createLayout } from '../testing/tourFixtures';
 import { House } from './House';
@@ -18,7 +18,7 @@ function createTour(siteOverrides: Partial<TourSite> = {}) {
   const renderer = {
     render,
     shadowMap: {},
-    getViewport: (viewport) => viewport.set(0, 0, 390, 844),
+    getViewport: (viewport: Vector4) => viewport.set(0, 0, 390, 844),
   } as unknown as WebGLRenderer;
   tour.setSurface({ renderer, presentFrame: () => {} });
 

@@ -60,6 +60,8 @@ export function createDownloadableModel(files: MemoryFiles, versionId = 'version
         footprintDepthM: 10,
         heightM: 5,
         eaveDepthM: 0.6,
+        roofType: 'gable',
+        groundLevelM: 0,
         floorCount: 1,
         footprintPolygon: getRectangleCorners(12, 10),
         terracePolygon: null,

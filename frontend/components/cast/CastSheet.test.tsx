@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import type { CastAdapter, CastReceiver, GoogleCastAdapter } from '../../native/adapters/cast';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { CastSheet } from './CastSheet';
 
-jest.mock('../ui/Sheet', () => ({ Sheet: ({ children }) => children }));
+jest.mock('../ui/Sheet', () => ({ Sheet: ({ children }: PropsWithChildren) => children }));
 
 function createGoogleCast(receivers: CastReceiver[]): GoogleCastAdapter {
   return {

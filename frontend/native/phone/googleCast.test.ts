@@ -8,11 +8,11 @@ function installReceiver({ reply, isAvailable = true }: { reply?: unknown; isAva
   let onStarted: (session: unknown) => void;
   let onMessage: (message: unknown) => void;
   const channel = {
-    onMessage: (listener) => (onMessage = listener),
+    onMessage: (listener: typeof onMessage) => (onMessage = listener),
     sendMessage: async () => reply && onMessage(reply),
   };
   (CastContext.getSessionManager as jest.Mock).mockReturnValue({
-    onSessionStarted(listener) {
+    onSessionStarted(listener: typeof onStarted) {
       onStarted = listener;
       return { remove: () => {} };
     },

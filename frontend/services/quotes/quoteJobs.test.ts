@@ -40,7 +40,7 @@ function serveWithdrawals(isQuoteStored: () => boolean) {
   api.addRoute('patch', '/quotes/{id}', () => {
     if (!isQuoteStored()) throw new ApiError(404, { code: 'notFound', message: 'Not found' });
     withdrawalCount += 1;
-    return { id: 'quote', status: 'withdrawn' };
+    return { id: 'quote', status: 'withdrawn' as const };
   });
 }
 
