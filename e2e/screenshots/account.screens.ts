@@ -25,6 +25,8 @@ test('profile and sign-in', async ({ page }) => {
   await openScreen(page, 'SignIn');
   await captureState(page, 'sign-in');
   await page.context().setOffline(true);
+  await getField(page, 'E-mail').fill(createUniqueEmail());
+  await getButton(page, 'Send me a code').click();
   await captureState(page, 'sign-in-offline');
   await page.context().setOffline(false);
   await requestEmailCode(page, createUniqueEmail());

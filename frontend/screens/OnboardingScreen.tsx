@@ -8,6 +8,7 @@ import sunPicture from '../assets/onboarding-2.jpg';
 import quotePicture from '../assets/onboarding-3.jpg';
 import { AppText, Button, createThemedStyles, radii, Row, Screen, spacing } from '../components/ui';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useWindowSizeKey } from '../hooks/useWindowSizeKey';
 import { updateSettings } from '../stores/settingsStore';
 
 const PAGES = [
@@ -26,6 +27,7 @@ export function OnboardingScreen(): ReactElement {
   const bottomInset = useBottomInset();
   const carouselRef = useRef<CarouselRef>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const windowSizeKey = useWindowSizeKey();
   const isLastPage = pageIndex === PAGES.length - 1;
   return (
     <Screen isScrollable={false}>
@@ -34,6 +36,8 @@ export function OnboardingScreen(): ReactElement {
         <Button variant="plain" size="small" label={t('onboarding.skip')} onPress={finishOnboarding} />
       </Row>
       <Carousel
+        key={windowSizeKey}
+        defaultIndex={pageIndex}
         ref={carouselRef}
         data={PAGES}
         loop={false}

@@ -8,6 +8,7 @@ const API_PATTERN = `${API_ORIGIN}/api/**`;
 export async function openApp(page: Page, path = '/') {
   await page.goto(path);
   await page.waitForFunction(() => window.previewControls.navigationRef.isReady());
+  await waitForQueries(page);
 }
 
 /** Opens a screen without loading the app again. */

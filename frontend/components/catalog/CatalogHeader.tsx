@@ -59,7 +59,7 @@ export function CatalogHeader({ filters, resultCountText, onChange }: CatalogHea
         onOpenFilters={() => setOpenSheet('filters')}
         onOpenNear={() => setOpenSheet('near')}
       />
-      <OfflineBanner style={styles.inset} />
+      {resultCountText !== undefined && <OfflineBanner style={styles.inset} />}
       <Row isSpaced style={styles.summary}>
         <AppText aria-live="polite" variant="label" color="textSecondary">
           {resultCountText}

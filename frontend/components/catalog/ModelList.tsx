@@ -50,6 +50,7 @@ export function ModelList({
     <>
       <FlashList
         ref={ref}
+        tabIndex={0}
         data={models}
         renderItem={renderCard}
         keyExtractor={getModelId}

@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { useWindowSizeKey } from '../../hooks/useWindowSizeKey';
 import type { ModelDetail } from '../../types/catalog';
 import { PressableScale } from '../interactive/PressableScale';
 import { Badge, MIN_TOUCH_SIZE, RemoteImage, spacing } from '../ui';
@@ -13,13 +14,12 @@ export function PhotoGallery({ model: { name, images } }: { model: ModelDetail }
   const { t } = useTranslation();
   const carouselRef = useRef<CarouselRef>(null);
   const [photoIndex, setPhotoIndex] = useState(0);
-  const { width, height } = useWindowDimensions();
+  const windowSizeKey = useWindowSizeKey();
   const hasSeveral = images.length > 1;
   return (
     <View style={styles.fill}>
       <Carousel
-        // The carousel keeps its first measurement, so a resized window needs a new one.
-        key={`${width}x${height}`}
+        key={windowSizeKey}
         defaultIndex={photoIndex}
         ref={carouselRef}
         data={images}
