@@ -27,6 +27,7 @@ export const projects = {
   deleteFailed: 'We couldn’t delete it. Please try again.',
   missingTitle: 'This project is no longer here',
   missingMessage: 'It may have been deleted on another device.',
+  showAll: 'See my projects',
   savedOn: 'Saved {{date}}',
   facts: {
     title: 'On the plot',

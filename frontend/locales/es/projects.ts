@@ -26,6 +26,7 @@ export const projects = {
   deleteFailed: 'No pudimos eliminarlo. Inténtalo de nuevo.',
   missingTitle: 'Este proyecto ya no está',
   missingMessage: 'Puede que se haya eliminado en otro dispositivo.',
+  showAll: 'Ver mis proyectos',
   savedOn: 'Guardado el {{date}}',
   facts: {
     title: 'En el terreno',
