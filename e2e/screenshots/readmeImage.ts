@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { aimAt, configureDevice, placeHouse } from '../support/ar';
+import { configureDevice, placeHouse, setDevice } from '../support/ar';
 import { CASA_LENGA_ID, getModelCard } from '../support/catalog';
 import { getButton } from '../support/locators';
 import { expect, test } from '../support/test';
@@ -38,7 +38,7 @@ test('the row of screens in the README', async ({ page, browser }) => {
   await page.getByRole('radio', { name: /4\s×\s8/ }).click();
   await getButton(page, 'Close').click();
   await getButton(page, 'Sun').click();
-  await aimAt(page, { x: 2.4, z: 11 }, { x: 7, z: 1 });
+  await setDevice(page, { position: { x: 10, z: -7 }, bearingDeg: 202, pitchDeg: -14 });
   const ar = await captureImageTag(page);
 
   await openTour(page);
