@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MissingProjectScreen } from '../components/projects/MissingProjectScreen';
+import { ModelChangeNotice } from '../components/projects/ModelChangeNotice';
 import { ProjectFacts } from '../components/projects/ProjectFacts';
 import { ProjectMediaGrid } from '../components/projects/ProjectMediaGrid';
 import { ProjectOpenButtons } from '../components/projects/ProjectOpenButtons';
@@ -55,6 +56,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
             .join(' · ')}
         </AppText>
       </View>
+      <ModelChangeNotice savedModel={model} />
       <ListGroup>
         <ListRow
           leading={

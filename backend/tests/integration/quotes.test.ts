@@ -39,7 +39,7 @@ const getJson = async (user: TestUser, path: string) =>
 const updateModel = (changes: Updateable<HouseModels>) =>
   server.database.updateTable('houseModels').set(changes).where('id', '=', modelId).execute();
 
-test('Acceptance check 9: quote delivery', async () => {
+test('a request reaches only the inbox of its company', async () => {
   const otherMember = await createMember(server);
 
   const { id } = await sendQuote(server, buyer, modelId);

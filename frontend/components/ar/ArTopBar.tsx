@@ -69,7 +69,7 @@ export function ArTopBar({ model, onModelChange }: ArTopBarProps): ReactElement 
       <View style={styles.compass}>{isEditing && <Compass />}</View>
       <SwapModelSheet
         isOpen={isSwapping}
-        modelId={model.id}
+        currentModel={model}
         onSelect={onModelChange}
         onClose={() => setIsSwapping(false)}
       />

@@ -6,6 +6,7 @@ import { getModelQuery } from '../../hooks/catalog/useModel';
 import { useModelList } from '../../hooks/catalog/useModelList';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { isOffline } from '../../stores/connectionStore';
 import type { ModelDetail } from '../../types/catalog';
 import { NO_FILTERS, toModelQuery } from '../../utils/catalogFilters';
 import { showErrorToast } from '../../utils/showErrorToast';
@@ -23,12 +24,12 @@ import {
 } from '../ui';
 
 interface ModelChoicesProps {
-  modelId: string;
+  currentModel: ModelDetail;
   onSelect: (model: ModelDetail) => void;
   onClose: () => void;
 }
 
-function ModelChoices({ modelId, onSelect, onClose }: ModelChoicesProps): ReactElement {
+function ModelChoices({ currentModel, onSelect, onClose }: ModelChoicesProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const queryClient = useQueryClient();
@@ -36,9 +37,13 @@ function ModelChoices({ modelId, onSelect, onClose }: ModelChoicesProps): ReactE
   const list = useModelList(toModelQuery({ ...NO_FILTERS, searchText: useDebouncedValue(searchText) }));
 
   const selection = useMutation({
-    mutationFn: (id: string) => queryClient.ensureQueryData(getModelQuery(id)),
+    mutationFn: (id: string) =>
+      isOffline()
+        ? queryClient.ensureQueryData(getModelQuery(id))
+        : queryClient.fetchQuery(getModelQuery(id)),
     onSuccess: (model) => {
-      onSelect(model);
+      // Choosing the current model again moves a saved project to its latest version.
+      if (model.version.id !== currentModel.version.id) onSelect(model);
       onClose();
     },
     onError: showErrorToast,
@@ -65,8 +70,8 @@ function ModelChoices({ modelId, onSelect, onClose }: ModelChoicesProps): ReactE
                 />
               }
               trailing={selection.isPending && selection.variables === id ? <ActivityIndicator /> : undefined}
-              isSelected={id === modelId}
-              onPress={() => (id === modelId ? onClose() : selection.mutate(id))}
+              isSelected={id === currentModel.id}
+              onPress={() => selection.mutate(id)}
             />
           ))}
         </ListGroup>

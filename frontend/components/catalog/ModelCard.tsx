@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ModelSummary } from '../../types/catalog';
+import { isPriceOutdated } from '../../utils/price';
 import { PressableScale } from '../interactive/PressableScale';
 import {
   AppText,
@@ -27,7 +28,7 @@ interface ModelCardProps {
 export const ModelCard = memo(function ModelCard({ model, onOpen }: ModelCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatArea, formatPrice } = useFormatters();
+  const { formatArea, formatDate, formatPrice } = useFormatters();
   const facts: { icon: IconName; text: string }[] = [
     { icon: 'resize-outline', text: formatArea(model.areaM2) },
     { icon: 'bed-outline', text: t('catalog.bedroomCount', { count: model.bedrooms }) },
@@ -38,6 +39,8 @@ export const ModelCard = memo(function ModelCard({ model, onOpen }: ModelCardPro
     model.company.name,
     ...facts.map(({ text }) => text),
     formatPrice(model.price, model.currency),
+    t('catalog.price.asOf', { date: formatDate(model.priceDate) }),
+    ...(isPriceOutdated(model.priceDate) ? [t('catalog.price.outdated')] : []),
   ].join(', ');
   return (
     <Card isPadded={false} testID="model-card">

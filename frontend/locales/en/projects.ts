@@ -9,6 +9,9 @@ export const projects = {
   openInAr: 'Open in AR',
   remoteTour: 'Remote tour',
   requestQuote: 'Request quote',
+  modelRemoved: '{{model}} is no longer in the catalog, so it can’t be quoted. Your project still opens.',
+  modelReplaced:
+    '{{company}} has updated the 3D model of {{model}}; your project shows the earlier one. To update it, open AR, tap the house’s name and choose it again.',
   options: 'Options for {{name}}',
   rename: 'Rename',
   renameHint: 'Project name, plot name and size',

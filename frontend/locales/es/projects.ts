@@ -9,6 +9,10 @@ export const projects = {
   openInAr: 'Abrir en RA',
   remoteTour: 'Recorrido',
   requestQuote: 'Pedir cotización',
+  modelRemoved:
+    '{{model}} ya no está en el catálogo, así que no se puede cotizar. Tu proyecto se sigue abriendo.',
+  modelReplaced:
+    '{{company}} actualizó el modelo 3D de {{model}}; tu proyecto muestra el anterior. Para actualizarlo, ábrelo en RA, toca el nombre de la casa y elígela de nuevo.',
   options: 'Opciones de {{name}}',
   rename: 'Cambiar nombre',
   renameHint: 'Nombre del proyecto, del terreno y sus medidas',
