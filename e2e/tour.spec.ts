@@ -84,6 +84,13 @@ test('opens a viewed project again without the server', async ({ page }) => {
   await expect(page.getByRole('img', { name: '3D view of the house' })).toBeVisible();
 });
 
+test('offers the floor plan when the 3D file does not download', async ({ page }) => {
+  await page.route('**/model.glb', (route) => route.abort());
+  await page.goto(`/models/${CASA_LENGA_ID}/preview`);
+  await getButton(page, 'Floor plan').click();
+  await expect(page.getByRole('img', { name: 'Floor plan of Casa Lenga' }).first()).toBeVisible();
+});
+
 test('offers Retry when the 3D file does not download', async ({ page }) => {
   await page.route('**/model.glb', (route) => route.abort());
   await page.goto(`/models/${CASA_LENGA_ID}/preview`);

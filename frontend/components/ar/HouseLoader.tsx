@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useArSession, useArState } from '../../contexts/ArSessionContext';
 import { useModelDownloadProgress, useModelFiles } from '../../hooks/useModelFiles';
 import { DeviceStorageError } from '../../services/DeviceStorageError';
 import type { ModelDetail } from '../../types/catalog';
-import { FloorPlanViewer } from '../modelDetail/FloorPlanViewer';
-import { AppText, Button, Card, ProgressBar, radii, Row, Sheet, spacing } from '../ui';
+import { FloorPlanButton } from '../modelDetail/FloorPlanButton';
+import { AppText, Button, Card, ProgressBar, Row, spacing } from '../ui';
 
 function DownloadProgress({
   versionId,
@@ -32,7 +32,6 @@ export function HouseLoader({ model }: { model: ModelDetail }): ReactElement | n
   const { store } = useArSession();
   const { modelFiles, error, retry } = useModelFiles(model.version);
   const houseStatus = useArState((state) => state.houseStatus);
-  const [isPlanOpen, setIsPlanOpen] = useState(false);
 
   useEffect(() => {
     store.setState({ house: modelFiles ?? null, houseStatus: 'loading' });
@@ -53,20 +52,8 @@ export function HouseLoader({ model }: { model: ModelDetail }): ReactElement | n
       </View>
       <Row>
         <Button label={t('common.retry')} icon="refresh" size="small" style={styles.action} onPress={retry} />
-        <Button
-          label={t('ar.download.plan')}
-          icon="grid-outline"
-          variant="secondary"
-          size="small"
-          style={styles.action}
-          onPress={() => setIsPlanOpen(true)}
-        />
+        <FloorPlanButton model={model} size="small" style={styles.action} />
       </Row>
-      <Sheet title={t('ar.download.plan')} isOpen={isPlanOpen} onClose={() => setIsPlanOpen(false)}>
-        <View style={styles.plan}>
-          <FloorPlanViewer model={model} />
-        </View>
-      </Sheet>
     </Card>
   );
 }
@@ -74,5 +61,4 @@ export function HouseLoader({ model }: { model: ModelDetail }): ReactElement | n
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   action: { flex: 1 },
-  plan: { aspectRatio: 1, borderRadius: radii.md, overflow: 'hidden' },
 });

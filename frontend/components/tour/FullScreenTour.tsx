@@ -8,6 +8,7 @@ import { useCastPublisher } from '../../hooks/cast/useCastPublisher';
 import { useStageNames } from '../../hooks/tour/useStageNames';
 import type { TourResult } from '../../hooks/tour/useTour';
 import type { ModelDetail } from '../../types/catalog';
+import { FloorPlanButton } from '../modelDetail/FloorPlanButton';
 import { createThemedStyles, ErrorState, Header, Screen, spacing, useTheme } from '../ui';
 import { CameraPanel } from './CameraPanel';
 import { ConstructionPanel } from './ConstructionPanel';
@@ -46,7 +47,9 @@ export function FullScreenTour({
     return (
       <Screen header={<Header title={title} />}>
         {error ? (
-          <ErrorState error={error} onRetry={retry} />
+          <ErrorState error={error} onRetry={retry}>
+            <FloorPlanButton model={model} />
+          </ErrorState>
         ) : (
           <HouseProgress versionId={model.version.id} />
         )}

@@ -86,7 +86,6 @@ export const ar = {
     preparing: 'Preparing the house',
     failedTitle: 'The 3D house didn’t load',
     failedMessage: 'You can still place its outline and look at the floor plan.',
-    plan: 'Floor plan',
   },
   location: {
     title: 'Where is your plot?',

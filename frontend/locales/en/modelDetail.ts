@@ -3,6 +3,7 @@ export const modelDetail = {
   views: { photos: 'Photos', plan: 'Plan', preview: '3D' },
   photoOf: '{{name}}, photo {{number}}',
   nextPhoto: 'Next photo',
+  floorPlan: 'Floor plan',
   planOf: 'Floor plan of {{name}}',
   upperFloor: 'Floor {{number}}',
   zoomIn: 'Zoom in',

@@ -89,7 +89,6 @@ export const ar: typeof english = {
     preparing: 'Preparando la casa',
     failedTitle: 'La casa en 3D no se cargó',
     failedMessage: 'Aún puedes colocar su contorno y ver el plano.',
-    plan: 'Plano',
   },
   location: {
     title: '¿Dónde está tu terreno?',

@@ -3,6 +3,7 @@ export const modelDetail = {
   views: { photos: 'Fotos', plan: 'Plano', preview: '3D' },
   photoOf: '{{name}}, foto {{number}}',
   nextPhoto: 'Foto siguiente',
+  floorPlan: 'Plano',
   planOf: 'Plano de {{name}}',
   upperFloor: 'Planta {{number}}',
   zoomIn: 'Acercar',
