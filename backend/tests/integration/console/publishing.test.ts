@@ -159,6 +159,41 @@ describe('a published model', () => {
     expect((await getCatalogModel(editor.modelId)).coverImage.url).toBe(body.images[1].url);
   });
 
+  test("gives buyers the company's own plan", async () => {
+    const editor = await createPublishedEditor(server);
+    const { body } = await editor.upload('/plan', await createRotatedJpegWithGps());
+    await editor.call('post', '/publication').expect(200);
+
+    expect((await getCatalogModel(editor.modelId)).planImageUrl).toBe(body.planImage.url);
+    await server.api.get(body.planImage.url).expect(200);
+  });
+
+  test("returns to the generated plan when the company's own is removed", async () => {
+    const editor = await createPublishedEditor(server);
+    await editor.upload('/plan', await createRotatedJpegWithGps());
+    await editor.call('post', '/publication').expect(200);
+
+    await editor.call('delete', '/plan').expect(200);
+    await editor.call('post', '/publication').expect(200);
+
+    const { planImageUrl, version } = await getCatalogModel(editor.modelId);
+    expect(planImageUrl).toBe(version.planImageUrls[0]);
+  });
+
+  test('keeps the previous 3D file public after a replacement, for saved projects', async () => {
+    const editor = await createCompleteDraft(await createHouseFile());
+    await editor.call('post', '/publication').expect(200);
+    const { version: previousVersion } = await getCatalogModel(editor.modelId);
+
+    await editor.upload('/file', await createHouseFile());
+    await runQueuedJobs(server);
+    await editor.call('post', '/publication').expect(200);
+    await runQueuedJobs(server);
+
+    expect((await getCatalogModel(editor.modelId)).version.id).not.toBe(previousVersion.id);
+    await server.api.get(previousVersion.modelFileUrl).expect(200);
+  });
+
   test('leaves the catalog when it is archived', async () => {
     await (await createPublishedEditor(server)).call('delete', '/publication').expect(200);
 
