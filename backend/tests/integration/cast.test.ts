@@ -103,7 +103,7 @@ describe('relay', () => {
     return socket;
   }
 
-  async function connect(url: string, role: string, channelId: string = CHANNEL_ID) {
+  async function connectClient(url: string, role: string, channelId: string = CHANNEL_ID) {
     const socket = openSocket(url, { role, channelId });
     const received: unknown[][] = [];
     socket.onAny((...message) => received.push(message));
@@ -121,21 +121,27 @@ describe('relay', () => {
 
   test('carries a frame to a TV on another process', () =>
     withRelays(async (firstUrl, secondUrl) => {
-      const [phone, tv] = await Promise.all([connect(firstUrl, 'phone'), connect(secondUrl, 'tv')]);
+      const [phone, tv] = await Promise.all([
+        connectClient(firstUrl, 'phone'),
+        connectClient(secondUrl, 'tv'),
+      ]);
       await emitUntilReceived(phone.socket, ['frame', frame], tv.received);
       expect(tv.received[0]).toEqual(['frame', frame]);
     }));
 
   test("carries a TV's acknowledgement to the phone", () =>
     withRelays(async (firstUrl, secondUrl) => {
-      const [phone, tv] = await Promise.all([connect(firstUrl, 'phone'), connect(secondUrl, 'tv')]);
+      const [phone, tv] = await Promise.all([
+        connectClient(firstUrl, 'phone'),
+        connectClient(secondUrl, 'tv'),
+      ]);
       await emitUntilReceived(tv.socket, ['acknowledge'], phone.received);
       expect(phone.received[0]).toEqual(['acknowledge']);
     }));
 
   test('removes properties that the protocol does not declare', () =>
     withRelays(async (url) => {
-      const [phone, tv] = await Promise.all([connect(url, 'phone'), connect(url, 'tv')]);
+      const [phone, tv] = await Promise.all([connectClient(url, 'phone'), connectClient(url, 'tv')]);
       const placement = { ...frame.view.placement, lat: -38.7, lng: -72.6, name: 'My plot' };
       await emitUntilReceived(
         phone.socket,
@@ -147,7 +153,7 @@ describe('relay', () => {
 
   test('drops a frame whose file is not a model version', () =>
     withRelays(async (url) => {
-      const [phone, tv] = await Promise.all([connect(url, 'phone'), connect(url, 'tv')]);
+      const [phone, tv] = await Promise.all([connectClient(url, 'phone'), connectClient(url, 'tv')]);
       phone.socket.emit('frame', { ...frame, house: { ...frame.house, modelFileUrl: '/health' } });
       await emitUntilReceived(phone.socket, ['stop'], tv.received);
       expect(tv.received[0]).toEqual(['stop']);
@@ -156,9 +162,9 @@ describe('relay', () => {
   test('sends nothing to the TV of another channel', () =>
     withRelays(async (url) => {
       const otherChannelId = crypto.randomUUID();
-      const [phone, tv] = await Promise.all([connect(url, 'phone'), connect(url, 'tv')]);
-      const otherPhone = await connect(url, 'phone', otherChannelId);
-      const otherTv = await connect(url, 'tv', otherChannelId);
+      const [phone, tv] = await Promise.all([connectClient(url, 'phone'), connectClient(url, 'tv')]);
+      const otherPhone = await connectClient(url, 'phone', otherChannelId);
+      const otherTv = await connectClient(url, 'tv', otherChannelId);
       await emitUntilReceived(phone.socket, ['frame', frame], tv.received);
       await emitUntilReceived(otherPhone.socket, ['stop'], otherTv.received);
       expect(otherTv.received[0]).toEqual(['stop']);

@@ -40,7 +40,7 @@ async function createModelWithFiles(overrides = {}, imageSource?: Buffer) {
   return { model, version, image };
 }
 
-function download(url: string) {
+function downloadFile(url: string) {
   return server.api.get(url).responseType('blob');
 }
 
@@ -48,7 +48,7 @@ describe('model files', () => {
   test('are served gzipped and immutable', async () => {
     const { version } = await createModelWithFiles();
 
-    const response = await download(version.modelFileUrl).expect(200);
+    const response = await downloadFile(version.modelFileUrl).expect(200);
 
     expect(response.headers).toMatchObject({
       'content-type': 'model/gltf-binary',
@@ -68,7 +68,7 @@ describe('model files', () => {
   test('are decompressed for a client that does not accept gzip', async () => {
     const { version } = await createModelWithFiles();
 
-    const response = await download(version.modelFileUrl).set('Accept-Encoding', 'identity').expect(200);
+    const response = await downloadFile(version.modelFileUrl).set('Accept-Encoding', 'identity').expect(200);
 
     expect(response.get('Content-Encoding')).toBeUndefined();
     expect(response.body).toEqual(GLB_CONTENT);
@@ -76,9 +76,9 @@ describe('model files', () => {
 
   test('revalidate with 304', async () => {
     const { version } = await createModelWithFiles();
-    const { headers } = await download(version.modelFileUrl);
+    const { headers } = await downloadFile(version.modelFileUrl);
 
-    await download(version.modelFileUrl).set('If-None-Match', headers.etag).expect(304);
+    await downloadFile(version.modelFileUrl).set('If-None-Match', headers.etag).expect(304);
   });
 
   test('stay public after the model is archived and its company suspended', async () => {
@@ -86,13 +86,13 @@ describe('model files', () => {
     await server.database.updateTable('houseModels').set({ status: 'archived' }).execute();
     await server.database.updateTable('companies').set({ publishStatus: 'suspended' }).execute();
 
-    await download(version.modelFileUrl).expect(200);
+    await downloadFile(version.modelFileUrl).expect(200);
   });
 
   test.each(['glass.glb', 'model.glb.gz', '..%2Fimages'])('answer 404 for the name %s', async (fileName) => {
     const { version } = await createModelWithFiles();
 
-    await download(`/files/versions/${version.id}/${fileName}`).expect(404);
+    await downloadFile(`/files/versions/${version.id}/${fileName}`).expect(404);
   });
 });
 
@@ -102,9 +102,9 @@ test("a draft's files are served only to its company", async () => {
   const otherMember = await createMember(server);
 
   for (const url of [version.modelFileUrl, version.shadeFileUrl, version.planImageUrls[0], image.url]) {
-    await download(url).expect(404);
-    await download(url).set(otherMember.headers).expect(404);
-    await download(url).set(member.headers).expect(200).expect('Cache-Control', 'private, no-cache');
+    await downloadFile(url).expect(404);
+    await downloadFile(url).set(otherMember.headers).expect(404);
+    await downloadFile(url).set(member.headers).expect(200).expect('Cache-Control', 'private, no-cache');
   }
 });
 
@@ -112,7 +112,7 @@ describe('images', () => {
   test('are stored upright and without metadata', async () => {
     const { image } = await createModelWithFiles();
 
-    const metadata = await sharp((await download(image.url).expect(200)).body).metadata();
+    const metadata = await sharp((await downloadFile(image.url).expect(200)).body).metadata();
 
     expect([metadata.width, metadata.height, metadata.exif]).toEqual([40, 80, undefined]);
     expect(isBlurhashValid(image.blurhash).result).toBe(true);
@@ -125,7 +125,7 @@ describe('images', () => {
       .toBuffer();
     const { image } = await createModelWithFiles({}, noise);
 
-    const { body } = await download(image.thumbnailUrl).expect(200);
+    const { body } = await downloadFile(image.thumbnailUrl).expect(200);
 
     expect(body.length).toBeLessThanOrEqual(MAX_THUMBNAIL_SIZE_BYTES);
   });

@@ -20,9 +20,9 @@ beforeEach(async () => {
   project = await createProject(server, owner, (await createModel(server)).id, { thumbnailId: randomUUID() });
 });
 
-const upload = (overrides = {}, content?: Buffer) =>
+const uploadFile = (overrides = {}, content?: Buffer) =>
   uploadMedia(server, owner, createMediaFields(project.id, overrides), content);
-const download = (url) => server.api.get(url).set(owner.headers).responseType('blob');
+const downloadFile = (url) => server.api.get(url).set(owner.headers).responseType('blob');
 
 async function runDelayedJobs() {
   await sql`update pgboss.job set start_after = now() - interval '1 second'`.execute(server.database);
@@ -34,10 +34,10 @@ describe('photos', () => {
     const source = await createRotatedJpegWithGps();
     expect((await sharp(source).metadata()).exif).toBeDefined();
 
-    const { body: media } = await upload({}, source);
+    const { body: media } = await uploadFile({}, source);
 
     const { width, height, exif, orientation } = await sharp(
-      (await download(media.url).expect(200)).body,
+      (await downloadFile(media.url).expect(200)).body,
     ).metadata();
     expect({ width, height, exif, orientation }).toEqual({ width: 40, height: 80 });
   });
@@ -48,12 +48,12 @@ describe('photos', () => {
     ['a video', createVideo()],
     ['an empty file', Buffer.alloc(0)],
   ])('%s named .jpg is refused', async (_name, content) => {
-    expect(await upload({}, content)).toMatchObject({ status: 422, body: { code: 'unsupportedImage' } });
+    expect(await uploadFile({}, content)).toMatchObject({ status: 422, body: { code: 'unsupportedImage' } });
     expect(await countStoredFiles(server)).toBe(0);
   });
 
   test('a photo over the size limit is refused', async () => {
-    expect(await upload({}, Buffer.alloc(MAX_IMAGE_SIZE_BYTES + 1))).toMatchObject({
+    expect(await uploadFile({}, Buffer.alloc(MAX_IMAGE_SIZE_BYTES + 1))).toMatchObject({
       status: 413,
       body: { code: 'fileTooLarge' },
     });
@@ -72,15 +72,15 @@ describe('videos', () => {
   test('lose their location, and keep their frames at the same offset', async () => {
     const source = createVideo();
 
-    const { body: media } = await upload({ type: 'video' }, source);
+    const { body: media } = await uploadFile({ type: 'video' }, source);
 
-    const { body: stored } = await download(media.url).expect('Content-Type', 'video/mp4');
+    const { body: stored } = await downloadFile(media.url).expect('Content-Type', 'video/mp4');
     expect(stored.includes(VIDEO_LOCATION)).toBe(false);
     expect(stored.indexOf(VIDEO_FRAMES)).toBe(source.indexOf(VIDEO_FRAMES));
   });
 
   test('take type and duration from their content', async () => {
-    const { body } = await upload(
+    const { body } = await uploadFile(
       { type: 'video', durationS: '3' },
       createVideo({ brand: 'qt  ', durationS: 12 }),
     );
@@ -95,20 +95,20 @@ describe('videos', () => {
     ['carrying a metadata track', createVideo({ trackTypes: ['vide', 'meta'] }), 'unsupportedVideo'],
     ['text', Buffer.from('not a video'), 'unsupportedVideo'],
   ])('are refused when %s', async (_name, content, code) => {
-    expect(await upload({ type: 'video' }, content)).toMatchObject({ status: 422, body: { code } });
+    expect(await uploadFile({ type: 'video' }, content)).toMatchObject({ status: 422, body: { code } });
   });
 
   test('are served by range', async () => {
     const source = createVideo();
-    const { body: media } = await upload({ type: 'video' }, source);
+    const { body: media } = await uploadFile({ type: 'video' }, source);
 
-    const response = await download(media.url).set('Range', `bytes=-${VIDEO_FRAMES.length}`).expect(206);
+    const response = await downloadFile(media.url).set('Range', `bytes=-${VIDEO_FRAMES.length}`).expect(206);
 
     expect(response.body.toString()).toBe(VIDEO_FRAMES);
     expect(response.get('Content-Range')).toBe(
       `bytes ${source.indexOf(VIDEO_FRAMES)}-${source.length - 1}/${source.length}`,
     );
-    await download(media.url).set('Range', `bytes=${source.length}-`).expect(416);
+    await downloadFile(media.url).set('Range', `bytes=${source.length}-`).expect(416);
   });
 });
 
@@ -116,34 +116,34 @@ describe('storage', () => {
   test('concurrent repeats of an upload leave one row and one file', async () => {
     const id = randomUUID();
 
-    const responses = await Promise.all([upload({ id }), upload({ id })]);
+    const responses = await Promise.all([uploadFile({ id }), uploadFile({ id })]);
     await runDelayedJobs();
 
     expect(responses.map(({ status }) => status)).toEqual([201, 201]);
     expect(await countStoredFiles(server)).toBe(1);
-    await download(responses[0].body.url).expect(200);
+    await downloadFile(responses[0].body.url).expect(200);
   });
 
   test('a deleted photo loses its file and cannot be uploaded again', async () => {
-    const { body: media } = await upload();
+    const { body: media } = await uploadFile();
 
     await server.api.delete(`/api/v1/media/${media.id}`).set(owner.headers).expect(204);
     await runQueuedJobs(server);
 
     expect(await countStoredFiles(server)).toBe(0);
-    expect((await upload({ id: media.id })).status).toBe(410);
+    expect((await uploadFile({ id: media.id })).status).toBe(410);
   });
 
   test('a replaced thumbnail is deleted and cannot be uploaded again', async () => {
     const thumbnail = { type: 'thumbnail', id: project.body.thumbnailId };
-    expect((await upload(thumbnail)).status).toBe(201);
+    expect((await uploadFile(thumbnail)).status).toBe(201);
 
     const body = { ...project.body, baseRevision: 1, thumbnailId: randomUUID() };
     await server.api.put(`/api/v1/projects/${project.id}`).set(owner.headers).send(body).expect(200);
     await runQueuedJobs(server);
 
     expect(await countStoredFiles(server)).toBe(0);
-    expect((await upload(thumbnail)).status).toBe(410);
+    expect((await uploadFile(thumbnail)).status).toBe(410);
   });
 
   test('a file that is stored after its project was deleted is cleaned up', async () => {
@@ -154,16 +154,16 @@ describe('storage', () => {
       await put(key, content);
     });
 
-    expect((await upload()).status).toBe(410);
+    expect((await uploadFile()).status).toBe(410);
     await runDelayedJobs();
 
     expect(await countStoredFiles(server)).toBe(0);
   });
 
   test('an upload past the quota is refused', async () => {
-    for (let index = 0; index < 3; index++) await upload();
+    for (let index = 0; index < 3; index++) await uploadFile();
     await server.database.updateTable('media').set({ sizeBytes: 2_000_000_000 }).execute();
 
-    expect(await upload()).toMatchObject({ status: 422, body: { code: 'mediaQuotaExceeded' } });
+    expect(await uploadFile()).toMatchObject({ status: 422, body: { code: 'mediaQuotaExceeded' } });
   });
 });

@@ -18,7 +18,7 @@ export interface Solid {
 
 export const FOOTPRINT = { widthM: 10, depthM: 8 };
 export const FLOOR_ELEVATION_M = 0.3;
-export const STOREY_HEIGHT_M = 2.8;
+const STOREY_HEIGHT_M = 2.8;
 
 export function createBox(name: string, min: Vector3Tuple, max: Vector3Tuple): Solid {
   const [width, height, depth] = max.map((value, axis) => value - min[axis]);
@@ -27,7 +27,7 @@ export function createBox(name: string, min: Vector3Tuple, max: Vector3Tuple): S
 }
 
 /** One storey: a 1 m door at x = -2 and a 2 m window at x = 2 in the front wall, and a partition at x = 0. */
-export function createStorey(y: number): Solid[] {
+function createStorey(y: number): Solid[] {
   const top = y + STOREY_HEIGHT_M;
   return [
     createBox('Floor', [-4.9, y - 0.2, -3.9], [4.9, y, 3.9]),
@@ -47,7 +47,7 @@ export function createStorey(y: number): Solid[] {
 }
 
 /** A gable roof that rises 2.25 m, with eaves of 0.5 m. */
-export function createRoof(y: number): Solid[] {
+function createRoof(y: number): Solid[] {
   return [1, -1].map((side) => {
     const { geometry } = createBox(
       'Roof',

@@ -1,5 +1,5 @@
 import { BoxGeometry, CylinderGeometry } from 'three';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findRoleByName } from '../../../src/modelImport/classify/roleKeywords.ts';
 import { getSignedArea } from '../../../src/modelImport/geometry/polygon.ts';
 import type { Floor, ModelManifest } from '../../../src/modelImport/manifestSchema.ts';
@@ -27,28 +27,28 @@ describe.each([
   ['with names', (solids: ReturnType<typeof createHouse>) => solids],
   ['without names', stripNames],
 ])('a house %s', (_label, prepare) => {
-  it('has one floor per storey', async () => {
+  test('has one floor per storey', async () => {
     const { floors } = await describeUpload(await createGlb(prepare(createHouse(2))));
     expect(floors.map(({ elevationM }) => elevationM)).toEqual([expect.closeTo(0.3), expect.closeTo(3.1)]);
   });
 
-  it('does not count the loft above a ceiling as a floor', async () => {
+  test('does not count the loft above a ceiling as a floor', async () => {
     const ceiling = createBox('Ceiling', [-4.8, 2.8, -3.8], [4.8, 2.85, 3.8]);
     const { floorCount } = await describeUpload(await createGlb(prepare([...createHouse(), ceiling])));
     expect(floorCount).toBe(1);
   });
 
-  it('lets a walker through the door but not through the wall or the window', async () => {
+  test('lets a walker through the door but not through the wall or the window', async () => {
     const { floors } = await describeUpload(await createGlb(prepare(createHouse())));
     expect([-2, -4, 2].map((x) => isFrontBlocked(floors[0], x))).toEqual([false, true, true]);
   });
 
-  it('has its roof measured', async () => {
+  test('has its roof measured', async () => {
     const manifest = await describeUpload(await createGlb(prepare(createHouse())));
     expect(manifest).toMatchObject({ roofType: 'gable', eaveDepthM: 0.5, warnings: [] });
   });
 
-  it('keeps its deck as the terrace, outside the footprint', async () => {
+  test('keeps its deck as the terrace, outside the footprint', async () => {
     const deck = createBox('Deck', [-3, 0, 4], [3, 0.25, 7]);
     const manifest = await describeUpload(await createGlb(prepare([...createHouse(), deck])));
     expect(getSignedArea(manifest.terracePolygon ?? [])).toBeCloseTo(18, 0);
@@ -56,12 +56,12 @@ describe.each([
     expect(manifest.footprintDepthM).toBeCloseTo(8, 1);
   });
 
-  it('has parts in all four stages', async () => {
+  test('has parts in all four stages', async () => {
     const { sourceGroups } = await describeUpload(await createGlb(prepare(createHouse())));
     expect(new Set(sourceGroups.map(({ stage }) => stage)).size).toBe(4);
   });
 
-  it('gets a warning when it has no roof', async () => {
+  test('gets a warning when it has no roof', async () => {
     const solids = createHouse().filter(({ name }) => name !== 'Roof');
     const manifest = await describeUpload(await createGlb(prepare(solids)));
     expect(manifest.warnings).toEqual([{ code: 'roofMissing', parameters: {} }]);
@@ -83,25 +83,25 @@ describe('an A-frame', () => {
   }));
   const solids = [createBox('Floor', [-5, 0, -3.4], [5, 0.3, 3.4]), ...gables, ...slopes];
 
-  it('is measured at the foot of its gables', async () => {
+  test('is measured at the foot of its gables', async () => {
     const { footprintDepthM } = await describeUpload(await createGlb(solids));
     expect(footprintDepthM).toBeCloseTo(6.93, 1);
   });
 
-  it('keeps its floor and both gables when it has no names', async () => {
+  test('keeps its floor and both gables when it has no names', async () => {
     const manifest = await describeUpload(await createGlb(stripNames(solids)));
     expect(manifest).toMatchObject({ footprintWidthM: expect.closeTo(10, 1), upAxis: 'y', corrections: [] });
   });
 });
 
 describe('rooms', () => {
-  it('come from nodes named "Room:"', async () => {
+  test('come from nodes named "Room:"', async () => {
     const room = createBox('Room: Kitchen', [-4.8, 0.3, -3.8], [-0.8, 0.3, 1.2]);
     const { floors } = await describeUpload(await createGlb([...createHouse(), room]));
     expect(floors[0].rooms).toMatchObject([{ name: 'Kitchen', areaM2: expect.closeTo(20) }]);
   });
 
-  it('are the spaces between the walls when the file has none', async () => {
+  test('are the spaces between the walls when the file has none', async () => {
     const { floors } = await describeUpload(await createGlb(createHouse()));
     const expectedRoom = { name: null, areaM2: expect.closeTo(4.75 * 7.6, 0) };
     expect(floors[0].rooms).toMatchObject([expectedRoom, expectedRoom]);
@@ -109,7 +109,7 @@ describe('rooms', () => {
 });
 
 describe('stages', () => {
-  it.each([
+  test.each([
     ['Muros_exteriores.001', 'wall'],
     ['Cimentación', 'foundation'],
     ['TerraceRailing', 'railing'],
@@ -120,7 +120,7 @@ describe('stages', () => {
     expect(findRoleByName(name)).toBe(role);
   });
 
-  it('moves a source group to the stage that the caller sets', async () => {
+  test('moves a source group to the stage that the caller sets', async () => {
     const manifest = await describeUpload(await createGlb(createHouse()), {
       stageByGroupName: { Door: 'structure' },
     });
@@ -128,7 +128,7 @@ describe('stages', () => {
   });
 });
 
-it('drops the terrace when the caller sets it to null', async () => {
+test('drops the terrace when the caller sets it to null', async () => {
   const deck = createBox('Deck', [-3, 0, 4], [3, 0.25, 7]);
   const manifest = await describeUpload(await createGlb([...createHouse(), deck]), { terracePolygon: null });
   expect(manifest.terracePolygon).toBeNull();

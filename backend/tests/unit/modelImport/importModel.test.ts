@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { importModel } from '../../../src/modelImport/importModel.ts';
 import { DEFAULT_PROCESS_LIMITS, runImportProcess } from '../../../src/modelImport/runImportProcess.ts';
 import {
@@ -21,7 +21,7 @@ async function createRequest(floorCount = 1) {
 }
 
 describe('importModel', () => {
-  it('replaces the files of the previous version', async () => {
+  test('replaces the files of the previous version', async () => {
     const { outputDirectory, inputPath } = await createRequest(2);
     await importModel({ inputPath, outputDirectory });
     await importModel({ ...(await createRequest(1)), outputDirectory });
@@ -37,7 +37,7 @@ describe('importModel', () => {
     ]);
   });
 
-  it('leaves the previous version in place when it refuses a file', async () => {
+  test('leaves the previous version in place when it refuses a file', async () => {
     const request = await createRequest();
     const manifest = await importModel(request);
     await expect(importModel({ ...request, inputPath: await writeUpload('glTF') })).rejects.toThrow(
@@ -48,7 +48,7 @@ describe('importModel', () => {
     );
   });
 
-  it('draws the walls of the plan where planBounds puts them', async () => {
+  test('draws the walls of the plan where planBounds puts them', async () => {
     const request = await createRequest();
     const { minX, minZ, maxX } = (await importModel(request)).floors[0].planBounds;
     const plan = sharp(join(request.outputDirectory, 'plan-0.png')).greyscale().raw();
@@ -62,7 +62,7 @@ describe('importModel', () => {
 });
 
 describe('runImportProcess', { timeout: 180_000 }, () => {
-  it('reports progress and returns the manifest', async () => {
+  test('reports progress and returns the manifest', async () => {
     const fractions: number[] = [];
     const manifest = await runImportProcess({
       ...(await createRequest()),
@@ -72,7 +72,7 @@ describe('runImportProcess', { timeout: 180_000 }, () => {
     expect(fractions).toEqual([0, 0.3, 0.55, 0.65, 0.95, 1]);
   });
 
-  it('passes a refusal on with its code and parameters', async () => {
+  test('passes a refusal on with its code and parameters', async () => {
     const request = { ...(await createRequest()), inputPath: await writeUpload('binary data', 'house.rvt') };
     await expect(runImportProcess(request)).rejects.toMatchObject({
       name: 'ModelImportError',
@@ -81,12 +81,12 @@ describe('runImportProcess', { timeout: 180_000 }, () => {
     });
   });
 
-  it('stops at the time limit', async () => {
+  test('stops at the time limit', async () => {
     const limits = { ...DEFAULT_PROCESS_LIMITS, timeoutMs: 1 };
     await expect(runImportProcess(await createRequest(), limits)).rejects.toMatchObject({ code: 'timeout' });
   });
 
-  it('stops at the memory limit', async () => {
+  test('stops at the memory limit', async () => {
     const limits = { ...DEFAULT_PROCESS_LIMITS, memoryLimitMb: 90 };
     await expect(runImportProcess(await createRequest(), limits)).rejects.toMatchObject({
       code: 'outOfMemory',
@@ -94,7 +94,7 @@ describe('runImportProcess', { timeout: 180_000 }, () => {
   });
 });
 
-it('exits the command with status 1 and the cause for a refused file', { timeout: 180_000 }, async () => {
+test('exits the command with status 1 and the cause for a refused file', { timeout: 180_000 }, async () => {
   const commandArguments = [
     await writeUpload('plain text'),
     '--output-directory',

@@ -1,5 +1,5 @@
 import { Matrix4 } from 'three';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { ModelManifest } from '../../../src/modelImport/manifestSchema.ts';
 import {
   createBox,
@@ -30,13 +30,13 @@ describe.each([
   ['with names', createHouse()],
   ['without names', stripNames(createHouse())],
 ])('a house %s', (_label, house) => {
-  it('needs no correction when it is already in the model frame', async () => {
+  test('needs no correction when it is already in the model frame', async () => {
     const manifest = await describeUpload(await createGlb(house));
     expectTrueSize(manifest);
     expect(manifest.corrections).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['mm', 1000],
     ['cm', 100],
     ['in', 1 / 0.0254],
@@ -49,7 +49,7 @@ describe.each([
     expect(manifest.unit).toBe(unit);
   });
 
-  it.each([
+  test.each([
     ['Z-up', Z_UP],
     ['rotated by 31.5°', createYaw(31.5)],
     ['5 km from the origin', new Matrix4().makeTranslation(5000, 120, -5000)],
@@ -66,14 +66,14 @@ describe.each([
     }
   });
 
-  it('loses its terrain and a tree that stands on it', async () => {
+  test('loses its terrain and a tree that stands on it', async () => {
     const site = [createBox('', [-25, -2, -20], [25, 0, 20]), createBox('', [15, 0, 10], [18, 9, 13])];
     const manifest = await describeUpload(await createGlb([...house, ...site]));
     expectTrueSize(manifest);
     expect(listCodes(manifest.corrections)).toEqual(['terrainRemoved', 'strayPartsRemoved']);
   });
 
-  it('loses a stray wall 130 m away', async () => {
+  test('loses a stray wall 130 m away', async () => {
     const manifest = await describeUpload(
       await createGlb([...house, createBox('Wall', [130, 0, 0], [134, 9, 0.2])]),
     );
@@ -83,12 +83,12 @@ describe.each([
 });
 
 describe('unit', () => {
-  it('follows the height of the doors when no footprint is declared', async () => {
+  test('follows the height of the doors when no footprint is declared', async () => {
     const manifest = await describeUpload(await createGlb(createHouse(), createScale(1 / 0.0254)));
     expect(manifest.unit).toBe('in');
   });
 
-  it.each([100, 1 / 0.0254, 1 / 0.3048])(
+  test.each([100, 1 / 0.0254, 1 / 0.3048])(
     'is not guessed for a house without names scaled by %d',
     async (factor) => {
       await expect(
@@ -100,7 +100,7 @@ describe('unit', () => {
     },
   );
 
-  it('is refused, with the measured size, when none matches the declared footprint', async () => {
+  test('is refused, with the measured size, when none matches the declared footprint', async () => {
     const declaredFootprint = { widthM: 18, depthM: 15 };
     await expect(describeUpload(await createGlb(createHouse()), { declaredFootprint })).rejects.toMatchObject(
       {
@@ -110,7 +110,7 @@ describe('unit', () => {
     );
   });
 
-  it('never stretches the house to a declared footprint that is close', async () => {
+  test('never stretches the house to a declared footprint that is close', async () => {
     const manifest = await describeUpload(await createGlb(createHouse()), {
       declaredFootprint: { widthM: 11.5, depthM: 9 },
     });
@@ -118,13 +118,13 @@ describe('unit', () => {
     expect(listCodes(manifest.warnings)).toEqual(['footprintMismatch']);
   });
 
-  it('can be set by the caller', async () => {
+  test('can be set by the caller', async () => {
     expectTrueSize(
       await describeUpload(await createGlb(stripNames(createHouse()), createScale(100)), { unit: 'cm' }),
     );
   });
 
-  it('is refused when the caller sets one that gives an impossible size', async () => {
+  test('is refused when the caller sets one that gives an impossible size', async () => {
     await expect(describeUpload(await createGlb(createHouse()), { unit: 'mm' })).rejects.toMatchObject({
       code: 'implausibleSize',
     });
@@ -132,25 +132,25 @@ describe('unit', () => {
 });
 
 describe('front side and ground level', () => {
-  it('turns the side with the entrance to the front', async () => {
+  test('turns the side with the entrance to the front', async () => {
     const manifest = await describeUpload(await createGlb(createHouse(), createYaw(90)));
     expect(manifest.frontSide).toBe('+x');
     expectTrueSize(manifest);
   });
 
-  it('swaps width and depth when the caller picks a side wall', async () => {
+  test('swaps width and depth when the caller picks a side wall', async () => {
     const manifest = await describeUpload(await createGlb(createHouse()), { frontSide: '-x' });
     expect(manifest.footprintWidthM).toBeCloseTo(FOOTPRINT.depthM);
   });
 
-  it('leaves footings below the ground', async () => {
+  test('leaves footings below the ground', async () => {
     const footing = createBox('Footing', [-5, -1.2, -4], [5, 0, -3.6]);
     const manifest = await describeUpload(await createGlb([...createHouse(), footing]));
     expectTrueSize(manifest);
     expect(manifest.groundLevelM).toBeCloseTo(1.2);
   });
 
-  it('uses the ground level that the caller sets', async () => {
+  test('uses the ground level that the caller sets', async () => {
     const manifest = await describeUpload(await createGlb(createHouse()), { groundLevelM: 0.25 });
     expect(manifest.floors[0].elevationM).toBeCloseTo(FLOOR_ELEVATION_M - 0.25);
   });

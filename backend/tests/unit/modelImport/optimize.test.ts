@@ -2,7 +2,7 @@ import { type Document, WebIO } from '@gltf-transform/core';
 import { validateBytes } from 'gltf-validator';
 import sharp from 'sharp';
 import { BoxGeometry, Matrix4, PlaneGeometry, Triangle, Vector3 } from 'three';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { assignStages } from '../../../src/modelImport/classify/assignStages.ts';
 import { sumBy } from '../../../src/modelImport/collections.ts';
 import { MAX_TEXTURE_MEMORY_BYTES } from '../../../src/modelImport/optimize/budgets.ts';
@@ -19,14 +19,14 @@ async function optimizeDocument(source: Document) {
   return { files, root, primitives: root.listMeshes().flatMap((mesh) => mesh.listPrimitives()) };
 }
 
-it('writes files that the Khronos validator accepts', async () => {
+test('writes files that the Khronos validator accepts', async () => {
   const { files } = await optimizeDocument(createDocument(createHouse()));
   for (const fileName of ['model.glb', 'glass.glb']) {
     expect((await validateBytes(files.get(fileName)!)).issues.numErrors).toBe(0);
   }
 });
 
-it('draws an untextured house with one primitive per stage', async () => {
+test('draws an untextured house with one primitive per stage', async () => {
   const { root } = await optimizeDocument(createDocument(createHouse()));
   const stages = root
     .listScenes()[0]
@@ -35,7 +35,7 @@ it('draws an untextured house with one primitive per stage', async () => {
   expect(Object.fromEntries(stages)).toEqual({ foundation: 1, structure: 1, roof: 1, finishes: 1 });
 });
 
-it.each([
+test.each([
   ['no material', () => null],
   [
     'the default metallic factor of 1',
@@ -49,7 +49,7 @@ it.each([
   expect(Math.min(...primitive.getAttribute('COLOR_0')!.getMin([]))).toBeGreaterThan(0.5);
 });
 
-it.each([
+test.each([
   ['reversed', new PlaneGeometry(4, 3).scale(-1, 1, 1), new Matrix4()],
   ['under a mirrored node', new PlaneGeometry(4, 3), new Matrix4().makeScale(-1, 1, 1)],
 ])('lights both sides of a single face that is %s', async (_label, geometry, matrix) => {
@@ -64,14 +64,14 @@ it.each([
   expect(face.getNormal(new Vector3()).dot(readVector('NORMAL', 0))).toBeCloseTo(1);
 });
 
-it('reduces a finely divided wall to a box of the same size', async () => {
+test('reduces a finely divided wall to a box of the same size', async () => {
   const geometry = new BoxGeometry(4, 3, 0.2, 20, 20, 2);
   const [primitive] = (await optimizeDocument(createDocument([{ name: 'Wall', geometry }]))).primitives;
   expect(primitive.getIndices()!.getCount() / 3).toBe(12);
   expect(primitive.getAttribute('POSITION')!.getMax([])).toEqual([2, 1.5, expect.closeTo(0.1, 2)]);
 });
 
-it('fits twenty 4096 px textures into the texture budget', async () => {
+test('fits twenty 4096 px textures into the texture budget', async () => {
   const image = await sharp({ create: { width: 4096, height: 4096, channels: 3, background: 'tan' } })
     .jpeg()
     .toBuffer();

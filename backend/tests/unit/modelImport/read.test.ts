@@ -7,7 +7,7 @@ import draco from 'draco3dgltf';
 import { strToU8, zipSync } from 'fflate';
 import { MeshoptEncoder } from 'meshoptimizer';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getSize, mergeBounds } from '../../../src/modelImport/geometry/mesh.ts';
 import { readSource } from '../../../src/modelImport/read/readSource.ts';
 import { DEFAULT_MATERIAL } from '../../../src/modelImport/sourceModel.ts';
@@ -53,11 +53,11 @@ function createImage(sizePx: number) {
 }
 
 describe('glTF', () => {
-  it.each(['HOUSE.GLB', 'house.ifc', 'house'])('reads a GLB named %s by its content', async (fileName) => {
+  test.each(['HOUSE.GLB', 'house.ifc', 'house'])('reads a GLB named %s by its content', async (fileName) => {
     expect(await measureUpload(await createGlb([BOX]), fileName)).toEqual(BOX_SIZE);
   });
 
-  it('reads a zip with subdirectories, macOS metadata and a buffer name in another case', async () => {
+  test('reads a zip with subdirectories, macOS metadata and a buffer name in another case', async () => {
     const { json, buffer } = await createSeparateGltf('data/Ba%C3%B1o%201.bin');
     const archive = zipSync({
       '__MACOSX/export/._scene.gltf': strToU8(JSON.stringify(json)),
@@ -67,14 +67,14 @@ describe('glTF', () => {
     expect(await measureUpload(archive, 'house.zip')).toEqual(BOX_SIZE);
   });
 
-  it('decodes Draco', async () => {
+  test('decodes Draco', async () => {
     const document = createDocument([BOX]);
     document.createExtension(extensions.KHRDracoMeshCompression).setRequired(true);
     io.registerDependencies({ 'draco3d.encoder': await draco.createEncoderModule() });
     expect(await measureUpload(await io.writeBinary(document))).toEqual(BOX_SIZE);
   });
 
-  it('decodes meshopt', async () => {
+  test('decodes meshopt', async () => {
     const document = createDocument([BOX]);
     document.createExtension(extensions.EXTMeshoptCompression).setRequired(true);
     await MeshoptEncoder.ready;
@@ -82,7 +82,7 @@ describe('glTF', () => {
     expect(await measureUpload(await io.writeBinary(document))).toEqual(BOX_SIZE);
   });
 
-  it('expands instances', async () => {
+  test('expands instances', async () => {
     const document = createDocument([BOX]);
     const translations = document
       .createAccessor()
@@ -96,7 +96,7 @@ describe('glTF', () => {
     expect(await measureUpload(await io.writeBinary(document))).toEqual([14, 3, 2]);
   });
 
-  it('applies a texture transform to the UVs', async () => {
+  test('applies a texture transform to the UVs', async () => {
     const { document, material } = createTexturedBox(await createImage(4).webp().toBuffer());
     const transform = document.createExtension(extensions.KHRTextureTransform).createTransform();
     material
@@ -106,7 +106,7 @@ describe('glTF', () => {
     expect(new Set(parts[0].uvs)).toEqual(new Set([1, 6]));
   });
 
-  it('names a texture that it cannot decode', async () => {
+  test('names a texture that it cannot decode', async () => {
     const { document } = createTexturedBox(strToU8('«KTX 20»'));
     const { warnings } = await readUpload(await io.writeBinary(document));
     expect(warnings).toEqual([{ code: 'textureNotDecoded', parameters: { textureName: 'brick' } }]);
@@ -114,7 +114,7 @@ describe('glTF', () => {
 });
 
 describe('IFC', () => {
-  it('takes unit, up axis, terrain, roof and rooms from the file', async () => {
+  test('takes unit, up axis, terrain, roof and rooms from the file', async () => {
     expect(await describeUpload(createIfcCabin(), {}, 'cabin.ifc')).toMatchObject({
       footprintWidthM: expect.closeTo(6),
       footprintDepthM: expect.closeTo(5),
@@ -125,17 +125,17 @@ describe('IFC', () => {
     });
   });
 
-  it("replaces Revit's default grey with the light default colour", async () => {
+  test("replaces Revit's default grey with the light default colour", async () => {
     const { parts } = await readUpload(createIfcCabin([0.498, 0.498, 0.498]), 'cabin.ifc');
     expect(parts[0].material.color).toEqual(DEFAULT_MATERIAL.color);
   });
 
-  it('keeps any other grey', async () => {
+  test('keeps any other grey', async () => {
     const { parts } = await readUpload(createIfcCabin([0.4, 0.4, 0.4]), 'cabin.ifc');
     expect(parts[0].material.color[0]).toBeCloseTo(0.133);
   });
 
-  it('reads a gzipped file', async () => {
+  test('reads a gzipped file', async () => {
     const { rooms } = await readUpload(gzipSync(createIfcCabin()), 'cabin.ifc.gz');
     expect(rooms).toHaveLength(1);
   });
@@ -178,11 +178,11 @@ def Xform "Root"
 }
 `;
 
-  it('applies the unit and up axis of the layer', async () => {
+  test('applies the unit and up axis of the layer', async () => {
     expect(await measureUpload(zipSync({ 'house.usda': strToU8(layer) }), 'house.usdz')).toEqual(BOX_SIZE);
   });
 
-  it('reads a texture from the package', async () => {
+  test('reads a texture from the package', async () => {
     const archive = zipSync({
       'house.usda': strToU8(layer),
       'brick.png': await createImage(4).png().toBuffer(),
@@ -193,7 +193,7 @@ def Xform "Root"
 });
 
 describe('refusals', () => {
-  it('names the missing buffer of a .gltf, and does not read it from beside the upload', async () => {
+  test('names the missing buffer of a .gltf, and does not read it from beside the upload', async () => {
     const { json, buffer } = await createSeparateGltf();
     const inputPath = await writeUpload(JSON.stringify(json), 'box.gltf');
     await writeFile(join(dirname(inputPath), 'box.bin'), buffer);
@@ -203,7 +203,7 @@ describe('refusals', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['house.skp', 'SketchUp', 'GLB'],
     ['house.RVT', 'Revit', 'IFC'],
     ['house.pln', 'ArchiCAD', 'IFC'],
@@ -214,7 +214,7 @@ describe('refusals', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['GLB', () => createGlb(createHouse())],
     ['IFC', async () => strToU8(createIfcCabin())],
     ['ZIP', async () => zipSync({ 'house.glb': await createGlb(createHouse()) })],
@@ -226,11 +226,11 @@ describe('refusals', () => {
     });
   });
 
-  it('refuses an empty file', async () => {
+  test('refuses an empty file', async () => {
     await expect(readUpload('')).rejects.toMatchObject({ code: 'unsupportedFormat' });
   });
 
-  it('refuses a zip with two models', async () => {
+  test('refuses a zip with two models', async () => {
     const glb = await createGlb([BOX]);
     await expect(readUpload(zipSync({ 'a.glb': glb, 'b.glb': glb }))).rejects.toMatchObject({
       code: 'severalModelsInArchive',
@@ -238,7 +238,7 @@ describe('refusals', () => {
     });
   });
 
-  it('names a required extension that it does not support', async () => {
+  test('names a required extension that it does not support', async () => {
     const { json } = await createSeparateGltf();
     await expect(
       readUpload(JSON.stringify({ ...json, extensionsRequired: ['ACME_voxels'] })),
@@ -248,13 +248,13 @@ describe('refusals', () => {
     });
   });
 
-  it('refuses a file over the upload limit', async () => {
+  test('refuses a file over the upload limit', async () => {
     const inputPath = await writeUpload('');
     await truncate(inputPath, MAX_UPLOAD_BYTES + 1);
     await expect(readSource(inputPath)).rejects.toMatchObject({ code: 'fileTooLarge' });
   });
 
-  it('refuses a zip with too many files', async () => {
+  test('refuses a zip with too many files', async () => {
     const entries = Array.from({ length: MAX_ARCHIVE_ENTRY_COUNT + 1 }, (_, index) => [
       `${index}.txt`,
       new Uint8Array(),
@@ -264,13 +264,13 @@ describe('refusals', () => {
     });
   });
 
-  it('refuses too many triangles before it decodes them', async () => {
+  test('refuses too many triangles before it decodes them', async () => {
     const { json } = await createSeparateGltf();
     json.accessors![0].count = 30_000_000;
     await expect(readUpload(JSON.stringify(json))).rejects.toMatchObject({ code: 'tooManyTriangles' });
   });
 
-  it('refuses an image over the pixel limit', async () => {
+  test('refuses an image over the pixel limit', async () => {
     const { document } = createTexturedBox(
       await createImage(8200).jpeg({ optimiseCoding: false }).toBuffer(),
     );

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { importModel } from '../../../src/modelImport/importModel.ts';
 import type { ImportOptions } from '../../../src/modelImport/manifestSchema.ts';
 import { MAX_SHADE_GZIP_BYTES } from '../../../src/modelImport/shade/buildShadeFiles.ts';
@@ -37,11 +37,11 @@ async function importShade(extraSolids: Solid[], options: ImportOptions) {
 }
 
 describe('the shade file', () => {
-  it('has no sky table for a house without a terrace', async () => {
+  test('has no sky table for a house without a terrace', async () => {
     expect((await importShade([], { terracePolygon: null })).terraceSky).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['in front of the house', 6, 100],
     ['behind the house', -6, 0],
   ])('follows a terrace that is drawn %s', async (_name, centerZ, expectedPercent) => {
@@ -49,7 +49,7 @@ describe('the shade file', () => {
     expect(terraceSky?.[FRONT_AZIMUTH_INDEX][LOW_ALTITUDE_DEG]).toBe(expectedPercent);
   });
 
-  it.each([
+  test.each([
     ['Roof', false, 0],
     ['Roof', true, 100],
     ['Furniture', false, 100],
@@ -62,7 +62,7 @@ describe('the shade file', () => {
     },
   );
 
-  it('stays within its size limit', async () => {
+  test('stays within its size limit', async () => {
     const { gzipBytes } = await importShade([], { terracePolygon: createTerrace(6) });
     expect(gzipBytes).toBeLessThan(MAX_SHADE_GZIP_BYTES);
   });
