@@ -23,7 +23,8 @@ export function connectSessionToApi(tokenStorage: TokenStorageAdapter): void {
     getToken: () => useSessionStore.getState().token,
     onRefused(refusedToken) {
       if (refusedToken !== useSessionStore.getState().token) return;
-      void expireSession(tokenStorage);
+      // A refused token that stays in the keychain is only refused again.
+      expireSession(tokenStorage).catch(() => undefined);
       openSignIn();
     },
   });

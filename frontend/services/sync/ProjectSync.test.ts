@@ -134,6 +134,18 @@ test("an expired account's changes are not sent under another account", async ()
   expect(jobQueue.store.getJobs()).toMatchObject([{ accountId: ACCOUNT_ID, wasAttempted: false }]);
 });
 
+test('a project saved while the session is expired is not sent under another account', async () => {
+  signIn();
+  useSessionStore.setState({ token: null });
+  const { id } = await actions.saveProject(createProjectFields(files));
+
+  signIn('account-2');
+  await refreshProjects();
+
+  expect(getProject(id)?.sync?.accountId).toBe(ACCOUNT_ID);
+  expect(api['put /projects/{id}']).not.toHaveBeenCalled();
+});
+
 test('an image replaced while a save is under way is sent after the revision that names it', async () => {
   const id = await createSyncedProject({ thumbnail: 'file:///a.jpg' });
   api['get /projects/{id}'].mockImplementationOnce(async () => {

@@ -118,10 +118,10 @@ export class ProjectSync {
       await runProjectTransaction(this.files, id, () => undefined);
   }
 
-  /** Gives a project that has no account to the signed-in user, if there is one. */
+  /** Gives a project that has no account to the phone's user, also while their session is expired. */
   private async claimProject(projectId: string): Promise<void> {
-    const { user, token } = useSessionStore.getState();
-    if (!user || !token) return;
+    const { user } = useSessionStore.getState();
+    if (!user) return;
     await runProjectTransaction(
       this.files,
       projectId,
