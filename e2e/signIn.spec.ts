@@ -49,7 +49,10 @@ test('Acceptance check 10: e-mail code', async ({ page, request }) => {
   await expect(codeInput).toBeHidden();
 });
 
-test('accepts an untidy address and a code pasted with a space', async ({ page, request }) => {
+test('accepts an address with spaces and capitals, and a code pasted with a space', async ({
+  page,
+  request,
+}) => {
   const email = createUniqueEmail();
   await page.goto('/profile');
   await getButtonContaining(page, 'Sign in').click();

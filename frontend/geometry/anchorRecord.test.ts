@@ -9,7 +9,7 @@ import {
 } from './anchorRecord';
 import { getAngleDifference } from './angles';
 import { composeTransforms, invertTransform, type RigidTransform, transformGroundPoint } from './frames';
-import { createNumberArbitrary, PROPERTY_OPTIONS, transformArbitrary } from './testArbitraries';
+import { createNumberArbitrary, PROPERTY_OPTIONS, transformArbitrary } from '../testing/arbitraries';
 import type { GroundPoint } from './types';
 import { addPoints, getDistance } from './vectors';
 

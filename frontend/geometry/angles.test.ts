@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getAngleDifference, getBearing, getBearingVector, normalizeDegrees, snapAngle } from './angles';
-import { angleArbitrary, createNumberArbitrary, PROPERTY_OPTIONS } from './testArbitraries';
+import { angleArbitrary, createNumberArbitrary, PROPERTY_OPTIONS } from '../testing/arbitraries';
 
 const stepIndexArbitrary = fc.integer({ min: -48, max: 48 });
 

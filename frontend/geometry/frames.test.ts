@@ -19,7 +19,7 @@ import {
   PROPERTY_OPTIONS,
   transformArbitrary,
   vectorArbitrary,
-} from './testArbitraries';
+} from '../testing/arbitraries';
 import type { Vector3 } from './types';
 
 function expectSamePoint(actual: Vector3, expected: Vector3) {

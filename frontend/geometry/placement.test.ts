@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { transformPolygonToPlot } from '../../backend/src/rules/pool';
 import { getModelToPlot, invertTransform, transformGroundPoint } from './frames';
 import { getFacadePoint, MAX_ELEVATION_M, placeFacingViewer, raiseBy } from './placement';
-import { groundPointArbitrary, placementArbitrary, PROPERTY_OPTIONS } from './testArbitraries';
+import { groundPointArbitrary, placementArbitrary, PROPERTY_OPTIONS } from '../testing/arbitraries';
 import { getDistance } from './vectors';
 
 const PLACEMENT = { offsetX: 0, offsetZ: 0, elevationM: 0, headingDeg: 180 };

@@ -7,6 +7,9 @@ export interface SunTime {
   minuteOfDay: number;
 }
 
+export const DAY_MINUTES = 24 * 60;
+export const NOON_MINUTE = DAY_MINUTES / 2;
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?$/;
@@ -70,6 +73,11 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
 
 export function formatLocalDateTime({ date, minuteOfDay }: SunTime): string {
   return `${date}T${formatMinuteOfDay(minuteOfDay)}:00`;
+}
+
+/** Noon exists on every date, whereas a clock change can skip midnight. */
+export function getLocalNoon(date: string, timeZone: string): Date {
+  return convertLocalTimeToInstant(formatLocalDateTime({ date, minuteOfDay: NOON_MINUTE }), timeZone);
 }
 
 function parseWallClockMs(localDateTime: string): number {

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { getAngleDifference, getBearingVector, toRadians } from './angles';
 import { getCameraBearing, intersectGround, MAX_GROUND_DISTANCE_M } from './rays';
-import { angleArbitrary, createNumberArbitrary, PROPERTY_OPTIONS, vectorArbitrary } from './testArbitraries';
+import {
+  angleArbitrary,
+  createNumberArbitrary,
+  PROPERTY_OPTIONS,
+  vectorArbitrary,
+} from '../testing/arbitraries';
 import { addPoints, getDistance } from './vectors';
 
 const EYE = { x: 0, y: 1.5, z: 0 };

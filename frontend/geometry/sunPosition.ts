@@ -5,7 +5,9 @@ import {
   convertInstantToSunTime,
   convertLocalTimeToInstant,
   formatLocalDateTime,
+  getLocalNoon,
   getUtcOffsetMinutes,
+  NOON_MINUTE,
   type SunTime,
 } from './plotTime';
 import type { Vector3 } from './types';
@@ -37,7 +39,6 @@ export interface Daylight {
 /** The range of the time slider: 05:00 to 21:00. */
 export const SUN_MINUTE_RANGE = { min: 5 * 60, max: 21 * 60 } as const;
 
-const NOON_MINUTE = 12 * 60;
 const MIN_INITIAL_ALTITUDE_DEG = 5;
 
 /** `localDateTime` is the wall-clock time in `timeZone`, such as `2026-06-21T12:00:00`. */
@@ -113,9 +114,4 @@ export function getSunPath(
     const instant = new Date(noonMs + (minuteOfDay - NOON_MINUTE) * 60_000);
     return { ...getSunPositionAtInstant(location, instant), minuteOfDay };
   });
-}
-
-/** Noon exists on every date, whereas a clock change can skip midnight. */
-function getLocalNoon(date: string, timeZone: string): Date {
-  return convertLocalTimeToInstant(formatLocalDateTime({ date, minuteOfDay: NOON_MINUTE }), timeZone);
 }

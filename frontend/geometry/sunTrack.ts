@@ -1,4 +1,4 @@
-import { convertLocalTimeToInstant, getUtcOffsetMinutes } from './plotTime';
+import { DAY_MINUTES, getLocalNoon, getUtcOffsetMinutes, NOON_MINUTE } from './plotTime';
 import { getSunPositionAtInstant, type PlotLocation, type SunPosition } from './sunPosition';
 
 export interface SunSample extends SunPosition {
@@ -10,8 +10,6 @@ export interface SunSample extends SunPosition {
 export type SunTrack = SunSample[];
 
 const TRACK_STEP_MINUTES = 10;
-const DAY_MINUTES = 24 * 60;
-const NOON_MINUTE = DAY_MINUTES / 2;
 const MINUTES_PER_LONGITUDE_DEG = DAY_MINUTES / 360;
 
 /** Samples the 24 hours around mean solar noon of `date`, so that a sunset after midnight stays with its day. */
@@ -20,7 +18,7 @@ export function getSunTrack(
   date: string,
   stepMinutes: number = TRACK_STEP_MINUTES,
 ): SunTrack {
-  const noon = convertLocalTimeToInstant(`${date}T12:00`, location.timeZone);
+  const noon = getLocalNoon(date, location.timeZone);
   const clockLeadMinutes =
     getUtcOffsetMinutes(noon, location.timeZone) - location.lng * MINUTES_PER_LONGITUDE_DEG;
   // Zones such as Pacific/Kiritimati are a whole day ahead of their longitude.

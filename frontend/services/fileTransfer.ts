@@ -24,16 +24,16 @@ async function runWithStallTimeout<Result>(
   // A listener that is added after the abort is never called.
   if (request.signal?.aborted) throw new Error('The transfer was aborted before it started');
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-  request.signal?.addEventListener('abort', abort);
+  const abortTransfer = (): void => controller.abort();
+  let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+  request.signal?.addEventListener('abort', abortTransfer);
   try {
     return await transfer({
       headers: getAuthHeaders(getToken(request)),
       signal: controller.signal,
       onProgress(transferredBytes, totalBytes) {
         clearTimeout(timer);
-        timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+        timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
         request.onProgress?.(transferredBytes, totalBytes);
       },
     });
@@ -42,7 +42,7 @@ async function runWithStallTimeout<Result>(
     throw createConnectionError(controller.signal.aborted ? 'timeout' : 'unreachable', String(error));
   } finally {
     clearTimeout(timer);
-    request.signal?.removeEventListener('abort', abort);
+    request.signal?.removeEventListener('abort', abortTransfer);
   }
 }
 

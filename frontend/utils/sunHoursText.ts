@@ -1,8 +1,6 @@
 import type { TFunction } from 'i18next';
-import { formatMinuteOfDay } from '../geometry/plotTime';
+import { DAY_MINUTES, formatMinuteOfDay } from '../geometry/plotTime';
 import type { SunHours } from '../geometry/sunHours';
-
-const DAY_MINUTES = 24 * 60;
 
 /** Such as "4 h 20 min". The symbols are the same in every supported language. */
 export function formatSunDuration(totalMinutes: number): string {

@@ -7,7 +7,7 @@ import { getCameraBearing } from '../../geometry/rays';
 import type { Coordinates } from '../../geometry/sunPosition';
 import { useCurrentPosition } from '../../hooks/ar/useCurrentPosition';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { AppText, Icon, Row } from '../ui';
 
 /** A phone's GPS cannot give a useful direction over a shorter distance. */
@@ -44,7 +44,7 @@ export function SpotDirection({ spot }: { spot: Coordinates }): ReactElement | n
           ? t('ar.relocalize.nearby')
           : t('ar.relocalize.distance', {
               distance,
-              direction: t(`north.points.${getCompassPoint(bearingDeg)}`),
+              direction: getDirectionName(t, bearingDeg),
             })}
       </AppText>
     </Row>

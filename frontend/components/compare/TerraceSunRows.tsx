@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ModelDetail } from '../../types/catalog';
 import type { Project } from '../../types/project';
 import { findBestIndexes } from '../../utils/comparison';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { formatSunDuration } from '../../utils/sunHoursText';
 import { ShadeLoadError } from '../sunHours/ShadeLoadError';
 import { SunHoursScope } from '../sunHours/SunHoursScope';
@@ -97,7 +97,7 @@ export function TerraceSunRows({ models, projects }: TerraceSunRowsProps): React
         <AppText variant="caption" color="textSecondary">
           {t('sunHours.compare.heading', {
             name: project.name,
-            direction: t(`north.points.${getCompassPoint(project.headingDeg)}`),
+            direction: getDirectionName(t, project.headingDeg),
           })}
         </AppText>
       </View>

@@ -9,10 +9,10 @@ import { AdjustmentRow } from './AdjustmentRow';
 import { FileSources } from './FileSources';
 import { ImportFindings } from './ImportFindings';
 import { ImportStatus } from './ImportStatus';
-import { UploadStatus } from './ProgressCard';
 import { ScaleVerdict, SizeComparison } from './ScaleCheck';
 import { SpecFieldRow } from './SpecField';
 import type { StepProps } from './stepProps';
+import { UploadStatus } from './UploadStatus';
 
 export function FileStep({ model, draft, uploads }: StepProps): ReactElement {
   const { t } = useTranslation();

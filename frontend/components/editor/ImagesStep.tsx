@@ -8,8 +8,8 @@ import { confirmAction } from '../../stores/dialogStore';
 import { PrivateImage } from '../console/PrivateImage';
 import { PressableScale } from '../interactive/PressableScale';
 import { AppText, Badge, createThemedStyles, IconButton, IconTile, radii, Row, spacing } from '../ui';
-import { UploadStatus } from './ProgressCard';
 import type { StepProps } from './stepProps';
+import { UploadStatus } from './UploadStatus';
 
 export function ImagesStep({ model: { id, images }, uploads }: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { ChipGroup } from '../console/ChipGroup';
 import { PrivateImage } from '../console/PrivateImage';
 import { Button, createThemedStyles, ListGroup, ListRow, Notice, radii } from '../ui';
 import { ImportStatus } from './ImportStatus';
-import { UploadStatus } from './ProgressCard';
 import type { StepProps } from './stepProps';
+import { UploadStatus } from './UploadStatus';
 
 export function PlanStep({ model, draft, uploads }: StepProps): ReactElement {
   const { t } = useTranslation();

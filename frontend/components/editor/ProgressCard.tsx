@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { Upload } from '../../hooks/console/useModelUploads';
-import { AppText, Card, IconButton, Notice, ProgressBar, Row, useTheme } from '../ui';
+import { AppText, Card, IconButton, ProgressBar, Row, useTheme } from '../ui';
 
 interface ProgressCardProps {
   title: string;
@@ -33,14 +32,6 @@ export function ProgressCard({ title, message, progress, onCancel }: ProgressCar
         </AppText>
       )}
     </Card>
-  );
-}
-
-export function UploadStatus({ upload }: { upload: Upload }): ReactElement | null {
-  const { t } = useTranslation();
-  if (upload.errorMessage !== null) return <Notice tone="danger" message={upload.errorMessage} />;
-  return upload.progress === null ? null : (
-    <ProgressCard title={t('editor.uploading')} progress={upload.progress} onCancel={upload.cancel} />
   );
 }
 

@@ -5,12 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { getBearing, roundBearing } from '../../geometry/angles';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { CARDINAL_POINTS, getDirectionName } from '../../utils/compassPoints';
 import { AppText, IconButton, Row, spacing, typography, useTheme } from '../ui';
 
 const RADIUS = 66;
 const TICK_BEARINGS_DEG = Array.from({ length: 24 }, (_, index) => index * 15);
-const CARDINAL_POINTS = ['n', 'e', 's', 'w'] as const;
 
 interface NorthDialProps {
   /** The bearing that the front façade faces. */
@@ -84,7 +83,7 @@ export function NorthDial({ headingDeg, onChange }: NorthDialProps): ReactElemen
       <View style={styles.readout}>
         <View>
           <AppText variant="caption" color="textSecondary">
-            {t('north.frontFaces', { direction: t(`north.points.${getCompassPoint(headingDeg)}`) })}
+            {t('north.frontFaces', { direction: getDirectionName(t, headingDeg) })}
           </AppText>
           <AppText variant="title" isTabular aria-live="polite">
             {`${roundBearing(headingDeg)}°`}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { roundBearing } from '../../geometry/angles';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Project } from '../../types/project';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { formatCoordinates } from '../../utils/parseCoordinates';
 import { ListGroup, ListRow } from '../ui';
 import { SitePlan } from './SitePlan';
@@ -23,7 +23,7 @@ export function ProjectFacts({ project }: { project: Project }): ReactElement {
       <ListRow
         icon="compass"
         title={t('projects.facts.front')}
-        value={`${t(`north.points.${getCompassPoint(headingDeg)}`)}, ${roundBearing(headingDeg)}°`}
+        value={`${getDirectionName(t, headingDeg)}, ${roundBearing(headingDeg)}°`}
       />
       <ListRow
         icon="water"

@@ -13,7 +13,7 @@ import {
 import { usePlayDay } from '../../hooks/sun/usePlayDay';
 import { useFormatters } from '../../hooks/useFormatters';
 import { splitCalendarDate } from '../../utils/calendarDate';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { NorthConfidenceRow } from '../north/NorthConfidenceRow';
 import { AppText, Chip, IconButton, Row, spacing } from '../ui';
 import { StepSlider } from '../ui/StepSlider';
@@ -91,7 +91,7 @@ export function SunPanel({ location, time, onTimeChange, north, hours }: SunPane
           {altitudeDeg > 0
             ? t('sun.position', {
                 altitude: Math.round(altitudeDeg),
-                direction: t(`north.points.${getCompassPoint(azimuthDeg)}`),
+                direction: getDirectionName(t, azimuthDeg),
               })
             : t('sun.belowHorizon')}
         </AppText>

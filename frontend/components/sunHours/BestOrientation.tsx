@@ -5,7 +5,7 @@ import type { SkyTable } from '../../../backend/src/rules/houseShade';
 import { normalizeDegrees, roundBearing, SNAP_STEP_DEG } from '../../geometry/angles';
 import { findBestHeading, getTerraceSunHours, sweepHeadings } from '../../geometry/sunHours';
 import { SEASONS, useSolsticeTracks } from '../../hooks/sunHours/useSolsticeTracks';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { formatSunDuration } from '../../utils/sunHoursText';
 import { AppText, Button, IconButton, Row, spacing } from '../ui';
 import { OrientationRing } from './OrientationRing';
@@ -33,7 +33,6 @@ export function BestOrientation({ sky, study, onHeadingChange }: BestOrientation
   );
   const best = findBestHeading(sweep);
   const [worst] = [...sweep].sort((first, second) => first.winterMinutes - second.winterMinutes);
-  const getDirectionName = (bearingDeg: number): string => t(`north.points.${getCompassPoint(bearingDeg)}`);
 
   function turnToNearestStep(bearingDeg: number): void {
     onHeadingChange(normalizeDegrees(Math.round(bearingDeg / SNAP_STEP_DEG) * SNAP_STEP_DEG));
@@ -46,9 +45,9 @@ export function BestOrientation({ sky, study, onHeadingChange }: BestOrientation
           size={ringSize}
           label={t('sunHours.orientation.chart', {
             most: formatSunDuration(best.winterMinutes),
-            bestDirection: getDirectionName(best.headingDeg),
+            bestDirection: getDirectionName(t, best.headingDeg),
             least: formatSunDuration(worst.winterMinutes),
-            worstDirection: getDirectionName(worst.headingDeg),
+            worstDirection: getDirectionName(t, worst.headingDeg),
           })}
           sweep={sweep}
           headingDeg={headingDeg}
@@ -59,7 +58,7 @@ export function BestOrientation({ sky, study, onHeadingChange }: BestOrientation
             <AppText variant="label">{t('sunHours.orientation.terraceSun')}</AppText>
             <AppText variant="caption" color="textSecondary">
               {t('sunHours.orientation.front', {
-                direction: getDirectionName(headingDeg),
+                direction: getDirectionName(t, headingDeg),
                 heading: roundBearing(headingDeg),
               })}
             </AppText>

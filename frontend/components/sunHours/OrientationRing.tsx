@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { getBearing, getBearingVector, SNAP_STEP_DEG } from '../../geometry/angles';
 import type { HeadingSun } from '../../geometry/sunHours';
+import { CARDINAL_POINTS } from '../../utils/compassPoints';
 import { typography, useTheme } from '../ui';
 import { SERIES_COLORS } from './sunStudy';
 
@@ -16,7 +17,6 @@ const DISC_RADIUS = 82;
 const LETTER_RADIUS = 92;
 const SUMMER_WIDTH_DEG = 12.5;
 const WINTER_WIDTH_DEG = 6.5;
-const CARDINAL_POINTS = ['n', 'e', 's', 'w'] as const;
 
 interface OrientationRingProps {
   size: number;

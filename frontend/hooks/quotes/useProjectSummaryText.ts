@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { roundBearing } from '../../geometry/angles';
 import type { ProjectSummary } from '../../types/account';
-import { getCompassPoint } from '../../utils/compassPoint';
+import { getDirectionName } from '../../utils/compassPoints';
 import { useFormatters } from '../useFormatters';
 
 export function useProjectSummaryText(): (summary: ProjectSummary) => string {
@@ -11,7 +11,7 @@ export function useProjectSummaryText(): (summary: ProjectSummary) => string {
     [
       t('quotes.summary.plot', { size: formatDimensions(plotWidthM, plotDepthM) }),
       t('quotes.summary.heading', {
-        direction: t(`north.points.${getCompassPoint(headingDeg)}`),
+        direction: getDirectionName(t, headingDeg),
         degrees: roundBearing(headingDeg),
       }),
       pool

@@ -227,7 +227,7 @@ describe('a refused file', () => {
     return id;
   }
 
-  test('stays on the phone as unsent work, and does not hold up the next file', async () => {
+  test('stays on the phone as unsent work, and does not block the next file', async () => {
     const id = await createProjectWithRefusedPhoto();
 
     expect(getProject(id)?.media).toHaveLength(2);

@@ -38,7 +38,7 @@ function setFileState(context: SyncContext, fileId: string, state: FileSyncState
   return updateLocalProject(context, (current) => withFileState(current, fileId, state));
 }
 
-/** A file that the server refuses is marked with the reason, and does not hold up the others. */
+/** A file that the server refuses is marked with the reason, and does not block the others. */
 async function pushFile(
   context: SyncContext,
   { id, type, path, durationS, createdAt }: ProjectFile,

@@ -24,7 +24,7 @@ export function ProjectSyncStatus({ project }: { project: Project }): ReactEleme
 
   if (status.state === 'rejected') {
     const reason = getErrorCodeMessage(status.code);
-    const retry = (): void => void retryProjectSync(status.accountId, project.id).catch(showErrorToast);
+    const retrySync = (): void => void retryProjectSync(status.accountId, project.id).catch(showErrorToast);
     return (
       <Notice
         tone="danger"
@@ -35,7 +35,7 @@ export function ProjectSyncStatus({ project }: { project: Project }): ReactEleme
           label={t('common.retry')}
           variant="secondary"
           size="small"
-          onPress={retry}
+          onPress={retrySync}
           style={styles.retry}
         />
       </Notice>

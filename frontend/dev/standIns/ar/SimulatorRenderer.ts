@@ -99,9 +99,13 @@ export class SimulatorRenderer {
   }
 
   getCameraPose(): CameraPose {
-    const rotate = (y: number, z: number): Point =>
+    const toWorldDirection = (y: number, z: number): Point =>
       new Vector3(0, y, z).applyQuaternion(this.camera.quaternion);
-    return { position: this.camera.position.clone(), forward: rotate(0, -1), up: rotate(1, 0) };
+    return {
+      position: this.camera.position.clone(),
+      forward: toWorldDirection(0, -1),
+      up: toWorldDirection(1, 0),
+    };
   }
 
   getRay({ x, y }: ScreenPoint): Ray {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import type { RigidTransform } from './frames';
-import type { GroundPoint, HousePlacement, Vector3 } from './types';
+import type { RigidTransform } from '../geometry/frames';
+import type { GroundPoint, HousePlacement, Vector3 } from '../geometry/types';
 
 export const PROPERTY_OPTIONS = { seed: 20260621, numRuns: 300 };
 
