@@ -1,5 +1,4 @@
 import { getPosition, getTimes } from 'suncalc';
-
 import { toRadians } from './angles';
 import {
   convertInstantToSunTime,

@@ -25,7 +25,7 @@ test('the back button calls the latest callback', () => {
   const onBack = jest.fn();
   renderWithChangedCallback(onBack);
 
-  addListener.mock.lastCall![1]();
+  addListener.mock.lastCall![1]({ type: 'hardwareBackPress', timeStamp: 0 });
 
   expect(onBack).toHaveBeenCalledTimes(1);
 });

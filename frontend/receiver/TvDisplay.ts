@@ -1,5 +1,4 @@
 import { WebGLRenderer } from 'three';
-
 import type { CastFrame, CastHouse } from '../../backend/src/rules/cast';
 import { FrameLoop } from '../scene/FrameLoop';
 import { loadHouse } from '../scene/loadHouse';

@@ -1,5 +1,4 @@
 import { Texture } from 'three';
-
 import type { DecodeTexture } from '../scene/loadHouse';
 
 export const decodeBrowserTexture: DecodeTexture = async (bytes, mimeType) =>

@@ -1,5 +1,4 @@
 import { io, type Socket } from 'socket.io-client';
-
 import {
   CAST_SOCKET_PATH,
   HEARTBEAT_INTERVAL_MS,

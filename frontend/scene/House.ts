@@ -8,7 +8,6 @@ import {
   type Mesh,
   type MeshLambertMaterial,
 } from 'three';
-
 import { STAGE_GROUPS } from './stages';
 
 export type HouseMesh = Mesh<BufferGeometry, MeshLambertMaterial>;

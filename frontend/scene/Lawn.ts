@@ -7,7 +7,6 @@ import {
   MeshLambertMaterial,
   RepeatWrapping,
 } from 'three';
-
 import { getRectangleCorners } from '../../backend/src/rules/pool';
 import type { GroundPoint } from '../geometry/types';
 import { createGroundGeometry, RENDER_ORDER } from './groundDecal';

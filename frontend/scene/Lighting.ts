@@ -1,5 +1,4 @@
 import { Color, DirectionalLight, Group, LightProbe, PointLight } from 'three';
-
 import type { ShadowBox } from '../geometry/shadowBox';
 import type { Vector3 } from '../geometry/types';
 import type { Daylight } from './daylight';

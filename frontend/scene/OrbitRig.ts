@@ -1,5 +1,4 @@
 import { MathUtils } from 'three';
-
 import { getBearingVector, toRadians } from '../geometry/angles';
 import type { Vector3 } from '../geometry/types';
 import { getViewAxes, type CameraView } from './cameraView';

@@ -1,6 +1,5 @@
 import { Group, ShapeGeometry, Vector3, type Camera, type Mesh } from 'three';
 import { Font } from 'three/examples/jsm/loaders/FontLoader.js';
-
 import type { ViewState } from '../../backend/src/rules/cast';
 import { getRectangleCorners } from '../../backend/src/rules/pool';
 import { toRadians } from '../geometry/angles';

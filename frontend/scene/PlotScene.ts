@@ -9,7 +9,6 @@ import {
   type PerspectiveCamera,
   type WebGLRenderer,
 } from 'three';
-
 import type { Pool } from '../../backend/src/rules/pool';
 import { toRadians } from '../geometry/angles';
 import { getModelToPlot } from '../geometry/frames';

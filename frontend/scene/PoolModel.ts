@@ -14,7 +14,6 @@ import {
   Vector3,
   type BufferGeometry,
 } from 'three';
-
 import { getRectangleCorners, type Pool } from '../../backend/src/rules/pool';
 import { COPING_HEIGHT_M, COPING_WIDTH_M } from '../geometry/poolPlacement';
 import type { GroundPoint } from '../geometry/types';

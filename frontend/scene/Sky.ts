@@ -1,5 +1,4 @@
 import { BackSide, BoxGeometry, Color, Mesh, ShaderMaterial, Vector3 } from 'three';
-
 import type { Vector3 as Direction } from '../geometry/types';
 import type { Daylight } from './daylight';
 import { RENDER_ORDER } from './groundDecal';

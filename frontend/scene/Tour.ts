@@ -1,7 +1,6 @@
 import type { WebGLRenderer } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-
 import type { ViewState } from '../../backend/src/rules/cast';
 import type { GroundPoint, Vector3 } from '../geometry/types';
 import type { WalkArea } from '../geometry/WalkableFloor';

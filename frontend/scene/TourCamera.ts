@@ -1,5 +1,4 @@
 import { MathUtils } from 'three';
-
 import { isPointInPolygon } from '../../backend/src/rules/groundPolygon';
 import { getEntranceFloorIndex } from '../geometry/floors';
 import { getModelToPlot, invertTransform, transformGroundPoint } from '../geometry/frames';

@@ -1,5 +1,4 @@
 import { Vector3 } from 'three';
-
 import { FRAME_INTERVAL_MS, type ViewState } from '../../backend/src/rules/cast';
 import { getViewAxes, interpolateCamera } from './cameraView';
 import { LAST_STAGE_INDEX } from './stages';

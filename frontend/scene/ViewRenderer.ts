@@ -1,5 +1,4 @@
 import { MathUtils, PerspectiveCamera, Raycaster, Vector2, Vector4, type WebGLRenderer } from 'three';
-
 import type { ViewState } from '../../backend/src/rules/cast';
 import type { Ray } from '../geometry/rays';
 import { getOrientation, getVerticalFovDeg } from './cameraView';

@@ -1,5 +1,4 @@
 import { MathUtils } from 'three';
-
 import { getBearing, getBearingVector } from '../geometry/angles';
 import { transformBearing, transformPoint, type RigidTransform } from '../geometry/frames';
 import type { GroundPoint } from '../geometry/types';

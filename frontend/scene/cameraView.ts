@@ -1,5 +1,4 @@
 import { MathUtils, Matrix4, Quaternion, Vector3 } from 'three';
-
 import type { ViewState } from '../../backend/src/rules/cast';
 import { getBearingVector, toRadians } from '../geometry/angles';
 import type { Vector3 as Point } from '../geometry/types';

@@ -11,7 +11,6 @@ import {
   type BufferGeometry,
   type ColorRepresentation,
 } from 'three';
-
 import type { GroundPoint } from '../geometry/types';
 
 /** Objects that stand on the ground keep the default of 0. The sky is last, so covered pixels are skipped. */

@@ -9,7 +9,6 @@ import {
   type Texture,
 } from 'three';
 import { GLTFLoader, type GLTFLoaderPlugin, type GLTFParser } from 'three/examples/jsm/loaders/GLTFLoader.js';
-
 import { House, type HouseMesh } from './House';
 import { createHouseMaterial } from './houseMaterial';
 import { STAGE_GROUPS } from './stages';

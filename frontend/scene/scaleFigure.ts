@@ -1,6 +1,5 @@
 import { CapsuleGeometry, Mesh, MeshLambertMaterial, SphereGeometry } from 'three';
 import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
-
 import { getModelToPlot, transformGroundPoint } from '../geometry/frames';
 import type { HousePlacement } from '../geometry/types';
 import type { House } from './House';

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { formatNumberInput, parseLocaleNumber } from './parseLocaleNumber';
 
 describe('parseLocaleNumber', () => {
