@@ -39,7 +39,7 @@ export const importMessages = {
     archiveTooLarge:
       'El ZIP contiene más de {{limitMb}} MB o {{limitFileCount}} archivos. Incluye solo el modelo y sus texturas.',
     tooManyTriangles:
-      'El modelo tiene más de {{limit}} triángulos. Expórtalo con menos detalle o sin muebles ni plantas.',
+      'El modelo tiene más de {{limit}} triángulos. Expórtalo con menos detalle o sin muebles ni vegetación.',
     imageTooLarge:
       'La textura «{{textureName}}» supera los {{limitMegapixels}} megapíxeles. Redúcela y exporta de nuevo.',
     unsupportedFormat: 'No es un archivo 3D que podamos leer. Exporta la casa en IFC, GLB o USDZ.',
@@ -58,7 +58,7 @@ export const importMessages = {
     implausibleSize:
       'Resulta de {{widthM}} × {{depthM}} m y {{heightM}} m de alto, que no es el tamaño de una casa. Elige otra unidad.',
     tooDetailed:
-      'Incluso simplificado, el modelo es demasiado pesado para un teléfono. Expórtalo sin muebles ni plantas.',
+      'Incluso simplificado, el modelo es demasiado pesado para un teléfono. Expórtalo sin muebles ni vegetación.',
     timeout: 'El archivo tardó demasiado en prepararse. Expórtalo con menos detalle.',
     outOfMemory: 'El archivo es demasiado complejo. Expórtalo con menos detalle.',
     internalError: 'Algo falló de nuestro lado. Reintenta o exporta la casa en otro formato.',
