@@ -3,7 +3,7 @@ import type { Pool } from './database.ts';
 
 /**
  * Socket.IO's adapter replaces a lost connection without releasing it, so each restart of PostgreSQL
- * would take one slot of its pool for good.
+ * would take one slot of its pool permanently.
  */
 export function releaseLostClients(pool: Pool): void {
   const acquiredClients = new Set<PoolClient>();

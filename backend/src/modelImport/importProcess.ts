@@ -14,7 +14,7 @@ export type ProcessMessage =
   | { type: 'error'; code: ImportErrorCode; message: string; parameters: ErrorParameters };
 
 // V8's heap limit covers neither buffers nor WebAssembly memory, and the import blocks the main thread,
-// so a second thread watches the resident size. It also ends the process if the parent has died.
+// so a second thread watches the resident size. It also ends the process if the parent has exited.
 const WATCHDOG_SOURCE = `
   const { limitBytes, parentPid } = require('node:worker_threads').workerData;
   setInterval(() => {

@@ -3,8 +3,8 @@ import { sumBy } from '../collections.ts';
 import type { Mesh, Part, SourceModel } from '../sourceModel.ts';
 
 /** Limits of `|normal.y|` for faces that count as vertical and as level. */
-export const MAX_VERTICAL_NORMAL_Y = 0.15;
-export const MIN_LEVEL_NORMAL_Y = 0.998;
+const MAX_VERTICAL_NORMAL_Y = 0.15;
+const MIN_LEVEL_NORMAL_Y = 0.998;
 
 export interface Face {
   index: number;

@@ -4,7 +4,7 @@ import { getLocalPositions, weldIndices } from '../geometry/weld.ts';
 import type { Mesh } from '../sourceModel.ts';
 
 /** Multiples of a power of two have short float mantissas, which gzip compresses well. */
-export const POSITION_STEPS_PER_METRE = 1024;
+const POSITION_STEPS_PER_METRE = 1024;
 const UV_STEPS = 2048;
 /** The distance in metres that a UV or colour difference of 1 counts as. */
 const ATTRIBUTE_WEIGHT_M = 0.1;

@@ -2,7 +2,7 @@ import { maxBy } from '../collections.ts';
 import type { Opening } from '../derive/findOpenings.ts';
 import { getRectangleCorners, getRectanglePoint } from '../geometry/polygon.ts';
 import { containsPoint } from '../geometry/region.ts';
-import type { Room } from '../manifestSchema.ts';
+import type { GroundPoint, Room } from '../manifestSchema.ts';
 import type { Storey } from '../normalize/normalizeModel.ts';
 import { COLORS, drawLines, drawPath, drawRegion, formatPoint, type Style } from './svg.ts';
 
@@ -31,7 +31,7 @@ function drawSlidingDoor(door: Opening, style: Style): string {
 /** Files rarely record the swing, so it follows the convention: into the house, and out of a corridor. */
 function findSwingSign(door: Opening, storey: Storey, rooms: Room[]): number {
   const scoreSide = (sign: number): number => {
-    const getProbe = (distanceM: number) =>
+    const getProbe = (distanceM: number): GroundPoint =>
       getRectanglePoint(door, 0, sign * (door.thicknessM / 2 + distanceM));
     if (!containsPoint(storey.outline, getProbe(0.4))) return -Infinity;
     const room = rooms.find(({ polygon }) => containsPoint([polygon], getProbe(0.4)));
