@@ -224,6 +224,16 @@ test('with location denied, the sun panel asks for the plot on the map', async (
   expect(screen.queryByRole('button', { name: 'Use my location' })).toBeNull();
 });
 
+test('saving takes no thumbnail of a house that failed to load', async () => {
+  const { handle, view } = await openWithPlacedHouse();
+  act(() => view.onHouseLoad('failed'));
+
+  await pressButton('Save project');
+
+  expect(screen.getByRole('button', { name: 'Choose on the map' })).toBeOnTheScreen();
+  expect(handle.takePhoto).not.toHaveBeenCalled();
+});
+
 test('leaving with a placed house asks first', async () => {
   await openWithPlacedHouse();
 

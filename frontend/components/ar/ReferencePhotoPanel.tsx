@@ -24,6 +24,8 @@ export function ReferencePhotoPanel(): ReactElement {
         Promise.all(getCornerPoints(viewSize).map((point) => view.getRay(point))),
         view.takePhoto(),
       ]);
+      // The user may have skipped or closed this step while the photo was pending.
+      if (store.getState().mode !== 'referencePhoto') return;
       setReferencePhoto(store, { uri, camera, cornerRays, location: position });
     },
   });

@@ -30,7 +30,9 @@ export function useProjectSaving(model: ModelDetail, initialProject: Project | n
   const pendingMediaRef = useRef<MediaInput[]>([]);
 
   const thumbnail = useMutation({
-    mutationFn: async () => (await viewRef.current?.takePhoto())?.uri,
+    // Until the house is drawn, a photo would show an empty plot.
+    mutationFn: async () =>
+      store.getState().houseStatus === 'loaded' ? (await viewRef.current?.takePhoto())?.uri : null,
     // Also after a failure: without a thumbnail, the project's card shows the model's cover picture.
     onSettled: () => beginSaving(store),
   });
