@@ -33,9 +33,18 @@ interface SunPanelProps {
   north?: { confidence: NorthConfidence | null; onCorrect: () => void };
   /** The day's hours of sun, shown under the time slider. */
   hours?: ReactNode;
+  /** False where the panel must stay low. */
+  hasArc?: boolean;
 }
 
-export function SunPanel({ location, time, onTimeChange, north, hours }: SunPanelProps): ReactElement {
+export function SunPanel({
+  location,
+  time,
+  onTimeChange,
+  north,
+  hasArc = true,
+  hours,
+}: SunPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isPickingDate, setIsPickingDate] = useState(false);
@@ -101,7 +110,7 @@ export function SunPanel({ location, time, onTimeChange, north, hours }: SunPane
         <SunDatePicker date={time.date} onChange={setDate} />
       ) : (
         <View>
-          {hasRoomForArc && <DayArc location={location} time={time} altitudeDeg={altitudeDeg} />}
+          {hasArc && hasRoomForArc && <DayArc location={location} time={time} altitudeDeg={altitudeDeg} />}
           <StepSlider
             label={t('sun.time')}
             value={time.minuteOfDay}
