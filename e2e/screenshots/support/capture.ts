@@ -14,9 +14,11 @@ interface CaptureOptions {
 }
 
 async function applyVariant(page: Page, { colorScheme, language, viewport, textScalePercent }: Variant) {
-  await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.evaluate((language) => window.previewControls.updateSettings({ language }), language);
+  await page.evaluate((settings) => window.previewControls.updateSettings(settings), {
+    language,
+    appearance: colorScheme,
+  });
   // Icons are glyphs, but a phone's text size does not scale them.
   await page.addStyleTag({
     content: `html { text-size-adjust: ${textScalePercent}% } [style*=ionicons] { text-size-adjust: 100% }`,

@@ -1,7 +1,7 @@
 export const catalog = {
   title: 'Elige tu casa',
   subtitle: 'Mírala a tamaño real en tu terreno',
-  search: 'Busca casas o empresas',
+  search: 'Casas o empresas',
   browse: 'Ver el catálogo',
   loadMore: 'Cargar más casas',
   resultCount_one: '{{total}} casa',

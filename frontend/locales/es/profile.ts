@@ -1,8 +1,8 @@
 export const profile = {
   preferences: 'Preferencias',
   about: 'Acerca de',
-  appearance: 'Apariencia',
-  appearances: { system: 'Automática', light: 'Clara', dark: 'Oscura' },
+  appearance: 'Tema',
+  appearances: { system: 'Automático', light: 'Claro', dark: 'Oscuro' },
   language: 'Idioma',
   languages: { system: 'Automático', en: 'English', es: 'Español' },
   downloads: {
