@@ -68,7 +68,12 @@ export const ModelCard = memo(function ModelCard({ model, onOpen }: ModelCardPro
             ))}
           </Row>
           <View style={styles.separator} />
-          <PriceBlock model={model} variant="subheading" />
+          <View>
+            <PriceBlock model={model} variant="subheading" />
+            <AppText variant="caption" color="textSecondary">
+              {t('catalog.price.shortNotice')}
+            </AppText>
+          </View>
         </View>
       </PressableScale>
       <CompareCheckbox model={model} style={styles.compare} />

@@ -60,6 +60,7 @@ export const catalog = {
   price: {
     asOf: 'Reference price as of {{date}}',
     notice: 'Prices are only a reference and may change. Each company gives the final quote.',
+    shortNotice: 'May change; the company gives the final quote.',
     outdated: 'May be outdated',
   },
   priceScopes: { kit: 'Kit', assembled: 'Assembled', turnkey: 'Turnkey' },

@@ -60,6 +60,7 @@ export const catalog = {
   price: {
     asOf: 'Precio de referencia al {{date}}',
     notice: 'Los precios son solo de referencia y pueden cambiar. Cada empresa entrega la cotización final.',
+    shortNotice: 'Puede variar; la empresa da el precio final.',
     outdated: 'Puede estar desactualizado',
   },
   priceScopes: { kit: 'Kit', assembled: 'Montada', turnkey: 'Llave en mano' },
