@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { SignInFlow } from '../../hooks/account/useSignInFlow';
 import { useSignInProviders } from '../../hooks/account/useSignInProviders';
 import { useUser } from '../../stores/sessionStore';
@@ -41,7 +41,7 @@ export function MethodStep({ flow, intro }: { flow: SignInFlow; intro: StepIntro
   const expiredUser = useUser();
   const { providerSignIn, codeRequest, challenge } = flow;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { email: challenge?.email ?? expiredUser?.email ?? '' },
   });
   const isBusy = providerSignIn.isPending || codeRequest.isPending;

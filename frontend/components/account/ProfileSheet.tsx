@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { storeUser } from '../../services/account/session';
 import { requestApi } from '../../services/apiClient';
 import { useIsSignedIn } from '../../stores/sessionStore';
@@ -27,7 +27,7 @@ export function ProfileSheet({ user, isOpen, onClose }: ProfileSheetProps): Reac
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     values: { displayName: user.displayName, phone: user.phone ?? '' },
   });
   const save = useMutation({

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   isWebsiteAddress,
   MAX_COMPANY_NAME_LENGTH,
@@ -37,7 +37,7 @@ export function CompanyForm({ company }: { company: ConsoleCompany | null }): Re
   const isApplication = company === null || company.standing === 'rejected';
   const isApproved = !isApplication && company.standing !== 'pending';
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: {
       name: company?.pendingName ?? company?.name ?? '',
       description: company?.description ?? '',

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useConsoleMutation } from '../../hooks/console/useConsoleQuery';
 import { requestApi } from '../../services/apiClient';
 import { showToast } from '../../stores/toastStore';
@@ -16,7 +16,7 @@ const formSchema = z.object({ email: emailField });
 export function InviteForm(): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { email: '' },
   });
   const invite = useConsoleMutation(

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function SaveProjectForm({
   const { t } = useTranslation();
   const { control, handleSubmit, subscribe } = useForm({
     defaultValues,
-    resolver: zodResolver(createProjectDetailsSchema(t)),
+    resolver: standardSchemaResolver(createProjectDetailsSchema(t)),
   });
 
   useEffect(

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -55,7 +55,7 @@ export function useQuoteForm({ user, model, project, onQueued }: QuoteFormInput)
   const requests = useRequests(user.id).requests.filter(({ id }) => id !== quoteId);
   const lastRequest = requests.find(({ name }) => name !== null);
   const form = useForm({
-    resolver: zodResolver(quoteFormSchema),
+    resolver: standardSchemaResolver(quoteFormSchema),
     defaultValues: getInitialQuoteValues(
       user,
       model.id,

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   countCharacters,
   CURRENT_CONSENT_TEXT_VERSION,
