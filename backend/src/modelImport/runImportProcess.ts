@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { constants, getPriority, setPriority } from 'node:os';
 import { extname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { ImportRequest } from './importModel.ts';
@@ -55,6 +56,8 @@ export async function runImportProcess(
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     timeout: limits.timeoutMs,
   });
+  // Requests on the same machine come first. A higher value is a lower priority, and only root may reduce it.
+  if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const messages: ProcessMessage[] = [];
   child.on('message', (message: ProcessMessage) => {
     messages.push(message);
