@@ -51,8 +51,7 @@ export const catalog = {
   near: {
     chip: 'Near me',
     title: 'Companies near me',
-    reason:
-      'See only homes from companies that build at your plot. Your location is used for this search and is not stored.',
+    reason: 'See only homes from companies that build at your plot. We don’t keep your exact location.',
     useLocation: 'Use my location',
     locationFailed: 'We can’t get your location. Search for the town or region of your plot.',
     anywhere: 'Show homes everywhere',

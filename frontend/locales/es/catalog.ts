@@ -51,8 +51,7 @@ export const catalog = {
   near: {
     chip: 'Cerca de mí',
     title: 'Empresas cerca de mí',
-    reason:
-      'Mira solo casas de empresas que construyen en tu zona. Tu ubicación se usa para esta búsqueda y no se guarda.',
+    reason: 'Mira solo casas de empresas que construyen en tu zona. No guardamos tu ubicación exacta.',
     useLocation: 'Usar mi ubicación',
     locationFailed: 'No podemos obtener tu ubicación. Busca la localidad o la región de tu terreno.',
     anywhere: 'Ver casas de todas partes',
