@@ -1,5 +1,6 @@
 import { errors } from '../locales/en/errors';
 import { ApiError } from '../services/ApiError';
+import { DeviceStorageError } from '../services/DeviceStorageError';
 import { i18n } from '../services/i18n';
 
 function isKnownCode(code: string): code is keyof typeof errors {
@@ -13,5 +14,6 @@ export function getErrorCodeMessage(code: string): string {
 
 /** The translated text for an error. Raw error text never reaches a user. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof DeviceStorageError) return getErrorCodeMessage('deviceStorageFull');
   return getErrorCodeMessage(error instanceof ApiError ? error.code : 'unknown');
 }
