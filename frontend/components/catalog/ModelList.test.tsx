@@ -55,6 +55,8 @@ async function scrollToCard(list: typeof screen.root, index: number) {
       layoutMeasurement: VIEWPORT,
     },
   });
+  // At high speed the list renders ahead of the offset, and returns to a skipped card only once scrolling rests.
+  await waitForCard(index);
   await waitForCard(index + 1);
 }
 
