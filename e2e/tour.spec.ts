@@ -30,7 +30,8 @@ test('walks from outside through the front door into a bedroom, and is stopped b
   await pressRepeatedly(page, 'Step back', 7);
   await pressRepeatedly(page, 'Turn left', 3);
   await pressRepeatedly(page, 'Step forward', 15);
-  await expect(roomName).toHaveText('Pasillo');
+  // Halls have no room name.
+  await expect(roomName).toHaveText('Indoors');
   await pressRepeatedly(page, 'Turn right', 3);
   await getButton(page, 'Close Movement buttons').click();
 
